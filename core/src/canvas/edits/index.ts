@@ -1,0 +1,5 @@
+export * from './arrows';
+export * from './clip';
+export * from './Edit';
+export * from './moving';
+export * from './sections';

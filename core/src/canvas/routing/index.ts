@@ -1,0 +1,2 @@
+export * from './ArrowRouter';
+export * from './types';

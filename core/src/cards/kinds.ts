@@ -1,0 +1,32 @@
+import type { z } from 'zod';
+import type { CardKind } from './definition';
+import { file } from './file';
+import { image } from './image';
+import { link } from './link';
+import { note } from './note';
+
+export const CARD_KINDS = { note, image, link, file };
+
+export type CardKindName = keyof typeof CARD_KINDS;
+export const CARD_KIND_NAMES = Object.keys(CARD_KINDS) as CardKindName[];
+
+export type CardContent<Kind extends CardKindName = CardKindName> = z.output<
+  (typeof CARD_KINDS)[Kind]['schema']
+>;
+
+/** A kind with content of that kind. */
+export type CardBody = {
+  [Kind in CardKindName]: { kind: Kind; content: CardContent<Kind> };
+}[CardKindName];
+
+export function kindOf({ kind }: Pick<CardBody, 'kind'>): CardKind<unknown> {
+  return CARD_KINDS[kind];
+}
+
+export function cardText(card: CardBody): string {
+  return kindOf(card).toText(card.content);
+}
+
+export function cardMarkdown(card: CardBody): string {
+  return kindOf(card).toMarkdown(card.content);
+}

@@ -1,0 +1,14 @@
+export { default as isEqual } from 'fast-deep-equal';
+export * from './account';
+export * from './canvas';
+export * from './caps';
+export * from './cards';
+export * from './ids';
+export * from './plans';
+export * from './records';
+export * from './refusal';
+export * from './writes';
+export * from './jsonCanvas';
+export * from './markdown';
+export * from './search';
+export * from './serverConfig';

@@ -1,0 +1,46 @@
+import type { Growth, LimitName } from '../plans';
+import {
+  RESOURCE_NAMES,
+  RESOURCES,
+  type AnyRecord,
+  type RecordTypes,
+  type ResourceName,
+} from './resources';
+
+/** Records by resource and id. Never changed in place, so identity tells what is new. */
+export type Tables = { readonly [R in ResourceName]: Readonly<Record<string, RecordTypes[R]>> };
+
+export interface Change {
+  resource: ResourceName;
+  id: string;
+  /** Null after a deletion. */
+  record: AnyRecord | null;
+}
+
+export const EMPTY_TABLES = Object.fromEntries(RESOURCE_NAMES.map(name => [name, {}])) as Tables;
+
+export function withChanges(tables: Tables, changes: readonly Change[]): Tables {
+  if (changes.length === 0) return tables;
+  const copies: Partial<Record<ResourceName, Record<string, AnyRecord>>> = {};
+  for (const { resource, id, record } of changes) {
+    const table = (copies[resource] ??= { ...tables[resource] });
+    if (record) table[id] = record;
+    else delete table[id];
+  }
+  return { ...tables, ...copies } as Tables;
+}
+
+export function countToward(limit: LimitName, tables: Tables): number {
+  return RESOURCE_NAMES.filter(name => RESOURCES[name].countsToward === limit).reduce(
+    (count, name) => count + Object.keys(tables[name]).length,
+    0,
+  );
+}
+
+export function growthToward(limit: LimitName, before: Tables, changes: readonly Change[]): Growth {
+  const counted = changes.filter(({ resource }) => RESOURCES[resource].countsToward === limit);
+  return {
+    added: counted.filter(({ resource, id, record }) => record && !before[resource][id]).length,
+    removed: counted.filter(({ resource, id, record }) => !record && before[resource][id]).length,
+  };
+}

@@ -1,0 +1,178 @@
+import {
+  fieldsOf,
+  pickFields,
+  RESOURCES,
+  writableFields,
+  type AnyRecord,
+  type Fields,
+  type ResourceName,
+} from '../records/resources';
+import type { Guarded } from '../records/stamps';
+import type { Change, Tables } from '../records/tables';
+import { parseOrRefuse, Refusal } from '../refusal';
+import { Draft } from './Draft';
+import { guardWords } from './guardWords';
+import type { CreateOperation, Operation, UpdateOperation } from './operation';
+
+export interface WriteContext {
+  userId: string;
+  timestamp: number;
+  /** What a new record gets from the place that holds it, such as `projectId`. */
+  inherited: Fields;
+  /** Tells a record that was deleted from one that was never here. */
+  wasDeleted(resource: ResourceName, id: string): boolean;
+  /** Pass over what a concurrent write has made impossible, where otherwise the write is refused. */
+  forgiving: boolean;
+}
+
+export interface Outcome {
+  changes: Change[];
+  skipped: number[];
+}
+
+/** Ignored in a body, so that a record read from the API can be sent back as it is. */
+const SERVER_FIELDS = new Set([
+  'id',
+  'createdAt',
+  'updatedAt',
+  'updatedBy',
+  'replaced',
+  'editedAt',
+]);
+
+/**
+ * The rules of every write. The server runs them to commit, and the device runs them to show what
+ * is still queued, so the two agree. Throws a Refusal, and then nothing has changed.
+ */
+export function applyOperations(
+  before: Tables,
+  operations: readonly Operation[],
+  context: WriteContext,
+): Outcome {
+  return new Write(before, operations, context).run();
+}
+
+class Write {
+  private readonly draft: Draft;
+  private readonly stamp: Fields;
+  /** Lets a record refer to one that the same write creates further on. */
+  private readonly promised: Set<string>;
+
+  constructor(
+    before: Tables,
+    private readonly operations: readonly Operation[],
+    private readonly context: WriteContext,
+  ) {
+    this.draft = new Draft(before);
+    this.stamp = { updatedAt: context.timestamp, updatedBy: context.userId };
+    this.promised = new Set(
+      operations
+        .filter(({ action }) => action === 'create')
+        .map(({ resource, id }) => `${resource}/${id}`),
+    );
+  }
+
+  run(): Outcome {
+    const skipped = this.operations.flatMap((operation, position) =>
+      this.apply(operation) ? [] : [position],
+    );
+    this.draft.followDeletions(this.stamp);
+    return { changes: this.draft.changes(), skipped };
+  }
+
+  private apply(operation: Operation): boolean {
+    const { resource, id } = operation;
+    if (operation.action === 'create') return this.create(operation);
+    const current = this.draft.find(resource, id);
+    if (!current) {
+      this.requireForgivableAbsence(resource, id);
+      return false;
+    }
+    if (operation.action === 'update') return this.update(operation, current);
+    this.draft.put(resource, id, null);
+    return true;
+  }
+
+  private create({ resource, id, fields }: CreateOperation): boolean {
+    const { noun, schema, guarded } = RESOURCES[resource];
+    if (this.draft.find(resource, id))
+      throw new Refusal('already_exists', `A ${noun} with the id ${id} exists already.`);
+    const record = this.settle(resource, undefined, {
+      id,
+      ...this.context.inherited,
+      ...parseOrRefuse(schema, this.withoutServerFields(fields)),
+      ...(guarded.length > 0 && { replaced: [], editedAt: {} }),
+      createdAt: this.context.timestamp,
+      ...this.stamp,
+    });
+    this.draft.put(resource, id, record);
+    return record !== null;
+  }
+
+  private update(operation: UpdateOperation, stored: AnyRecord): boolean {
+    const { resource, id, fields } = operation;
+    const { noun, schema, fixed, guarded, appendOnly } = RESOURCES[resource];
+    if (appendOnly) throw new Refusal('invalid', `A ${noun} cannot be changed, only deleted.`);
+    const current = fieldsOf(stored);
+    const moved = fixed.find(
+      field => fields[field] !== undefined && fields[field] !== current[field],
+    );
+    if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
+
+    const { values, ...kept } = guarded.length
+      ? guardWords(current as Fields & Guarded, operation, guarded, this.context.timestamp)
+      : { values: {} };
+    const wanted = { ...this.withoutServerFields(fields), ...values };
+    const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
+    // Untouched content keeps its identity, so that a move does not redraw the words.
+    const untouched = 'kind' in wanted ? [] : guarded.filter(field => !(field in wanted));
+    const next = {
+      ...current,
+      ...parsed,
+      ...pickFields(current, untouched),
+      ...kept,
+      ...this.stamp,
+    };
+    const record = this.settle(resource, current, next);
+    if (record) this.draft.put(resource, id, record);
+    return record !== null;
+  }
+
+  /** Fits a record to the others, or gives null when something that it cannot do without is gone. */
+  private settle(
+    resource: ResourceName,
+    previous: Fields | undefined,
+    record: Fields,
+  ): Fields | null {
+    const definition = RESOURCES[resource];
+    for (const { field, to, onDelete } of definition.references) {
+      const id = record[field];
+      if (typeof id !== 'string' || id === previous?.[field]) continue;
+      if (this.draft.find(to, id) || this.promised.has(`${to}/${id}`)) continue;
+      this.requireForgivableAbsence(to, id);
+      if (onDelete === 'cascade') return null;
+      record[field] = null;
+    }
+    const objection = definition.objection?.(record as unknown as AnyRecord, this.draft.find);
+    if (!objection) return record;
+    if (!this.context.forgiving)
+      throw new Refusal('invalid', `${objection.field}: ${objection.message}`);
+    return { ...record, [objection.field]: previous?.[objection.field] ?? null };
+  }
+
+  private requireForgivableAbsence(resource: ResourceName, id: string): void {
+    const { noun } = RESOURCES[resource];
+    if (!this.draft.hasDeleted(resource, id) && !this.context.wasDeleted(resource, id)) {
+      throw new Refusal('not_found', `There is no ${noun} with the id ${id}.`);
+    }
+    if (!this.context.forgiving)
+      throw new Refusal('deleted', `The ${noun} ${id} has been deleted.`);
+  }
+
+  private withoutServerFields(fields: Fields): Fields {
+    const names = Object.keys(fields).filter(
+      name => !SERVER_FIELDS.has(name) && !Object.hasOwn(this.context.inherited, name),
+    );
+    return pickFields(fields, names);
+  }
+}

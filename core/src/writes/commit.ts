@@ -1,0 +1,44 @@
+import { RESOURCE_NAMES, RESOURCES, type ResourceName } from '../records/resources';
+import type { Change } from '../records/tables';
+import type { Operation } from './operation';
+
+/** One accepted write: the answer to a batch, and the payload of every socket event. */
+export interface Commit {
+  projectId: string;
+  /** The project's timestamp before this write. A device that is elsewhere has missed something. */
+  previous: number;
+  timestamp: number;
+  changes: Change[];
+  /** Positions of the operations that were passed over because their target is deleted. */
+  skipped: number[];
+  /** The write's `Idempotency-Key`, by which its sender knows it. */
+  key: string | null;
+}
+
+export interface ChangePage {
+  changes: Change[];
+  timestamp: number;
+  more: boolean;
+}
+
+export type JoinAnswer =
+  { ok: true; timestamp: number } | { ok: false; code: string; message: string };
+
+function eventName(resource: ResourceName, action: Operation['action']): string {
+  const { noun, appendOnly } = RESOURCES[resource];
+  if (action === 'delete') return `${noun}:delete`;
+  return `${noun}:${appendOnly ? 'append' : 'upsert'}`;
+}
+
+export function eventNameFor(operations: readonly Operation[]): string {
+  const [first] = operations;
+  return first && operations.length === 1 ? eventName(first.resource, first.action) : 'batch';
+}
+
+export const COMMIT_EVENTS = [
+  'batch',
+  ...RESOURCE_NAMES.flatMap(resource => [
+    eventName(resource, 'create'),
+    eventName(resource, 'delete'),
+  ]),
+];
