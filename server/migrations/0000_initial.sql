@@ -1,0 +1,161 @@
+CREATE TABLE "email_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"token_expires_at" bigint NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"former_refresh_hash" text,
+	"expires_at" bigint NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_refresh_hash_unique" UNIQUE("refresh_hash"),
+	CONSTRAINT "sessions_former_refresh_hash_unique" UNIQUE("former_refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"display_name" text NOT NULL,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"plan_ends_at" bigint,
+	"trial_used" boolean DEFAULT false NOT NULL,
+	"storage_bytes" bigint DEFAULT 0 NOT NULL,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"theme" text DEFAULT 'system' NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "arrows" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"from_card_id" uuid,
+	"from_section_id" uuid,
+	"to_card_id" uuid,
+	"to_section_id" uuid,
+	"from_side" text,
+	"to_side" text,
+	"route" text NOT NULL,
+	"heads" text NOT NULL,
+	"dash" boolean NOT NULL,
+	"color" text,
+	"label" text
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"w" double precision NOT NULL,
+	"h" double precision NOT NULL,
+	"z" integer NOT NULL,
+	"color" text,
+	"locked" boolean NOT NULL,
+	"replaced" jsonb NOT NULL,
+	"edited_at" jsonb NOT NULL,
+	"kind" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"section_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "sections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	"w" double precision NOT NULL,
+	"h" double precision NOT NULL,
+	"z" integer NOT NULL,
+	"color" text,
+	"locked" boolean NOT NULL,
+	"title" text NOT NULL,
+	"parent_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "strokes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"points" jsonb NOT NULL,
+	"color" text,
+	"width" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"member_ids" uuid[] NOT NULL,
+	"element_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea",
+	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"project_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"resource" text NOT NULL,
+	"updated_at" bigint NOT NULL,
+	CONSTRAINT "tombstones_project_id_id_resource_pk" PRIMARY KEY("project_id","id","resource")
+);
+--> statement-breakpoint
+CREATE TABLE "write_receipts" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"receipt" jsonb NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "write_receipts_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrows" ADD CONSTRAINT "arrows_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sections" ADD CONSTRAINT "sections_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "strokes" ADD CONSTRAINT "strokes_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "arrows_project_id_updated_at_index" ON "arrows" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "cards_project_id_updated_at_index" ON "cards" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "sections_project_id_updated_at_index" ON "sections" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "strokes_project_id_updated_at_index" ON "strokes" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "projects_owner_id_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "projects_member_ids_index" ON "projects" USING gin ("member_ids");--> statement-breakpoint
+CREATE INDEX "tombstones_project_id_updated_at_index" ON "tombstones" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "write_receipts_created_at_index" ON "write_receipts" USING btree ("created_at");

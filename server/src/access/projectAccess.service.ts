@@ -1,0 +1,66 @@
+import { planInForce, Refusal, type Project } from '@corkloom/core';
+import { Inject, Injectable } from '@nestjs/common';
+import { and, arrayContains, desc, eq, or, type SQL } from 'drizzle-orm';
+import { DATABASE, type Database, type Queries } from '../database/database';
+import { projects, users } from '../database/schema';
+import { ServerOptions } from '../options';
+
+export function isOpenTo(userId: string): SQL | undefined {
+  return or(eq(projects.ownerId, userId), arrayContains(projects.memberIds, [userId]));
+}
+
+/** The one gate to a project. Someone else's project gets the same answer as a missing one. */
+@Injectable()
+export class ProjectAccess {
+  constructor(
+    @Inject(DATABASE) private readonly database: Database,
+    private readonly options: ServerOptions,
+  ) {}
+
+  list(userId: string, queries: Queries = this.database): Promise<Project[]> {
+    return this.select(queries, isOpenTo(userId), false);
+  }
+
+  require(userId: string, projectId: string, queries: Queries = this.database): Promise<Project> {
+    return this.one(queries, userId, projectId, false);
+  }
+
+  /** Holds the project's row until the transaction ends, so that its writes commit in timestamp order. */
+  lock(userId: string, projectId: string, transaction: Queries): Promise<Project> {
+    return this.one(transaction, userId, projectId, true);
+  }
+
+  private async one(
+    queries: Queries,
+    userId: string,
+    projectId: string,
+    locking: boolean,
+  ): Promise<Project> {
+    const [project] = await this.select(
+      queries,
+      and(eq(projects.id, projectId), isOpenTo(userId)),
+      locking,
+    );
+    if (!project) throw new Refusal('not_found', `There is no project with the id ${projectId}.`);
+    return project;
+  }
+
+  private async select(
+    queries: Queries,
+    condition: SQL | undefined,
+    locking: boolean,
+  ): Promise<Project[]> {
+    const query = queries
+      .select({ project: projects, owner: { plan: users.plan, planEndsAt: users.planEndsAt } })
+      .from(projects)
+      .innerJoin(users, eq(users.id, projects.ownerId))
+      .where(condition);
+    const rows = await (locking
+      ? query.for('no key update', { of: projects })
+      : query.orderBy(desc(projects.updatedAt)));
+    return rows.map(({ project, owner }) => ({
+      ...project,
+      elementLimit: this.options.plans[planInForce(owner, Date.now())].elements,
+    }));
+  }
+}

@@ -1,0 +1,29 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
+import { AuthModule } from './auth/auth.module';
+import { DATABASE, type Database } from './database/database';
+import { DatabaseUpkeep } from './database/upkeep.service';
+import { HealthController } from './http/health.controller';
+import { ServerOptions } from './options';
+import { ProjectsModule } from './projects/projects.module';
+import { RecordsModule } from './records/records.module';
+import { ConfigController } from './http/config.controller';
+
+@Module({
+  imports: [AuthModule, AccountModule, ProjectsModule, RecordsModule],
+  controllers: [ConfigController, HealthController],
+  providers: [DatabaseUpkeep],
+})
+export class AppModule {
+  static using(options: ServerOptions, database: Database): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      providers: [
+        { provide: ServerOptions, useValue: options },
+        { provide: DATABASE, useValue: database },
+      ],
+      exports: [ServerOptions, DATABASE],
+    };
+  }
+}

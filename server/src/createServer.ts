@@ -1,0 +1,37 @@
+import 'reflect-metadata';
+import { CAPS } from '@corkloom/core';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import express from 'express';
+import { AppModule } from './app.module';
+import { openDatabase } from './database/database';
+import { RefusalFilter } from './http/refusal.filter';
+import { noStore, securityHeaders } from './http/securityHeaders';
+import { webApp } from './http/webApp';
+import type { ServerOptions } from './options';
+import { PostgresIoAdapter } from './realtime/postgresIo.adapter';
+
+/** Migrates the database and builds the server. The caller listens, and closes it. */
+export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
+  const database = await openDatabase(options.databaseUrl);
+  const server = await NestFactory.create<NestExpressApplication>(
+    AppModule.using(options, database),
+    {
+      bodyParser: false,
+      logger: ['error', 'warn'],
+      forceCloseConnections: true,
+    },
+  );
+  server.set('trust proxy', options.trustedProxies ?? 0);
+  server.set('etag', false);
+  server.use(securityHeaders(options.publicUrl));
+  server.use('/api', noStore, compression());
+  server.use('/api/auth', express.json({ limit: '16kb' }));
+  server.use('/api', express.json({ limit: CAPS.bodyBytes }));
+  if (options.webAppDir) server.use(webApp(options.webAppDir));
+  server.setGlobalPrefix('api');
+  server.useGlobalFilters(new RefusalFilter());
+  server.useWebSocketAdapter(new PostgresIoAdapter(server, database.$client));
+  return server;
+}

@@ -1,0 +1,44 @@
+import { userInfo } from 'node:os';
+import { Logger } from '@nestjs/common';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { DatabaseError, defaults, Pool } from 'pg';
+import { MIGRATIONS_DIR } from '../paths';
+
+export const DATABASE = Symbol('Database');
+export type Database = NodePgDatabase & { $client: Pool };
+/** The database, or a transaction on it. */
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+const MIGRATION_LOCK = 7_201_001;
+const logger = new Logger('Database');
+
+// As psql does. The driver alone looks only at $USER, which services and containers often lack.
+defaults.user ??= userInfo().username;
+
+export async function openDatabase(url: string): Promise<Database> {
+  const pool = new Pool({ connectionString: url, max: 20, connectionTimeoutMillis: 10_000 });
+  const report = (error: Error): void => logger.warn(`Lost a connection: ${error.message}`);
+  pool.on('error', report);
+  // A connection that is checked out, such as the socket adapter's, would otherwise end the process.
+  pool.on('connect', client => client.on('error', report));
+
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot reach PostgreSQL at DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    // Processes that start together take turns. The lock ends with the connection.
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    client.release(true);
+  }
+  return drizzle(pool, { casing: 'snake_case' });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return (
+    error instanceof Error && error.cause instanceof DatabaseError && error.cause.code === '23505'
+  );
+}

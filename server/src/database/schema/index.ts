@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './canvas';
+export * from './projects';
+export * from './sync';

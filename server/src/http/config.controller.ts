@@ -1,0 +1,15 @@
+import type { ServerConfig } from '@corkloom/core';
+import { Controller, Get } from '@nestjs/common';
+import { Public } from '../auth/caller';
+import { ServerOptions } from '../options';
+
+@Controller('config')
+export class ConfigController {
+  constructor(private readonly options: ServerOptions) {}
+
+  @Public()
+  @Get()
+  describe(): ServerConfig {
+    return { mapsKey: this.options.mapsKey ?? null };
+  }
+}

@@ -1,0 +1,23 @@
+import { PLAN_LIMITS } from '@corkloom/core';
+import { runCommand } from './command';
+import { createServer } from './createServer';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { WEB_APP_DIR } from './paths';
+import { readSettings } from './settings';
+
+runCommand(async () => {
+  const settings = readSettings(process.env);
+  const server = await createServer({
+    databaseUrl: settings.DATABASE_URL,
+    publicUrl: settings.PUBLIC_URL,
+    filesDir: settings.FILES_DIR,
+    trustedProxies: settings.TRUST_PROXY,
+    mapsKey: settings.GOOGLE_MAPS_KEY,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    plans: PLAN_LIMITS,
+    webAppDir: WEB_APP_DIR,
+  });
+  server.enableShutdownHooks();
+  await server.listen(settings.PORT);
+  console.log(`Corkloom is listening on port ${settings.PORT}, for ${settings.PUBLIC_URL}`);
+});

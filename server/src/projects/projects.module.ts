@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module';
+import { WritesModule } from '../writes/writes.module';
+import { ChangeFeed } from './changeFeed.service';
+import { ProjectsController } from './projects.controller';
+
+@Module({
+  imports: [AccessModule, WritesModule],
+  controllers: [ProjectsController],
+  providers: [ChangeFeed],
+  exports: [ChangeFeed],
+})
+export class ProjectsModule {}

@@ -1,0 +1,77 @@
+import { idSchema, parseOrRefuse, type Commit, type JoinAnswer } from '@corkloom/core';
+import {
+  ConnectedSocket,
+  MessageBody,
+  SubscribeMessage,
+  WebSocketGateway,
+  WebSocketServer,
+  type OnGatewayConnection,
+  type OnGatewayInit,
+} from '@nestjs/websockets';
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import { z } from 'zod';
+import { ProjectAccess } from '../access/projectAccess.service';
+import type { Caller } from '../auth/caller';
+import { toRefusal } from '../http/refusal.filter';
+import { SessionsService } from '../sessions/sessions.service';
+import { rooms } from './rooms';
+
+type CallerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+
+const joinSchema = z.object({ projectId: idSchema });
+
+@WebSocketGateway()
+export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
+  @WebSocketServer() private readonly server!: Server;
+
+  constructor(
+    private readonly sessions: SessionsService,
+    private readonly access: ProjectAccess,
+  ) {}
+
+  afterInit(server: Server): void {
+    server.use((socket, next) => {
+      this.sessions.identify(socket.handshake.auth.token).then(
+        caller => {
+          socket.data = caller;
+          next();
+        },
+        (error: unknown) => next(new Error(toRefusal(error).code)),
+      );
+    });
+  }
+
+  async handleConnection(socket: CallerSocket): Promise<void> {
+    await socket.join([rooms.user(socket.data.userId), rooms.session(socket.data.sessionId)]);
+  }
+
+  @SubscribeMessage('project:join')
+  async join(
+    @ConnectedSocket() socket: CallerSocket,
+    @MessageBody() body: unknown,
+  ): Promise<JoinAnswer> {
+    try {
+      const { projectId } = parseOrRefuse(joinSchema, body);
+      await this.access.require(socket.data.userId, projectId);
+      await socket.join(rooms.project(projectId));
+      // Read again from inside the room: whatever is later than this timestamp arrives as an event.
+      const project = await this.access
+        .require(socket.data.userId, projectId)
+        .catch(async (error: unknown) => {
+          await socket.leave(rooms.project(projectId));
+          throw error;
+        });
+      return { ok: true, timestamp: project.updatedAt };
+    } catch (error) {
+      return { ok: false, ...toRefusal(error).body };
+    }
+  }
+
+  announce(audience: string[], event: string, commit: Commit): void {
+    this.server.to(audience).emit(event, commit);
+  }
+
+  disconnectSession(sessionId: string): void {
+    this.server.in(rooms.session(sessionId)).disconnectSockets(true);
+  }
+}

@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from '../access/access.module';
+import { SessionsModule } from '../sessions/sessions.module';
+import { RealtimeGateway } from './realtime.gateway';
+
+@Module({
+  imports: [AccessModule, SessionsModule],
+  providers: [RealtimeGateway],
+  exports: [RealtimeGateway],
+})
+export class RealtimeModule {}

@@ -1,0 +1,111 @@
+import type { AnyRecord, Change, ResourceName } from '@corkloom/core';
+import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Queries } from '../database/database';
+import { tombstones } from '../database/schema';
+import type { RecordKey } from '../writes/scope';
+import { contentTable } from './contentTables';
+
+/** Keeps a statement below PostgreSQL's 65,535 parameters. */
+const ROWS_PER_STATEMENT = 2_000;
+
+function* inStatements<T>(rows: T[]): Generator<T[]> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    yield rows.slice(start, start + ROWS_PER_STATEMENT);
+  }
+}
+
+/** The rows of one project, for any resource. The caller has checked access. */
+export class ProjectRows {
+  constructor(
+    private readonly queries: Queries,
+    private readonly projectId: string,
+  ) {}
+
+  async all(resource: ResourceName, condition?: SQL): Promise<Change[]> {
+    const table = contentTable(resource);
+    const rows = await this.queries
+      .select()
+      .from(table)
+      .where(and(eq(table.projectId, this.projectId), condition))
+      .orderBy(table.updatedAt);
+    return (rows as unknown as AnyRecord[]).map(record => ({ resource, id: record.id, record }));
+  }
+
+  /** The rows in which any of the fields holds one of the ids given for it. */
+  async matching(resource: ResourceName, idsByField: Record<string, string[]>): Promise<Change[]> {
+    const columns = getTableColumns(contentTable(resource));
+    const tests = Object.entries(idsByField)
+      .filter(([, ids]) => ids.length > 0)
+      .map(([field, ids]) => inArray(columns[field] as AnyPgColumn, [...new Set(ids)]));
+    return tests.length > 0 ? this.all(resource, or(...tests)) : [];
+  }
+
+  async insert(resource: ResourceName, records: AnyRecord[]): Promise<void> {
+    for (const rows of inStatements(records))
+      await this.queries.insert(contentTable(resource)).values(rows);
+  }
+
+  /** Rewrites rows that were read from this project. An upsert does many in one statement. */
+  async replace(resource: ResourceName, records: AnyRecord[]): Promise<void> {
+    const table = contentTable(resource);
+    for (const rows of inStatements(records)) {
+      const set = Object.fromEntries(
+        Object.keys(getTableColumns(table)).map(field => [
+          field,
+          sql`excluded.${sql.identifier(toSnakeCase(field))}`,
+        ]),
+      );
+      await this.queries.insert(table).values(rows).onConflictDoUpdate({ target: table.id, set });
+    }
+  }
+
+  /** Deletes rows, and leaves a tombstone for each so that other devices learn of it. */
+  async bury(resource: ResourceName, ids: string[], timestamp: number): Promise<void> {
+    const table = contentTable(resource);
+    for (const some of inStatements(ids)) {
+      await this.queries
+        .delete(table)
+        .where(and(eq(table.projectId, this.projectId), inArray(table.id, some)));
+      await this.queries
+        .insert(tombstones)
+        .values(
+          some.map(id => ({ projectId: this.projectId, resource, id, updatedAt: timestamp })),
+        );
+    }
+  }
+
+  tombstones(condition: SQL | undefined): Promise<RecordKey[]> {
+    return this.queries
+      .select({ resource: tombstones.resource, id: tombstones.id })
+      .from(tombstones)
+      .where(and(eq(tombstones.projectId, this.projectId), condition));
+  }
+
+  async tombstonesAmong(keys: RecordKey[]): Promise<RecordKey[]> {
+    return keys.length > 0 ? this.tombstones(isAmong(keys)) : [];
+  }
+
+  async removeTombstones(keys: RecordKey[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.queries
+      .delete(tombstones)
+      .where(and(eq(tombstones.projectId, this.projectId), isAmong(keys)));
+  }
+}
+
+function isAmong(keys: RecordKey[]): SQL | undefined {
+  const resources = [...new Set(keys.map(({ resource }) => resource))];
+  return or(
+    ...resources.map(resource =>
+      and(
+        eq(tombstones.resource, resource),
+        inArray(
+          tombstones.id,
+          keys.filter(key => key.resource === resource).map(({ id }) => id),
+        ),
+      ),
+    ),
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  deletion,
+  idSchema,
+  parseOrRefuse,
+  type AnyRecord,
+  type ResourceName,
+} from '@corkloom/core';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Param,
+  Patch,
+  Post,
+  Query,
+  type Type,
+} from '@nestjs/common';
+import { z } from 'zod';
+import { CurrentCaller, type Caller } from '../auth/caller';
+import { asId, parsedBy } from '../http/parse.pipe';
+import { WritePath } from '../writes/writePath.service';
+import { CurrentWriter, type Writer } from '../writes/writer';
+import { creationFrom, updateFrom } from './operationFrom';
+import { RecordsService } from './records.service';
+
+const namesProject = z.object({ projectId: idSchema });
+
+/** The five REST routes of a resource that lives inside a project. */
+export function recordsControllerFor(resource: ResourceName): Type {
+  @Controller(resource)
+  class RecordsController {
+    constructor(
+      private readonly records: RecordsService,
+      private readonly writes: WritePath,
+    ) {}
+
+    @Get()
+    list(
+      @CurrentCaller() caller: Caller,
+      @Query(parsedBy(namesProject)) query: { projectId: string },
+    ): Promise<AnyRecord[]> {
+      return this.records.list(caller.userId, resource, query.projectId);
+    }
+
+    @Get(':id')
+    get(@CurrentCaller() caller: Caller, @Param('id', asId) id: string): Promise<AnyRecord> {
+      return this.records.get(caller.userId, resource, id);
+    }
+
+    @Post()
+    create(@CurrentWriter() writer: Writer, @Body() body: unknown): Promise<AnyRecord | null> {
+      return this.writes.single(
+        writer,
+        parseOrRefuse(namesProject, body).projectId,
+        creationFrom(resource, body),
+      );
+    }
+
+    @Patch(':id')
+    async update(
+      @CurrentWriter() writer: Writer,
+      @Param('id', asId) id: string,
+      @Body() body: unknown,
+    ): Promise<AnyRecord | null> {
+      const projectId = await this.records.locate(writer.userId, resource, id);
+      return this.writes.single(writer, projectId, updateFrom(resource, id, body));
+    }
+
+    @Delete(':id')
+    @HttpCode(204)
+    async delete(@CurrentWriter() writer: Writer, @Param('id', asId) id: string): Promise<void> {
+      await this.writes.single(
+        writer,
+        await this.records.locate(writer.userId, resource, id),
+        deletion(resource, id),
+      );
+    }
+  }
+  return RecordsController;
+}

@@ -1,0 +1,78 @@
+import { randomBytes } from 'node:crypto';
+import { Refusal, type Tokens } from '@corkloom/core';
+import { Inject, Injectable } from '@nestjs/common';
+import { and, eq, gt, or } from 'drizzle-orm';
+import type { Caller } from '../auth/caller';
+import { DATABASE, type Database, type Queries } from '../database/database';
+import { sessions } from '../database/schema';
+import { digest } from '../digest';
+import { DAY, HOUR } from '../time';
+
+const TOKEN_LIFETIME = HOUR;
+const IDLE_LIFETIME = 90 * DAY;
+
+function mint(): { tokens: Tokens; stored: Omit<typeof sessions.$inferInsert, 'userId'> } {
+  const token = randomBytes(32).toString('base64url');
+  const refreshToken = randomBytes(32).toString('base64url');
+  return {
+    tokens: { token, refreshToken },
+    stored: {
+      tokenHash: digest(token),
+      tokenExpiresAt: Date.now() + TOKEN_LIFETIME,
+      refreshHash: digest(refreshToken),
+      expiresAt: Date.now() + IDLE_LIFETIME,
+    },
+  };
+}
+
+function signInAgain(): Refusal {
+  return new Refusal('unauthorized', 'The token is missing, wrong or expired.');
+}
+
+@Injectable()
+export class SessionsService {
+  constructor(@Inject(DATABASE) private readonly database: Database) {}
+
+  async begin(userId: string): Promise<Tokens> {
+    const { tokens, stored } = mint();
+    await this.database.insert(sessions).values({ userId, ...stored });
+    return tokens;
+  }
+
+  async identify(token: unknown): Promise<Caller> {
+    if (typeof token !== 'string') throw signInAgain();
+    const holdsToken = eq(sessions.tokenHash, digest(token));
+    const [session] = await this.database.select().from(sessions).where(holdsToken);
+    if (!session || session.tokenExpiresAt <= Date.now()) throw signInAgain();
+    if (session.formerRefreshHash)
+      await this.database.update(sessions).set({ formerRefreshHash: null }).where(holdsToken);
+    return { userId: session.userId, sessionId: session.id };
+  }
+
+  async renew(refreshToken: string): Promise<Tokens & { userId: string }> {
+    const presented = digest(refreshToken);
+    const { tokens, stored } = mint();
+    const [session] = await this.database
+      .update(sessions)
+      .set({ ...stored, formerRefreshHash: presented })
+      .where(
+        and(
+          or(eq(sessions.refreshHash, presented), eq(sessions.formerRefreshHash, presented)),
+          gt(sessions.expiresAt, Date.now()),
+        ),
+      )
+      .returning();
+    if (!session) throw signInAgain();
+    return { ...tokens, userId: session.userId };
+  }
+
+  async end(sessionId: string): Promise<void> {
+    await this.database.delete(sessions).where(eq(sessions.id, sessionId));
+  }
+
+  /** Gives the ids of the sessions that it ended. */
+  async endAll(transaction: Queries, userId: string): Promise<string[]> {
+    const ended = await transaction.delete(sessions).where(eq(sessions.userId, userId)).returning();
+    return ended.map(session => session.id);
+  }
+}
