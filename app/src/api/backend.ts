@@ -1,0 +1,16 @@
+import axios, { type AxiosInstance } from 'axios';
+import type { Realtime } from './realtime';
+import { createSocketRealtime } from './socketRealtime';
+
+/** The two ways to a Corkloom server. */
+export interface Backend {
+  http: AxiosInstance;
+  realtime: Realtime;
+}
+
+export function backendAt(serverUrl: string): Backend {
+  return {
+    http: axios.create({ baseURL: `${serverUrl}/api`, timeout: 30_000 }),
+    realtime: createSocketRealtime(serverUrl),
+  };
+}

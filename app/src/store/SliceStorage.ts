@@ -1,0 +1,69 @@
+import type { Storage } from 'redux-persist';
+import type { Shelf } from './Shelf';
+import type { StorageFault } from './statusSlice';
+
+type Slice = Record<string, unknown>;
+
+/**
+ * A redux-persist storage that gives each key of a slice a value of its own, and writes only those
+ * that changed. A key that could not be read therefore stays as it is until there is something real
+ * to put there.
+ */
+export class SliceStorage implements Storage {
+  private written: Slice;
+  private wanted?: Slice;
+  private writing = Promise.resolve(true);
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly name: string,
+    initialState: object,
+    private readonly onFault: (fault: StorageFault) => void,
+  ) {
+    this.written = { ...initialState };
+  }
+
+  async getItem(): Promise<Slice> {
+    const prefix = `${this.name}/`;
+    const slice: Slice = {};
+    try {
+      const { values, failed } = await this.shelf.read(await this.shelf.keys(prefix));
+      for (const [key, value] of values) slice[key.slice(prefix.length)] = value;
+      if (failed.length > 0) this.onFault('read');
+    } catch {
+      this.onFault('read');
+    }
+    Object.assign(this.written, slice);
+    return slice;
+  }
+
+  setItem(_key: string, slice: Slice): Promise<boolean> {
+    this.wanted = { ...slice, _persist: undefined };
+    return this.save();
+  }
+
+  removeItem(): Promise<boolean> {
+    return this.setItem(this.name, {});
+  }
+
+  /** Writes whatever is outstanding, a failed write included. Tells whether all is now stored. */
+  save(): Promise<boolean> {
+    this.writing = this.writing.then(async () => {
+      const { wanted = this.written, written } = this;
+      const changed = Object.keys({ ...written, ...wanted }).filter(
+        key => wanted[key] !== written[key],
+      );
+      try {
+        await this.shelf.write(
+          Object.fromEntries(changed.map(key => [`${this.name}/${key}`, wanted[key]])),
+        );
+        this.written = wanted;
+        return true;
+      } catch {
+        this.onFault('write');
+        return false;
+      }
+    });
+    return this.writing;
+  }
+}

@@ -1,0 +1,82 @@
+import type { ServerConfig } from '@corkloom/core';
+import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { preferencesSlice, type Preferences } from './preferencesSlice';
+import { queueReducer, type QueuedWrite } from './queueSlice';
+import { recordsReducer, type RecordsState } from './recordsSlice';
+import { sessionSlice, type SessionState } from './sessionSlice';
+import { STORED_VERSION, type Shelf } from './Shelf';
+import { SliceStorage } from './SliceStorage';
+import { statusSlice, storageFaultChanged, type StatusState } from './statusSlice';
+import { viewsSlice, type ProjectView } from './viewsSlice';
+import { configSlice } from './configSlice';
+
+export interface AppState {
+  config: ServerConfig;
+  preferences: Preferences;
+  session: SessionState;
+  records: RecordsState;
+  views: Record<string, ProjectView>;
+  queue: readonly QueuedWrite[];
+  status: StatusState;
+}
+
+export type AppStore = Store<AppState>;
+
+export interface PersistedStore {
+  store: AppStore;
+  rehydrated: Promise<void>;
+  /** Stores the cache now, and tells whether that worked. */
+  flush: () => Promise<boolean>;
+}
+
+const SAVE_DELAY_MS = 100;
+
+export function createStore(shelf: Shelf): PersistedStore {
+  const storages: SliceStorage[] = [];
+
+  function persisted<State extends object>(key: string, reducer: Reducer<State>): Reducer<State> {
+    const initialState = reducer(undefined, { type: 'start' });
+    const storage = new SliceStorage(shelf, key, initialState, fault =>
+      store.dispatch(storageFaultChanged(fault)),
+    );
+    storages.push(storage);
+    // Without `timeout: 0`, a slow read is taken for an empty one.
+    const config = {
+      key,
+      storage,
+      version: STORED_VERSION,
+      timeout: 0,
+      throttle: SAVE_DELAY_MS,
+      serialize: false,
+      deserialize: false,
+    };
+    return persistReducer(config, reducer) as unknown as Reducer<State>;
+  }
+
+  const store: AppStore = configureStore<AppState>({
+    reducer: {
+      config: persisted('config', configSlice.reducer),
+      preferences: persisted('preferences', preferencesSlice.reducer),
+      session: persisted('session', sessionSlice.reducer),
+      records: persisted('records', recordsReducer),
+      views: persisted('views', viewsSlice.reducer),
+      queue: queueReducer,
+      status: statusSlice.reducer,
+    },
+    middleware: defaults => defaults({ serializableCheck: false, immutableCheck: false }),
+  });
+
+  let markRehydrated: () => void;
+  const rehydrated = new Promise<void>(resolve => (markRehydrated = resolve));
+  const persistor = persistStore(store, null, () => markRehydrated());
+
+  return {
+    store,
+    rehydrated,
+    async flush() {
+      await persistor.flush();
+      return (await Promise.all(storages.map(storage => storage.save()))).every(Boolean);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import type { Fields, Operation, RefusalBody } from '@corkloom/core';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { commitApplied, PROJECT_LIST } from './recordsSlice';
+import { accountForgotten } from './sessionSlice';
+
+export interface QueuedWrite {
+  /** Also its Idempotency-Key. */
+  id: string;
+  /** Near the device's time when it was made, and always after the write before it. */
+  order: number;
+  projectId: string;
+  /** Names the write in Not saved when its project is gone. */
+  projectName: string;
+  operations: Operation[];
+  /** The other fields of records whose words it changes, to make them again if they were deleted. */
+  surroundings: Record<string, Fields>;
+  /** It may have reached the server, so it can no longer change. */
+  attempted: boolean;
+  /** Set once it is in Not saved. Writes that depend on a refused one share its `groupId`. */
+  refusal?: RefusalBody & { groupId: string };
+}
+
+export interface QueueChange {
+  put?: QueuedWrite[];
+  remove?: string[];
+}
+
+export const queueChanged = createAction<QueueChange>('queue/changed');
+
+export function scopeIdOf({
+  projectId,
+  operations,
+}: Pick<QueuedWrite, 'projectId' | 'operations'>): string {
+  return operations[0]?.resource === 'projects' ? PROJECT_LIST : projectId;
+}
+
+export function queueReducer(
+  state: readonly QueuedWrite[] = [],
+  action: UnknownAction,
+): readonly QueuedWrite[] {
+  if (queueChanged.match(action)) {
+    const { put = [], remove = [] } = action.payload;
+    const outgoing = new Set([...remove, ...put.map(({ id }) => id)]);
+    const staying = state.filter(({ id }) => !outgoing.has(id));
+    if (put.length === 0 && staying.length === state.length) return state;
+    return [...staying, ...put].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+  }
+  // In the same step as its records arrive, so that a write is never shown twice or not at all.
+  if (commitApplied.match(action) && state.some(({ id }) => id === action.payload.key)) {
+    return state.filter(({ id }) => id !== action.payload.key);
+  }
+  return accountForgotten.match(action) ? [] : state;
+}

@@ -1,0 +1,73 @@
+import {
+  EMPTY_TABLES,
+  isEqual,
+  withChanges,
+  type Change,
+  type ChangePage,
+  type Commit,
+  type Project,
+  type Tables,
+} from '@corkloom/core';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { accountForgotten } from './sessionSlice';
+
+/** Records that the server has confirmed, complete up to the timestamp `cursor`. */
+export interface Scope {
+  cursor: number;
+  tables: Tables;
+}
+
+/** One scope for each project's contents, by its id, and one for the list of projects. */
+export type RecordsState = Readonly<Record<string, Scope>>;
+
+export const PROJECT_LIST = 'projects';
+
+export const projectsListed = createAction<Project[]>('records/projectsListed');
+export const pagePulled = createAction<ChangePage & { projectId: string }>('records/pagePulled');
+/** A commit that directly follows the project's cursor. */
+export const commitApplied = createAction<Commit>('records/commitApplied');
+
+function advanced(scope: Scope | undefined, changes: Change[], cursor: number): Scope {
+  return { cursor, tables: withChanges(scope?.tables ?? EMPTY_TABLES, changes) };
+}
+
+function withList(state: RecordsState, list: Project[]): RecordsState {
+  const known = state[PROJECT_LIST]?.tables.projects ?? {};
+  const changes = list.map((project): Change => ({
+    resource: 'projects',
+    id: project.id,
+    record: isEqual(known[project.id], project) ? (known[project.id] as Project) : project,
+  }));
+  const kept = list.flatMap(({ id }) => (state[id] ? [[id, state[id]] as const] : []));
+  return { ...Object.fromEntries(kept), [PROJECT_LIST]: advanced(undefined, changes, 0) };
+}
+
+function withCommit(state: RecordsState, { projectId, timestamp, changes }: Commit): RecordsState {
+  const { [projectId]: contents, ...others } = state;
+  const project = state[PROJECT_LIST]?.tables.projects[projectId];
+  const listChange: Change = changes.find(({ resource }) => resource === 'projects') ?? {
+    resource: 'projects',
+    id: projectId,
+    record: project ? { ...project, updatedAt: timestamp } : null,
+  };
+  const list = advanced(state[PROJECT_LIST], [listChange], 0);
+  if (!listChange.record) return { ...others, [PROJECT_LIST]: list };
+  const inside = changes.filter(change => change !== listChange);
+  return { ...others, [PROJECT_LIST]: list, [projectId]: advanced(contents, inside, timestamp) };
+}
+
+// A plain reducer: Immer would walk and freeze thousands of records on every commit.
+export function recordsReducer(state: RecordsState = {}, action: UnknownAction): RecordsState {
+  if (commitApplied.match(action)) return withCommit(state, action.payload);
+  if (projectsListed.match(action)) return withList(state, action.payload);
+  if (pagePulled.match(action)) {
+    const { projectId, changes, timestamp } = action.payload;
+    const isWanted =
+      timestamp > (state[projectId]?.cursor ?? 0) &&
+      state[PROJECT_LIST]?.tables.projects[projectId];
+    return isWanted
+      ? { ...state, [projectId]: advanced(state[projectId], changes, timestamp) }
+      : state;
+  }
+  return accountForgotten.match(action) ? {} : state;
+}

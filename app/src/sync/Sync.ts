@@ -1,0 +1,168 @@
+import type { Commit } from '@corkloom/core';
+import type { ApiClient } from '../api/ApiClient';
+import type { Realtime, RealtimeConnection } from '../api/realtime';
+import type { SyncDevice, Unsubscribe } from '../device/device';
+import type { PersistedStore } from '../store/createStore';
+import type { Shelf } from '../store/Shelf';
+import { connectionChanged, type Connection } from '../store/statusSlice';
+import { Journal } from './Journal';
+import { Outbox } from './Outbox';
+import { Receiver } from './Receiver';
+import { Sender } from './Sender';
+import type { TabMessage } from './tabMessage';
+
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 20_000;
+const UNHURRIED_MS = 250;
+const SLOW_MS = 1_500;
+
+export interface SyncParts {
+  cache: PersistedStore;
+  shelf: Shelf;
+  api: ApiClient;
+  realtime: Realtime;
+  device: SyncDevice;
+}
+
+/** Keeps one signed-in account in step with the server: decides when to fetch, send and try again. */
+export class Sync {
+  readonly outbox: Outbox;
+  readonly journal: Journal;
+  readonly receiver: Receiver;
+  private readonly sender: Sender;
+  private readonly connection: RealtimeConnection;
+  private readonly stopping = new AbortController();
+  private readonly subscriptions: Unsubscribe[];
+
+  /** The cache may have missed something. It is then fetched before anything is sent. */
+  private isStale = true;
+  private isWanted = false;
+  private running?: Promise<void>;
+  private failures = 0;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  private sendTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    userId: string,
+    private readonly parts: SyncParts,
+  ) {
+    const { cache, shelf, api, realtime, device } = parts;
+    const shared = { store: cache.store, api, stopped: this.stopping.signal };
+    this.connection = realtime.connect({
+      token: () => api.token(),
+      onInterruption: () => void this.refresh(),
+      onCommit: commit => this.hear(commit),
+    });
+    this.journal = new Journal(userId, shelf, cache, device.tabs);
+    this.receiver = new Receiver({ ...shared, connection: this.connection });
+    this.sender = new Sender({
+      ...shared,
+      tabs: device.tabs,
+      journal: this.journal,
+      receiver: this.receiver,
+    });
+    this.outbox = new Outbox(cache.store, this.journal, ({ unhurried }) =>
+      unhurried ? this.runShortly() : void this.run(),
+    );
+    this.subscriptions = [
+      device.lifecycle.onWake(() => void this.refresh()),
+      device.tabs.listen(message => this.hearTab(message as TabMessage)),
+    ];
+  }
+
+  /** Fetches and sends now, whatever the backoff says. Resolves when that has been tried. */
+  refresh(): Promise<void> {
+    this.isStale = true;
+    this.endBackoff();
+    return this.run();
+  }
+
+  stop(): Promise<void> {
+    this.stopping.abort();
+    this.endBackoff();
+    clearTimeout(this.sendTimer);
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    this.connection.close();
+    return this.journal.close();
+  }
+
+  private hear(commit: Commit): void {
+    // Skipped operations are for the sender to report, so the write stays queued for it.
+    const key = commit.skipped.length === 0 ? commit.key : null;
+    const isHeld = this.receiver.receive({ ...commit, key });
+    if (isHeld && key) void this.journal.confirm(key);
+    // A new project's room has still to be joined.
+    if (!isHeld || commit.previous === 0) void this.refresh();
+  }
+
+  private hearTab(message: TabMessage): void {
+    if (message.type === 'commit') this.hear(message.commit);
+    // That tab may close before it has sent what it queued.
+    if (message.type === 'queue')
+      void this.journal.load(message.changedIds).then(() => this.runShortly());
+  }
+
+  private runShortly(): void {
+    if (this.stopping.signal.aborted) return;
+    this.sendTimer ??= setTimeout(() => {
+      this.sendTimer = undefined;
+      void this.run();
+    }, UNHURRIED_MS);
+  }
+
+  private run(): Promise<void> {
+    this.isWanted = true;
+    this.running ??= this.runWhileWanted();
+    return this.running;
+  }
+
+  private async runWhileWanted(): Promise<void> {
+    await this.journal.save();
+    while (this.isWanted && !this.stopping.signal.aborted) {
+      this.isWanted = false;
+      await this.sender.compact();
+      if (!this.retryTimer) await this.exchange();
+    }
+    this.running = undefined;
+  }
+
+  private async exchange(): Promise<void> {
+    const slow = setTimeout(() => {
+      if (this.parts.cache.store.getState().status.connection === 'online') this.report('slow');
+    }, SLOW_MS);
+    try {
+      if (this.isStale) {
+        this.isStale = false;
+        await this.receiver.catchUp();
+        if (this.failures > 0) this.report('slow');
+        if (!this.stopping.signal.aborted) this.connection.revive();
+      }
+      await this.sender.drain();
+      this.failures = 0;
+      this.report('online');
+    } catch {
+      this.report('offline');
+      // If the network changed during the attempt, the next one need not wait.
+      if (!this.isStale) this.beginBackoff();
+      this.isStale = true;
+    } finally {
+      clearTimeout(slow);
+    }
+  }
+
+  private beginBackoff(): void {
+    if (this.stopping.signal.aborted) return;
+    const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
+    this.retryTimer = setTimeout(() => void this.refresh(), ceiling * (0.5 + Math.random() / 2));
+  }
+
+  private endBackoff(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+  }
+
+  private report(connection: Connection): void {
+    if (!this.stopping.signal.aborted)
+      this.parts.cache.store.dispatch(connectionChanged(connection));
+  }
+}

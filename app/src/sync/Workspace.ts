@@ -1,0 +1,157 @@
+import { Refusal, type Operation, type SignedIn, type Tokens, type User } from '@corkloom/core';
+import { ApiClient } from '../api/ApiClient';
+import type { Backend } from '../api/backend';
+import type { SyncDevice, Unsubscribe } from '../device/device';
+import { createStore, type AppStore, type PersistedStore } from '../store/createStore';
+import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
+import { Shelf } from '../store/Shelf';
+import { storageFaultChanged } from '../store/statusSlice';
+import { queuePrefix } from './Journal';
+import type { WriteOptions, WriteResult } from './Outbox';
+import { Sync } from './Sync';
+import type { TabMessage } from './tabMessage';
+
+const SIGN_OUT_TIMEOUT_MS = 4_000;
+
+/** The app without its screens: the store, the session and sync. */
+export class Workspace {
+  readonly store: AppStore;
+  readonly api: ApiClient;
+  /** Resolves when what the device holds has been read. */
+  readonly ready: Promise<void>;
+  private readonly shelf: Shelf;
+  private readonly cache: PersistedStore;
+  private readonly subscriptions: Unsubscribe[];
+  private sync?: Sync;
+
+  constructor(
+    private readonly backend: Backend,
+    private readonly device: SyncDevice,
+  ) {
+    this.shelf = new Shelf(device.storage);
+    this.cache = createStore(this.shelf);
+    this.store = this.cache.store;
+    this.api = new ApiClient(backend.http, device, () => {
+      void this.stopSync();
+      this.store.dispatch(sessionExpired());
+    });
+    this.ready = this.cache.rehydrated.then(async () => {
+      const { user, expired } = this.store.getState().session;
+      if (user && !expired) await this.startSync(user);
+    });
+    this.subscriptions = [
+      device.lifecycle.onLeave(() => void this.flush()),
+      device.tabs.listen(message => void this.hearTab(message as TabMessage)),
+    ];
+  }
+
+  /** Accepts an edit into the queue and shows it at once, or refuses it and changes nothing. */
+  write(projectId: string, operations: Operation[], options?: WriteOptions): WriteResult {
+    return (
+      this.sync?.outbox.write(projectId, operations, options) ?? {
+        ok: false,
+        refusal: new Refusal('unauthorized', 'Nobody is signed in.'),
+      }
+    );
+  }
+
+  retry(groupId: string): void {
+    this.sync?.outbox.retry(groupId);
+  }
+
+  discard(groupId: string): void {
+    this.sync?.outbox.discard(groupId);
+  }
+
+  /** Fetches and sends now. Resolves when that has been tried. */
+  async refresh(): Promise<void> {
+    await this.sync?.refresh();
+  }
+
+  /** Names the project on screen, which is fetched before the others. */
+  attendTo(projectId: string | undefined): void {
+    if (this.sync) this.sync.receiver.openProjectId = projectId;
+  }
+
+  async signIn(route: 'signin' | 'signup' | 'reset', data: object): Promise<void> {
+    const { user, ...tokens } = await this.api.anonymous<SignedIn>({
+      method: 'POST',
+      url: `/auth/${route}`,
+      data,
+    });
+    await this.stopSync();
+    await this.keepTokens(tokens);
+    await this.enter(user);
+    await this.cache.flush();
+    this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
+  }
+
+  /** Clears the account from the device, unsent writes included. The screen asks first. */
+  async signOut(): Promise<void> {
+    const { user } = this.store.getState().session;
+    if (!user) return;
+    await this.stopSync();
+    // Without a network the device forgets the tokens all the same, and the session runs out unused.
+    await this.api
+      .request({ method: 'DELETE', url: '/auth/session', timeout: SIGN_OUT_TIMEOUT_MS })
+      .catch(() => undefined);
+    await this.keepTokens(null);
+    this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
+    await this.forget([queuePrefix(user.id)]);
+  }
+
+  async flush(): Promise<void> {
+    await Promise.all([this.sync?.journal.save(), this.cache.flush()]);
+  }
+
+  async close(): Promise<void> {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+    await this.stopSync();
+    await this.cache.flush();
+  }
+
+  private async hearTab(message: TabMessage): Promise<void> {
+    if (message.type !== 'session') return;
+    await this.ready;
+    await this.stopSync();
+    this.api.switchSession(null);
+    if (message.user) await this.enter(message.user);
+    else this.store.dispatch(accountForgotten());
+  }
+
+  private async enter(user: User): Promise<void> {
+    // Another account's records go. Its queue stays in storage for when it signs in again.
+    if (this.store.getState().session.user?.id !== user.id) await this.forget([]);
+    this.store.dispatch(signedIn(user));
+    await this.startSync(user);
+  }
+
+  private async forget(morePrefixes: string[]): Promise<void> {
+    this.store.dispatch(accountForgotten());
+    await this.cache.flush();
+    await this.shelf.clear(['records/', 'views/', ...morePrefixes]).catch(this.reportWriteFault);
+  }
+
+  private async keepTokens(tokens: Tokens | null): Promise<void> {
+    this.api.switchSession(tokens);
+    await this.device.secrets.write(tokens).catch(this.reportWriteFault);
+  }
+
+  private readonly reportWriteFault = (): void => {
+    this.store.dispatch(storageFaultChanged('write'));
+  };
+
+  private async startSync(user: User): Promise<void> {
+    const { cache, shelf, api, device } = this;
+    const sync = new Sync(user.id, { cache, shelf, api, device, realtime: this.backend.realtime });
+    this.sync = sync;
+    await sync.journal.load();
+    void sync.refresh();
+  }
+
+  private async stopSync(): Promise<void> {
+    const { sync } = this;
+    this.sync = undefined;
+    await sync?.stop();
+  }
+}

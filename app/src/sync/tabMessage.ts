@@ -1,0 +1,7 @@
+import type { Commit, User } from '@corkloom/core';
+
+/** What one browser tab tells the others. */
+export type TabMessage =
+  | { type: 'queue'; changedIds: string[] }
+  | { type: 'commit'; commit: Commit }
+  | { type: 'session'; user: User | null };
