@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePrompts } from '../components/Prompts';
+import { useServices } from '../services';
+
+/** Asks first, and says so when changes that the server never got would go. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation('account');
+  const { workspace } = useServices();
+  const { confirm } = usePrompts();
+  const navigation = useNavigation();
+  return async () => {
+    const count = workspace.store.getState().queue.length;
+    const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
+    if (
+      !(await confirm({
+        title: t('signOut.title'),
+        message,
+        action: t('signOut.action'),
+        destructive: true,
+      }))
+    )
+      return;
+    navigation.navigate('Projects', undefined, { pop: true });
+    await workspace.signOut();
+  };
+}

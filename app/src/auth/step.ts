@@ -1,0 +1,11 @@
+export type CodePurpose = 'signup' | 'reset';
+
+export type SignInStep =
+  | { form: 'password'; email: string }
+  | { form: 'codeRequest'; email: string; purpose: CodePurpose }
+  | { form: 'proof'; email: string; purpose: CodePurpose };
+
+export interface StepProps {
+  email: string;
+  onStep: (step: SignInStep) => void;
+}

@@ -1,0 +1,103 @@
+import {
+  ArrowRouter,
+  boundsOf,
+  inflate,
+  overlaps,
+  routeScene,
+  Scene,
+  strokeShape,
+  type Rect,
+  type Routes,
+  type Tables,
+} from '@corkloom/core';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { DirectionView } from '../../components/DirectionView';
+import { makeStyles } from '../../theme/theme';
+import { useEditor } from '../context';
+import { SceneLayers } from '../stage/SceneLayers';
+import { Stage } from '../stage/Stage';
+import { capture, LONGEST_PICTURE_SIDE } from './capture';
+
+const MARGIN = 32;
+/** For pictures in cards to appear. */
+const SETTLE_MS = 500;
+
+/** The whole canvas, or one section with what is in it, unfolded. */
+function pictureOf(
+  whole: Scene,
+  sectionId: string | null,
+): { scene: Scene; routes: Routes; area: Rect } {
+  const section = whole.section(sectionId);
+  let { tables } = whole;
+  if (section) {
+    const only = <T extends { id: string }>(
+      table: Record<string, T>,
+      keep: (record: T) => boolean,
+    ): Record<string, T> =>
+      Object.fromEntries(Object.entries(table).filter(([, record]) => keep(record)));
+    const ids = new Set(whole.withContents([section.id]).map(({ id }) => id));
+    const strokes = only(tables.strokes, stroke =>
+      overlaps(strokeShape(stroke).bounds, section.extent),
+    );
+    tables = {
+      ...tables,
+      strokes,
+      cards: only(tables.cards, ({ id }) => ids.has(id)),
+      sections: only(tables.sections, ({ id }) => ids.has(id)),
+    } satisfies Tables;
+  }
+  const scene = new Scene(tables);
+  const routes = routeScene(new ArrowRouter(), scene);
+  const parts = [
+    scene.bounds() ?? { x: 0, y: 0, w: 0, h: 0 },
+    ...[...routes.values()].map(({ bounds }) => bounds),
+  ];
+  return { scene, routes, area: inflate(boundsOf(parts) as Rect, MARGIN) };
+}
+
+/** Mounts the canvas's real views where nobody sees them, and captures them once. */
+export function Snapshot({
+  sectionId,
+  onCapture,
+}: {
+  sectionId: string | null;
+  onCapture: (png: Promise<string>) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const editor = useEditor();
+  const [picture] = useState(() => pictureOf(editor.scene, sectionId));
+  const { area } = picture;
+  const zoom = Math.min(1, LONGEST_PICTURE_SIDE / Math.max(area.w, area.h));
+  const view = useSharedValue({ x: -area.x * zoom, y: -area.y * zoom, zoom });
+  const sheet = useRef<View>(null);
+  const take = useEffectEvent(() => sheet.current && onCapture(capture(sheet.current)));
+
+  useEffect(() => {
+    const timer = setTimeout(take, SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <DirectionView aria-hidden direction="ltr" style={styles.beneath}>
+      <View
+        ref={sheet}
+        collapsable={false}
+        style={[
+          styles.sheet,
+          { width: Math.ceil(area.w * zoom), height: Math.ceil(area.h * zoom) },
+        ]}
+      >
+        <Stage view={view} extent={area} isPanning={false}>
+          <SceneLayers {...picture} detail={1} />
+        </Stage>
+      </View>
+    </DirectionView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  beneath: { position: 'absolute', top: 0, left: 0, zIndex: -1, pointerEvents: 'none' },
+  sheet: { overflow: 'hidden', backgroundColor: colors.page },
+}));

@@ -1,0 +1,73 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  Text,
+  type StyleProp,
+  type TextProps,
+  type TextStyle,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { DirectionView } from '../../components/DirectionView';
+import { DirectionContext, directionOfText, useDirection } from '../../i18n/direction';
+import { FONTS } from '../../theme/fonts';
+import { makeStyles } from '../../theme/theme';
+import { onPressStart, useCardHost } from './cardHost';
+
+/** The style of a card's ordinary text. */
+export function useCardTextStyle(): TextStyle {
+  return useStyles().text;
+}
+
+/** Text in a card. It ignores the system's text size, since the card's size is shared and the canvas zooms. */
+export function CardText({
+  isHint,
+  style,
+  ...props
+}: TextProps & { isHint?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text allowFontScaling={false} {...props} style={[styles.text, isHint && styles.hint, style]} />
+  );
+}
+
+/** Lays its children out in the direction of `text`, or of the interface when that has no letters. */
+export function FollowsText({ text, ...props }: ViewProps & { text: string }): ReactElement {
+  const direction = directionOfText(text, useDirection());
+  return (
+    <DirectionContext value={direction}>
+      <DirectionView {...props} direction={direction} />
+    </DirectionContext>
+  );
+}
+
+interface CardWordsProps extends PropsWithChildren {
+  /** Gives the direction. */
+  text: string;
+  /** Passed back to the view as `field` when a tap here starts editing. */
+  field?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Words that a tap edits. It is only as wide as they are, so a tap beside them just selects the card. */
+export function CardWords({ text, field, style, children }: CardWordsProps): ReactElement {
+  const styles = useStyles();
+  const host = useCardHost();
+  const direction = directionOfText(text, useDirection());
+  return (
+    <DirectionView
+      direction={direction}
+      style={[styles.words, styles[direction], style]}
+      {...onPressStart(() => host.claim({ by: 'words', field }))}
+    >
+      {children}
+    </DirectionView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  text: { fontFamily: FONTS.sans, fontSize: 14, lineHeight: 21, color: colors.text },
+  hint: { color: colors.greyText },
+  words: { maxWidth: '100%' },
+  ltr: { marginRight: 'auto' },
+  rtl: { marginLeft: 'auto' },
+}));

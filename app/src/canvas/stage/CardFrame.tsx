@@ -1,0 +1,83 @@
+import type { CardNode, Rect } from '@corkloom/core';
+import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { placedAt } from '../../theme/layout';
+import { makeStyles } from '../../theme/theme';
+import { CARD_VIEWS } from '../cards/views';
+import { useEditor } from '../context';
+import type { TypingSession } from '../editor/Typing';
+import { CardBody } from '../parts/CardBody';
+import { CardControl } from '../parts/CardControl';
+import { CardHostContext } from '../parts/cardHost';
+import { useCardLook } from '../parts/useCardLook';
+import { useCanvasHost } from './useCanvasHost';
+
+interface CardFrameProps {
+  node: CardNode;
+  /** In place of the node's own, during a gesture. */
+  rect?: Rect;
+  session?: TypingSession | null;
+  isSelected?: boolean;
+  isPending?: boolean;
+  isCarried?: boolean;
+}
+
+export const CardFrame = memo(function PlacedCard({
+  node,
+  rect = node.rect,
+  session,
+  isSelected = false,
+  isPending,
+  isCarried,
+}: CardFrameProps): ReactElement {
+  const styles = useStyles();
+  const { record } = node;
+  const frame = useRef<View>(null);
+  const host = useCanvasHost(frame, node.rect, isSelected);
+  // While it is edited a card shows all of its text, even where its stored height does not.
+  const place = session
+    ? { left: rect.x, top: rect.y, width: rect.w, minHeight: rect.h }
+    : placedAt(rect);
+  const hasShadow = isCarried && CARD_VIEWS[record.kind].frame !== 'bare';
+
+  return (
+    <View
+      ref={frame}
+      testID={`card-${node.id}`}
+      style={[styles.card, useCardLook(record), hasShadow && styles.carried, place]}
+    >
+      <CardHostContext value={host}>
+        <CardBody card={record} session={session} />
+        {(isPending || record.replaced.length > 0) && <Chips node={node} isPending={isPending} />}
+      </CardHostContext>
+    </View>
+  );
+});
+
+function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation(['canvas', 'sync']);
+  const { panel } = useEditor();
+  return (
+    <View style={styles.chips}>
+      {node.record.replaced.length > 0 && (
+        <CardControl
+          aria-label={t('replaced.chip')}
+          hitSlop={12}
+          onPress={() => panel.set({ name: 'replaced', cardId: node.id })}
+        >
+          <Badge color="peach" label={t('replaced.chip')} />
+        </CardControl>
+      )}
+      {isPending && <Badge label={t('sync:pending')} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ shadows }) => ({
+  card: { position: 'absolute', overflow: 'hidden' },
+  carried: { boxShadow: shadows.lifted },
+  chips: { position: 'absolute', right: 4, bottom: 4, flexDirection: 'row', gap: 4 },
+}));

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Dots } from '../../components/Dots';
+import type { View } from '../editor/Camera';
+
+const WORLD_SPACING = 24;
+const DRAWN_SPACING = 18;
+
+/** One sheet of dots, shifted and stretched. Every other dot drops out each time the zoom halves. */
+export const Grid = memo(function DotGrid({ view }: { view: SharedValue<View> }): ReactElement {
+  const following = useAnimatedStyle(() => {
+    const { x, y, zoom } = view.get();
+    const octaves = Math.log2((WORLD_SPACING * zoom) / DRAWN_SPACING);
+    const scale = 2 ** (octaves - Math.floor(octaves));
+    const step = DRAWN_SPACING * scale;
+    const left = x - step / 2;
+    const top = y - step / 2;
+    return {
+      transform: [
+        { translateX: left - Math.ceil(left / step) * step },
+        { translateY: top - Math.ceil(top / step) * step },
+        { scale },
+      ],
+    };
+  });
+  return (
+    <Animated.View style={[styles.grid, following]}>
+      <Dots spacing={DRAWN_SPACING} radius={0.75} />
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: -DRAWN_SPACING,
+    bottom: -DRAWN_SPACING,
+    transformOrigin: '0px 0px',
+    pointerEvents: 'none',
+    backfaceVisibility: 'hidden',
+  },
+});

@@ -1,0 +1,157 @@
+import {
+  overlaps,
+  strokeShape,
+  type Link,
+  type Rect,
+  type Routes,
+  type Scene,
+} from '@corkloom/core';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+import { useTheme } from '../../theme/theme';
+import type { TypingSession } from '../editor/Typing';
+import { useSummaryWording } from '../parts/useSummaryWording';
+import { ArrowLabel, hasLabel } from './ArrowLabel';
+import { ArrowLine, arrowWidth } from './ArrowLine';
+import { CardFrame } from './CardFrame';
+import { Ink } from './Ink';
+import { SectionFrame } from './SectionFrame';
+import { Silhouettes } from './Silhouettes';
+import { WorldSvg, WorldViews } from './Stage';
+
+interface SceneLayersProps {
+  scene: Scene;
+  routes: Routes;
+  area: Rect;
+  detail: number;
+  leftOut?: ReadonlySet<string>;
+  selection?: ReadonlySet<string>;
+  pendingIds?: ReadonlySet<string>;
+  session?: TypingSession | null;
+  /** What a gesture draws: among the sections, over the cards, and over the ink. */
+  slots?: { sections: ReactNode; cards: ReactNode; marks: ReactNode };
+}
+
+/** Below this, a card's text is under five pixels high and cannot be read. */
+const UNREADABLE_DETAIL = 0.3;
+/** Up to this many cards cost little to draw in full, however small they are. */
+const MOST_UNREADABLE_CARDS = 100;
+const NONE: ReadonlySet<string> = new Set();
+
+/** Everything at rest in an area: sections, then arrows, cards and ink. */
+export function SceneLayers({
+  scene,
+  routes,
+  area,
+  detail,
+  leftOut = NONE,
+  selection = NONE,
+  pendingIds = NONE,
+  session,
+  slots,
+}: SceneLayersProps): ReactElement {
+  const { colors } = useTheme();
+  const summaryOf = useSummaryWording(scene);
+
+  const { sections, cards, lines, strokes } = useMemo(() => {
+    const nodes = scene.within(area).filter(({ id }) => !leftOut.has(id));
+    return {
+      sections: nodes.filter(node => node.resource === 'sections'),
+      cards: nodes.filter(node => node.resource === 'cards'),
+      lines: [...scene.links.values()].flatMap(link => {
+        const route = routes.get(link.id);
+        return route && !leftOut.has(link.id) && overlaps(route.bounds, area)
+          ? { link, route }
+          : [];
+      }),
+      strokes: Object.values(scene.tables.strokes)
+        .filter(stroke => !leftOut.has(stroke.id) && overlaps(strokeShape(stroke).bounds, area))
+        .sort((a, b) => a.createdAt - b.createdAt),
+    };
+  }, [scene, routes, area, leftOut]);
+
+  const isFar = detail < UNREADABLE_DETAIL && cards.length > MOST_UNREADABLE_CARDS;
+  const farLines = useMemo(
+    () => (isFar ? lines.map(({ route }) => route.path).join('') : ''),
+    [isFar, lines],
+  );
+  const isLit = ({ id, from, to }: Link): boolean =>
+    selection.has(id) || (selection.size === 1 && (selection.has(from) || selection.has(to)));
+  const typedId = session?.place === 'canvas' ? session.id : undefined;
+  // The card with the caret lies on top, and stays mounted wherever the view goes.
+  const typedCard = scene.nodes.get(typedId ?? '');
+  const fullCards = isFar ? [] : cards;
+  const mountedCards =
+    typedCard?.resource === 'cards'
+      ? [...fullCards.filter(card => card !== typedCard), typedCard]
+      : fullCards;
+
+  return (
+    <>
+      <WorldViews>
+        {sections.map(node => (
+          <SectionFrame
+            key={node.id}
+            node={node}
+            detail={detail}
+            summary={isFar ? '' : summaryOf(node.id)}
+            isEditing={node.id === typedId}
+            isPending={pendingIds.has(node.id)}
+          />
+        ))}
+        {slots?.sections}
+      </WorldViews>
+      <WorldSvg>
+        {farLines !== '' && (
+          <Path
+            d={farLines}
+            fill="none"
+            stroke={colors.arrow}
+            strokeWidth={arrowWidth(detail) * 0.7}
+          />
+        )}
+        {lines.map(
+          ({ link, route }) =>
+            (!isFar || isLit(link)) && (
+              <ArrowLine
+                key={link.id}
+                route={route}
+                look={link}
+                detail={detail}
+                isHighlighted={isLit(link)}
+              />
+            ),
+        )}
+        {isFar && <Silhouettes nodes={cards} detail={detail} />}
+      </WorldSvg>
+      <WorldViews>
+        {mountedCards.map(node => (
+          <CardFrame
+            key={node.id}
+            node={node}
+            session={node.id === typedId ? session : undefined}
+            isSelected={selection.size === 1 && selection.has(node.id)}
+            isPending={pendingIds.has(node.id)}
+          />
+        ))}
+        {!isFar &&
+          lines
+            .filter(({ link }) => hasLabel(link) || link.id === typedId || pendingIds.has(link.id))
+            .map(({ link, route }) => (
+              <ArrowLabel
+                key={link.id}
+                link={link}
+                at={route.labelAt}
+                isEditing={link.id === typedId}
+                isPending={pendingIds.has(link.id)}
+              />
+            ))}
+        {slots?.cards}
+      </WorldViews>
+      <WorldSvg>
+        <Ink strokes={strokes} />
+        {slots?.marks}
+      </WorldSvg>
+    </>
+  );
+}

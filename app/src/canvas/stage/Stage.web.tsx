@@ -1,0 +1,49 @@
+import type { CSSProperties, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { placedAt } from '../../theme/layout';
+import type { StageProps } from './stageTypes';
+
+const OWN_LAYER = { willChange: 'transform' } as ViewStyle;
+const SVG_STYLE: CSSProperties = {
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  overflow: 'visible',
+  pointerEvents: 'none',
+};
+
+/**
+ * In a browser one element carries the camera. It is as large as its contents, which makes a pan ten
+ * times cheaper than with no size, and has a layer of its own only while panning, so text stays sharp.
+ */
+export function Stage({ view, extent, isPanning, children }: StageProps): ReactElement {
+  const following = useAnimatedStyle(() => {
+    const { x, y, zoom } = view.get();
+    return {
+      transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }, { scale: zoom }],
+    };
+  });
+  const origin = { transformOrigin: `${-extent.x}px ${-extent.y}px` };
+  return (
+    <Animated.View
+      style={[styles.placed, placedAt(extent), origin, isPanning && OWN_LAYER, following]}
+    >
+      <View style={[styles.placed, { left: -extent.x, top: -extent.y }]}>{children}</View>
+    </Animated.View>
+  );
+}
+
+export function WorldViews({ children }: PropsWithChildren): ReactNode {
+  return children;
+}
+
+export function WorldSvg({ children }: PropsWithChildren): ReactElement {
+  return (
+    <svg width={1} height={1} style={SVG_STYLE}>
+      {children}
+    </svg>
+  );
+}
+
+const styles = StyleSheet.create({ placed: { position: 'absolute' } });

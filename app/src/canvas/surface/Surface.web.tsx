@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DirectionView } from '../../components/DirectionView';
+import { usePointers } from '../context';
+import { listenToClipboard } from './web/listenToClipboard';
+import { listenToKeys } from './web/listenToKeys';
+import { listenToPointers } from './web/listenToPointers';
+import { listenToWheel } from './web/listenToWheel';
+
+// `clip`, unlike `hidden`, cannot be scrolled by the browser when a field near the edge takes the focus.
+const STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'clip',
+  contain: 'strict',
+  touchAction: 'none',
+  userSelect: 'none',
+  WebkitUserSelect: 'none',
+  WebkitTouchCallout: 'none',
+};
+
+/** In a browser the tools are fed by pointer events, which also tell of buttons, modifier keys and the wheel. */
+export function Surface({ children }: PropsWithChildren): ReactElement {
+  const { t } = useTranslation('canvas');
+  const pointers = usePointers();
+  const isFocused = useIsFocused();
+  const element = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    if (!element.current || !isFocused) return undefined;
+    const stop = new AbortController();
+    const input = { surface: element.current, pointers, signal: stop.signal };
+    for (const listen of [listenToPointers, listenToWheel, listenToKeys, listenToClipboard])
+      listen(input);
+    return () => stop.abort();
+  }, [pointers, isFocused]);
+
+  return (
+    <div
+      ref={element}
+      data-testid="canvas"
+      role="application"
+      aria-label={t('surface')}
+      tabIndex={0}
+      style={STYLE}
+    >
+      <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
+        {children}
+      </DirectionView>
+    </div>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToggleMenu } from '../navigation/menuContext';
+import { HEADER_HEIGHT, PAGE_MARGIN } from '../theme/layout';
+import { Fade } from './Fade';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  /** A top page opens the menu; a detail page goes back. */
+  leads?: 'menu' | 'back';
+  subtitle?: ReactNode;
+  /** Beside the menu or back circle. */
+  start?: ReactNode;
+  end?: ReactNode;
+}
+
+/** Floats over the top of a screen, and names the browser's tab. */
+export function Header({ title, leads = 'menu', subtitle, start, end }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const toggleMenu = useToggleMenu();
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
+      <Fade />
+      <View style={styles.side}>
+        {leads === 'menu' ? (
+          <IconButton look="floating" icon="menu" label={t('menu')} onPress={toggleMenu} />
+        ) : (
+          <IconButton
+            look="floating"
+            icon="chevron-left"
+            label={t('back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        {start}
+      </View>
+      <View style={styles.middle}>
+        <Text type="title" role="heading" numberOfLines={1} centred style={styles.title}>
+          {title}
+        </Text>
+        {subtitle}
+      </View>
+      <View style={[styles.side, styles.end]}>{end}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    zIndex: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: PAGE_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 48,
+    flexDirection: 'row',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  end: { justifyContent: 'flex-end' },
+  middle: { maxWidth: '50%', alignItems: 'center', pointerEvents: 'box-none' },
+  title: { maxWidth: '100%', pointerEvents: 'none' },
+});

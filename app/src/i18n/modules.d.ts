@@ -1,0 +1,2 @@
+declare module 'moment/locale/*';
+declare module 'moment/dist/locale/*';

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useDirection } from '../i18n/direction';
+import { NotSavedScreen } from '../screens/NotSavedScreen';
+import { ProjectScreen } from '../screens/ProjectScreen';
+import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { Shell } from '../screens/shell/Shell';
+import { UpgradeScreen } from '../screens/UpgradeScreen';
+import { useTheme } from '../theme/theme';
+import { LINKING, type Routes } from './routes';
+import { TopPage } from './TopPage';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { isDark, colors } = useTheme();
+  const theme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [isDark, colors]);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      direction={useDirection()}
+      documentTitle={{
+        formatter: options => [options?.title, t('appName')].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <Shell route={state.routes[state.index]}>{children}</Shell>
+        )}
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      >
+        <Stack.Group
+          screenOptions={{ animation: 'none', gestureEnabled: false }}
+          screenLayout={({ children }) => <TopPage>{children}</TopPage>}
+        >
+          <Stack.Screen name="Projects" component={ProjectsScreen} />
+          <Stack.Screen name="Project" component={ProjectScreen} />
+        </Stack.Group>
+        <Stack.Screen name="NotSaved" component={NotSavedScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

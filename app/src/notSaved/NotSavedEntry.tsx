@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { usePrompts } from '../components/Prompts';
+import { Text } from '../components/Text';
+import { useCopy } from '../hooks/useCopy';
+import { useMoment } from '../i18n/useMoment';
+import { useServices } from '../services';
+import type { QueuedWrite } from '../store/queueSlice';
+import { makeStyles } from '../theme/theme';
+import { wordsIn } from './wordsIn';
+
+/** A refused write and those that depend on it: why, what was typed, and what can be done. */
+export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation(['sync', 'common']);
+  const { workspace } = useServices();
+  const { confirm } = usePrompts();
+  const copy = useCopy();
+  const toMoment = useMoment();
+  const [first] = writes;
+  if (!first?.refusal) return null;
+
+  const { code, groupId } = first.refusal;
+  const words = wordsIn(writes);
+  const count = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id))).size;
+  const discard = async (): Promise<void> => {
+    const question = {
+      title: t('notSaved.discardTitle'),
+      message: t('notSaved.discardMessage'),
+      action: t('common:discard.action'),
+      destructive: true,
+    };
+    if (await confirm(question)) workspace.discard(groupId);
+  };
+
+  return (
+    <View role="group" aria-label={first.projectName} style={styles.entry}>
+      <View>
+        <Text type="heading">{first.projectName}</Text>
+        <Text
+          type="caption"
+          color="greyText"
+        >{`${t('notSaved.items', { count })} · ${toMoment(first.order).calendar()}`}</Text>
+      </View>
+      <View style={styles.row}>
+        <Icon name="alert-circle-outline" size={20} color="red" />
+        <Text type="small" color="red" style={styles.reason}>
+          {t(`reasons.${code}`, { defaultValue: t('reasons.invalid') })}
+        </Text>
+      </View>
+      {words !== '' && (
+        <Text type="small" selectable numberOfLines={6} style={styles.words}>
+          {words}
+        </Text>
+      )}
+      <View style={[styles.row, styles.buttons]}>
+        <Button label={t('common:retry')} onPress={() => workspace.retry(groupId)} />
+        {words !== '' && (
+          <Button look="well" label={t('common:copy')} onPress={() => copy(words)} />
+        )}
+        <Button look="danger" label={t('common:discard.action')} onPress={() => void discard()} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  entry: {
+    gap: 12,
+    padding: 16,
+    borderRadius: 24,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  row: { flexDirection: 'row', gap: 8 },
+  buttons: { flexWrap: 'wrap' },
+  reason: { flex: 1 },
+  words: { paddingStart: 12, borderStartWidth: 3, borderColor: colors.line },
+}));

@@ -1,0 +1,5 @@
+import { backendAt } from '../src/api/backend';
+import { createWebDevice } from '../src/device/web/webDevice';
+import { mountApp } from './mountApp';
+
+mountApp({ backend: backendAt(location.origin), device: createWebDevice() });

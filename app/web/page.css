@@ -1,0 +1,38 @@
+html {
+  color-scheme: light dark;
+  background: Canvas;
+  -webkit-font-smoothing: antialiased;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  /* A swipe on the canvas must not become the browser's Back or reload. */
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+:focus-visible {
+  outline: 2px solid #3b82f6;
+  outline-offset: -2px;
+}
+
+/* Fields draw their own ring, and containers take focus only to pass keys on. */
+:is(input, textarea, [tabindex='-1'], [role='application'], [role='dialog']):focus-visible {
+  outline: none;
+}
+
+/* Each card clips its contents, and would otherwise give a finger's drag back to the browser. */
+[role='application'] * {
+  touch-action: none !important;
+}
