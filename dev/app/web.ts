@@ -1,0 +1,11 @@
+import { backendAt } from '@corkloom/app';
+import { createWebDevice } from '@corkloom/app/src/device/web/webDevice';
+import { mountApp } from '@corkloom/app/web/mountApp';
+import { createLocalBilling } from './localBilling';
+
+const device = createWebDevice();
+mountApp({
+  backend: backendAt(location.origin),
+  device,
+  billing: createLocalBilling(device.storage),
+});

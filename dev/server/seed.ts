@@ -1,0 +1,83 @@
+import type { PlanName, Project, SignedIn } from '@corkloom/core';
+import { DATABASE, schema, setPlan, type createServer, type Database } from '@corkloom/server';
+import axios, { type AxiosInstance } from 'axios';
+import { eq } from 'drizzle-orm';
+import { cafeRebrand, orchardWedding } from './samplePlans';
+import type { TerminalMailer } from './TerminalMailer';
+
+interface Login {
+  email: string;
+  displayName: string;
+  plan: PlanName;
+  role: string;
+}
+
+export const PASSWORD = 'corkloom-dev';
+export const LOGINS = {
+  free: {
+    email: 'free@corkloom.test',
+    displayName: 'Sam Okafor',
+    plan: 'free',
+    role: 'Free owner',
+  },
+  pro: {
+    email: 'pro@corkloom.test',
+    displayName: 'Maya Lindqvist',
+    plan: 'pro',
+    role: 'Pro owner, with sample plans',
+  },
+  collaborator: {
+    email: 'collaborator@corkloom.test',
+    displayName: 'Ines Duarte',
+    plan: 'free',
+    role: 'Collaborator',
+  },
+} satisfies Record<string, Login>;
+
+/** Fills a new development database through the API, as people would. */
+export async function seed(
+  server: Awaited<ReturnType<typeof createServer>>,
+  mailer: TerminalMailer,
+): Promise<void> {
+  const database = server.get<Database>(DATABASE);
+  if (await database.$count(schema.users, eq(schema.users.email, LOGINS.free.email))) return;
+  const connection = { baseURL: `${await server.getUrl()}/api`, proxy: false } as const;
+
+  async function signUp({
+    email,
+    displayName,
+    plan,
+  }: Login): Promise<{ id: string; api: AxiosInstance }> {
+    const [mail] = await Promise.all([
+      mailer.next(email),
+      axios.post('/auth/code', { email }, connection),
+    ]);
+    const code = /\d{6}/.exec(mail.text)?.[0];
+    const { data } = await axios.post<SignedIn>(
+      '/auth/signup',
+      { email, code, displayName, password: PASSWORD },
+      connection,
+    );
+    await setPlan(database, email, plan);
+    return {
+      id: data.user.id,
+      api: axios.create({ ...connection, headers: { Authorization: `Bearer ${data.token}` } }),
+    };
+  }
+
+  await signUp(LOGINS.free);
+  const collaborator = await signUp(LOGINS.collaborator);
+  const { api } = await signUp(LOGINS.pro);
+  const samples = [
+    { name: 'Café rebrand', operations: cafeRebrand(), memberIds: [] },
+    { name: 'Orchard wedding', operations: orchardWedding(), memberIds: [collaborator.id] },
+  ];
+  for (const { name, operations, memberIds } of samples) {
+    const { data: project } = await api.post<Project>('/projects', { name });
+    await api.post(`/projects/${project.id}/batch`, { operations });
+    await database
+      .update(schema.projects)
+      .set({ memberIds })
+      .where(eq(schema.projects.id, project.id));
+  }
+}
