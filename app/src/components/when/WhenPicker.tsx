@@ -1,0 +1,78 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useTheme } from '../../theme/theme';
+import { Button } from '../Button';
+import { Popover, useAnchored } from '../Popover';
+import { Touchable } from '../Touchable';
+import type { WhenPickerProps } from './when';
+
+const STORED_AS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
+/** Android has a dialog of its own. On iOS the picker is a view, which a popover holds. */
+export function WhenPicker({
+  mode,
+  label,
+  value,
+  wording,
+  onChange,
+  children,
+}: WhenPickerProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { isDark } = useTheme();
+  const { trigger, popover } = useAnchored();
+  const [picked, setPicked] = useState(() => new Date());
+  const save = (date: Date): void => onChange(moment(date).format(STORED_AS[mode]));
+
+  const open = (): void => {
+    const current = value ? moment(value, STORED_AS[mode]).toDate() : new Date();
+    Keyboard.dismiss();
+    if (Platform.OS === 'android')
+      return DateTimePickerAndroid.open({
+        mode,
+        value: current,
+        onValueChange: (_event, date) => save(date),
+      });
+    setPicked(current);
+    trigger.onPress();
+  };
+
+  return (
+    <>
+      <Touchable
+        {...trigger}
+        feedback="fade"
+        aria-label={label}
+        aria-valuetext={wording}
+        onPress={open}
+      >
+        {children}
+      </Touchable>
+      {popover && (
+        <Popover {...popover} label={label}>
+          <DateTimePicker
+            mode={mode}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={i18n.language}
+            themeVariant={isDark ? 'dark' : 'light'}
+            value={picked}
+            onValueChange={(_event, date) => {
+              setPicked(date);
+              save(date);
+            }}
+          />
+          {/* The picker reports only changes, so this is how the day that it opened on is chosen. */}
+          <Button
+            label={t('done')}
+            onPress={() => {
+              if (!value) save(picked);
+              popover.onClose();
+            }}
+          />
+        </Popover>
+      )}
+    </>
+  );
+}
