@@ -1,11 +1,37 @@
 import type { z } from 'zod';
+import { checklist } from './checklist';
+import { colorSwatch } from './colorSwatch';
+import { counter } from './counter';
+import { date } from './date';
 import type { CardKind } from './definition';
 import { file } from './file';
+import { heading } from './heading';
 import { image } from './image';
 import { link } from './link';
+import { map } from './map';
 import { note } from './note';
+import { quote } from './quote';
+import { table } from './table';
+import { text } from './text';
+import { timer } from './timer';
 
-export const CARD_KINDS = { note, image, link, file };
+/** In the order that the picker shows them. */
+export const CARD_KINDS = {
+  note,
+  checklist,
+  heading,
+  text,
+  image,
+  file,
+  link,
+  table,
+  date,
+  timer,
+  counter,
+  map,
+  quote,
+  colorSwatch,
+};
 
 export type CardKindName = keyof typeof CARD_KINDS;
 export const CARD_KIND_NAMES = Object.keys(CARD_KINDS) as CardKindName[];

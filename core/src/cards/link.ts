@@ -1,15 +1,24 @@
 import { z } from 'zod';
-import { CAPS } from '../caps';
-import { textField } from '../records/fields';
+import { escapeMarkdown } from '../markdown';
 import { defineCardKind } from './definition';
+import { parseAddress } from './typed/address';
+import { joined, labelled, lineField, proseField } from './wording';
 
 export const link = defineCardKind({
-  schema: z.strictObject({
-    url: textField(CAPS.textLength).default(''),
-    title: textField(CAPS.lineLength).default(''),
+  /** The address is kept as it was typed. */
+  schema: z.strictObject({ url: proseField, title: lineField }),
+  size: { w: 240, h: 64 },
+  toText: ({ title, url }) => joined([title, url]),
+  toMarkdown({ title, url }) {
+    const href = parseAddress(url)?.href;
+    if (!href) return labelled(title, escapeMarkdown(url));
+    return title.trim()
+      ? `[${escapeMarkdown(title)}](${href.replace(/[\\()]/g, '\\$&')})`
+      : `<${href}>`;
+  },
+  // Other tools need the scheme that people leave out.
+  toNode: ({ url }) => ({
+    type: 'link',
+    url: /^https?:/.test(url) ? url : (parseAddress(url)?.href ?? url),
   }),
-  size: { w: 240, h: 72 },
-  toText: ({ title, url }) => [title, url].filter(Boolean).join('\n'),
-  toMarkdown: ({ title, url }) => (title ? `[${title}](${url})` : url),
-  toNode: ({ url }) => ({ type: 'link', url }),
 });

@@ -22,6 +22,8 @@ export interface CardInputProps extends TextInputProps {
   hasCaret?: boolean;
   /** Makes Enter call this in place of starting a new line. It never fires during IME composition. */
   onEnter?: () => void;
+  /** What other keys do in place of their usual work, by names such as "Shift+Tab" and "Alt+ArrowUp". */
+  onKeys?: Partial<Record<string, () => void>>;
   boxStyle?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function CardInput({
   value,
   hasCaret,
   onEnter,
+  onKeys,
   boxStyle,
   style,
   placeholder,
@@ -53,18 +56,23 @@ export function CardInput({
     if (upToCaret.current) host.revealCaret(upToCaret.current);
   }, [host, caret, value]);
 
-  const submitting = Platform.select<TextInputProps>({
+  const keys = Platform.select<TextInputProps>({
     web: {
       onKeyPress: event => {
-        const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
+        const { key, altKey, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
         // Safari reports the Enter that ends a composition only by this key code.
-        if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229)
-          return props.onKeyPress?.(event);
+        if (isComposing || keyCode === 229) return;
+        const chord = [altKey && 'Alt', shiftKey && 'Shift', key].filter(Boolean).join('+');
+        const action = chord === 'Enter' ? onEnter : onKeys?.[chord];
+        if (!action) return;
         event.preventDefault();
-        onEnter?.();
+        action();
       },
     },
-    default: { submitBehavior: 'submit', onSubmitEditing: onEnter },
+    default: {
+      onKeyPress: ({ nativeEvent }) => onKeys?.[nativeEvent.key]?.(),
+      ...(onEnter && { submitBehavior: 'submit', onSubmitEditing: () => onEnter() }),
+    },
   });
 
   return (
@@ -93,7 +101,7 @@ export function CardInput({
         placeholder={placeholder}
         placeholderTextColor={colors.greyText}
         {...props}
-        {...(onEnter && submitting)}
+        {...keys}
         style={[textStyle, styles.input]}
         onSelectionChange={({ nativeEvent }) =>
           setCaret(now => (now === null ? null : nativeEvent.selection.end))
