@@ -2,6 +2,8 @@ import {
   Edit,
   EMPTY_TABLES,
   Scene,
+  type CardContent,
+  type CardKindName,
   type NodeKey,
   type Operation,
   type PaletteName,
@@ -18,37 +20,152 @@ class Plan extends Edit {
     return this.add('sections', { x, y, w, h }, { title, color }, null);
   }
 
-  note(section: NodeKey | null, [x, y, w, h]: Place, text: string, color?: PaletteName): NodeKey {
-    return this.add(
-      'cards',
-      { x, y, w, h },
-      { kind: 'note', content: { text }, color },
-      section?.id ?? null,
-    );
+  card(
+    section: NodeKey | null,
+    [x, y, w, h]: Place,
+    kind: CardKindName,
+    content: object,
+    color?: PaletteName,
+  ): NodeKey {
+    return this.add('cards', { x, y, w, h }, { kind, content, color }, section?.id ?? null);
+  }
+
+  note(section: NodeKey | null, place: Place, text: string, color?: PaletteName): NodeKey {
+    return this.card(section, place, 'note', { text }, color);
+  }
+
+  checklist(
+    section: NodeKey,
+    place: Place,
+    title: string,
+    done: string[],
+    open: string[],
+  ): NodeKey {
+    const items = [...done, ...open].map(text => ({ text, done: done.includes(text) }));
+    return this.card(section, place, 'checklist', { title, items });
+  }
+
+  table(section: NodeKey, place: Place, pairs: [string, string][]): NodeKey {
+    return this.card(section, place, 'table', {
+      rows: pairs.map(([c1, c2]) => ({ cells: { c1, c2 } })),
+    });
+  }
+
+  /** A pen stroke through the points that `at` gives from 0 to 1. */
+  ink(color: PaletteName, at: (share: number) => [number, number]): void {
+    const points = Array.from({ length: 33 }, (_, step) => at(step / 32));
+    this.create('strokes', { points, color, width: 3 });
   }
 }
 
-export function orchardWedding(): Operation[] {
+/** The first Saturday from 12 June on, and a deposit that is still to come, whenever the plan is made. */
+function weddingDates(): { heading: string; deposit: string; replies: string } {
+  const today = new Date();
+  const year = today.getFullYear() + Number(today > new Date(today.getFullYear(), 1, 14));
+  const day = 18 - new Date(year, 5, 12).getDay();
+  return { heading: `Saturday ${day} June`, deposit: `${year}-02-14`, replies: `${year}-04-30` };
+}
+
+interface WeddingFiles {
+  image: Partial<CardContent<'image'>>;
+  file: Partial<CardContent<'file'>>;
+}
+
+const NAMES_ONLY: WeddingFiles = {
+  image: { name: 'South lawn.jpg' },
+  file: { name: 'Table plan.pdf' },
+};
+
+export function orchardWedding({ image, file }: WeddingFiles = NAMES_ONLY): Operation[] {
   const plan = new Plan();
+  const dates = weddingDates();
+  plan.card(null, [-2, -8, 300, 46], 'heading', { text: dates.heading });
+  plan.ink('peach', share => [130 + 104 * share, 40 - 4 * Math.sin(share * 2.6)]);
+
   const venue = plan.section('Venue', 'sky', [0, 56, 456, 392]);
-  const lawn = plan.note(venue, [16, 104, 200, 110], 'Ceremony on the south lawn at six');
-  const sign = plan.note(
+  const lawn = plan.card(venue, [16, 104, 200, 152], 'image', {
+    caption: 'South lawn at six',
+    ...image,
+  });
+  const sign = plan.checklist(
     venue,
     [256, 114, 184, 158],
-    'Before we sign: rain plan, and parking for 60',
+    'Before we sign',
+    ['Site visit', 'Power for band'],
+    ['Rain plan', 'Parking for 60'],
   );
-  const gate = plan.note(venue, [16, 296, 200, 136], 'Guests arrive by the orchard gate');
-  const deposit = plan.note(venue, [256, 332, 184, 100], 'Deposit due 14 February');
-  const food = plan.section('Food and drink', 'mint', [580, 0, 480, 316]);
-  const caterers = plan.note(food, [596, 48, 210, 124], 'Compare three caterers');
-  const tasting = plan.note(food, [858, 48, 186, 124], 'Tasting, with a vegan main');
+  const gate = plan.card(venue, [16, 296, 200, 136], 'map', {
+    label: 'Orchard gate',
+    pin: [51.1789, -1.8262],
+  });
+  const deposit = plan.card(venue, [256, 356, 184, 76], 'date', {
+    label: 'Deposit',
+    date: dates.deposit,
+  });
+
+  const food = plan.section('Food and drink', 'mint', [580, 0, 480, 318]);
+  const caterers = plan.table(
+    food,
+    [596, 48, 210, 125],
+    [
+      ['Caterer', 'Per head'],
+      ['Field Kitchen', '£48'],
+      ['Olive & Rye', '£55'],
+      ['Smokehouse', '£41'],
+    ],
+  );
+  const tasting = plan.checklist(
+    food,
+    [858, 48, 186, 129],
+    'Tasting',
+    ['Book a date'],
+    ['Vegan main', 'Wine pairing'],
+  );
+  plan.card(food, [596, 220, 210, 82], 'counter', { label: 'Vegetarian plates', count: 18 });
+  const speeches = plan.card(food, [858, 220, 186, 82], 'timer', {
+    label: 'Speeches',
+    seconds: 720,
+  });
+
   const look = plan.section('Look and feel', 'lilac', [580, 396, 480, 272]);
-  const brief = plan.note(look, [596, 444, 250, 100], 'Like a long family lunch, not a ceremony.');
-  plan.note(look, [596, 560, 250, 92], 'Apple blossom if it lasts, otherwise sweet peas.', 'amber');
+  const brief = plan.card(look, [596, 444, 250, 100], 'quote', {
+    text: 'Like a long family lunch,\nnot a ceremony.',
+    source: 'First meeting',
+  });
+  plan.note(
+    look,
+    [596, 560, 250, 92],
+    '**Flowers**\nApple blossom if it lasts,\notherwise sweet peas.',
+    'amber',
+  );
+  plan.card(look, [862, 444, 182, 128], 'colorSwatch', { name: 'Sage', hex: '#8a9a7b' });
+  plan.card(look, [862, 588, 182, 64], 'file', file);
+
+  const guests = plan.section('Guests', 'amber', [0, 528, 456, 140]);
+  const form = plan.card(guests, [16, 576, 200, 76], 'link', {
+    title: 'Reply form',
+    url: 'https://example.com/anna-and-tom',
+  });
+  const replies = plan.card(guests, [256, 576, 184, 76], 'date', {
+    label: 'Replies due',
+    date: dates.replies,
+  });
+  plan.card(null, [716, 340, 220, 32], 'text', { text: 'Keep it all under £14,000' }, 'rose');
+  plan.ink('rose', share => {
+    const [angle, spread] = [3.6 + share * 6.7, 1 + share * 0.12];
+    return [
+      812 + 118 * spread * Math.cos(angle),
+      357 + 21 * spread * Math.sin(angle) - 3 * Math.cos(angle),
+    ];
+  });
+
   plan.connect(lawn, gate, {});
   plan.connect(sign, caterers, { label: 'then book' });
   plan.connect(caterers, tasting, {});
+  plan.connect(tasting, speeches, {});
   plan.connect(deposit, brief, { route: 'elbow' });
+  plan.connect(venue, guests, { label: 'once signed', dash: true });
+  plan.connect(form, replies, {});
   return plan.operations();
 }
 
