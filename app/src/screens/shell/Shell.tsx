@@ -1,5 +1,6 @@
 import type { Route } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { LimitWatcher } from '../../account/LimitWatcher';
@@ -14,6 +15,7 @@ import { makeStyles } from '../../theme/theme';
 import { Sidebar } from './Sidebar';
 
 const LEAST_PAGE_SHOWN = 56;
+const CLOSING_MS = 320;
 
 /** The drawer behind the page on a phone, and the sidebar beside it on a wide screen. */
 export function Shell({
@@ -21,19 +23,27 @@ export function Shell({
   children,
 }: PropsWithChildren<{ route?: Route<string> }>): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const { workspace, device } = useServices();
   const { hasSidebar } = useLayoutClass();
   const width = Math.min(SIDEBAR_WIDTH, useWindowDimensions().width - LEAST_PAGE_SHOWN);
   const sidebarOpen = useAppSelector(state => state.preferences.sidebarOpen);
-  const [drawer, setDrawer] = useState<'open' | 'closing' | 'closed'>('closed');
+  const [drawer, setDrawer] = useState<'open' | 'dragged' | 'closing' | 'closed'>('closed');
   const isShown = hasSidebar ? sidebarOpen : drawer !== 'closed';
 
-  const close = useCallback(() => setDrawer(now => (now === 'open' ? 'closing' : now)), []);
+  const close = useCallback(() => setDrawer(now => (now === 'closed' ? now : 'closing')), []);
   const toggle = useCallback(() => {
     device.haptics.play('drop');
     if (hasSidebar) workspace.store.dispatch(preferred({ sidebarOpen: !sidebarOpen }));
     else setDrawer('open');
   }, [device, workspace, hasSidebar, sidebarOpen]);
+
+  // Once the page covers the menu it is taken out, so that neither Tab nor a screen reader finds it.
+  useEffect(() => {
+    if (drawer !== 'closing') return undefined;
+    const timer = setTimeout(() => setDrawer('closed'), CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [drawer]);
 
   return (
     <ToggleMenuContext value={toggle}>
@@ -41,8 +51,7 @@ export function Shell({
         open={drawer === 'open'}
         onOpen={() => setDrawer('open')}
         onClose={close}
-        onGestureStart={() => setDrawer(now => (now === 'closed' ? 'closing' : now))}
-        onTransitionEnd={isClosing => isClosing && setDrawer('closed')}
+        onGestureStart={() => setDrawer(now => (now === 'open' ? now : 'dragged'))}
         direction={useDirection()}
         drawerType={hasSidebar ? 'permanent' : 'back'}
         // The edge belongs to a project's own gestures, and on Android to the system's Back.
@@ -50,6 +59,7 @@ export function Shell({
         swipeEdgeWidth={40}
         style={styles.shell}
         drawerStyle={[styles.drawer, hasSidebar && !isShown ? styles.collapsed : { width }]}
+        overlayAccessibilityLabel={t('close')}
         overlayStyle={styles.veil}
         renderDrawerContent={() => (
           <View style={[styles.menu, hasSidebar && styles.divided, !isShown && styles.hidden]}>

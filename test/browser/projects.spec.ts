@@ -1,0 +1,69 @@
+import { CanvasPage, note } from './CanvasPage';
+import { button, expect, PHONE, signIn, test } from './fixtures';
+
+async function createProject(page, name) {
+  await button(page, 'New project').click();
+  await page.getByLabel('Name').fill(name);
+  await button(page, 'Create').click();
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
+test('acceptance 1: a fourth project on the free plan opens Upgrade', async ({
+  newDevice,
+  newAccount,
+}) => {
+  const [page, account] = [await newDevice(PHONE), await newAccount()];
+  await signIn(page, account);
+  for (const name of ['First plan', 'Second plan', 'Third plan']) {
+    await createProject(page, name);
+    await button(page, 'Menu').tap();
+    await button(page, 'Projects').tap();
+    await expect(button(page, 'Settings')).toBeHidden();
+  }
+  await expect(page.getByRole('main').getByText('3/3 projects')).toBeVisible();
+  await button(page, 'New project').tap();
+  await expect(page.getByRole('heading', { name: 'Upgrade', exact: true })).toBeVisible();
+  expect(await account.api('GET', '/projects')).toHaveLength(3);
+});
+
+test('acceptance 2: a note past fifty elements prompts, and the count stays', async ({
+  page,
+  newAccount,
+}) => {
+  const notes = Array.from({ length: 50 }, (_, at) =>
+    note(`Note ${at}`, (at % 10) * 220, Math.floor(at / 10) * 110),
+  );
+  const canvas = await CanvasPage.open(page, await newAccount(), notes);
+  await button(page, 'Note').click();
+  await expect(page.getByRole('dialog')).toContainText('It holds 50 of 50 elements');
+  await expect(canvas.counter).toContainText('50/50');
+  expect(await canvas.saved('cards')).toHaveLength(50);
+  await button(page, 'Upgrade').click();
+  await expect(page).toHaveURL(/\/upgrade/);
+});
+
+test('projects are renamed and deleted, and their addresses survive a reload and Back', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  await signIn(page, account);
+  await createProject(page, 'Spring');
+  await createProject(page, 'Autumn');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Spring' })).toBeVisible();
+  await page.reload();
+  await expect(page).toHaveTitle('Spring · Corkloom');
+
+  const canvas = new CanvasPage(page, account, '');
+  await canvas.choose('Canvas menu', 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('<b>Summer</b>');
+  await page.keyboard.press('Enter');
+  await button(page, 'Projects').click();
+  await canvas.choose('Actions for Autumn', 'Delete project');
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('listitem')).toHaveText([/<b>Summer<\/b>/]);
+  await expect
+    .poll(() => account.api('GET', '/projects'))
+    .toMatchObject([{ name: '<b>Summer</b>' }]);
+});
