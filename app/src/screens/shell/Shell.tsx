@@ -1,5 +1,5 @@
 import type { Route } from '@react-navigation/native';
-import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
