@@ -5,7 +5,8 @@ import type { Run } from './elbows';
 import { toEighths } from './vectors';
 
 const LANE = 12;
-const SPACINGS = [LANE, 9, 6, 4, 2];
+const SPACINGS = [LANE, 9, 6, 4];
+const LEAST_SPACING = 3;
 /** More runs than this cannot be told apart in one corridor, so they are left as they lie. */
 const MOST_RUNS = 64;
 
@@ -101,18 +102,20 @@ function packed(
 
 function layOut(corridor: Track[], shifts: Map<Track, number>): void {
   const tracks = inOrder(corridor);
-  for (const spacing of SPACINGS) {
-    const lowest = packed(tracks, spacing, ({ least }) => least);
-    const highest = packed(tracks, -spacing, ({ most }) => most);
-    const wishOf = (track: Track): number =>
-      clamp(track.at, lowest.get(track) as number, highest.get(track) as number);
-    const pushedBack = packed(tracks, -spacing, wishOf);
-    packed(tracks, spacing, wishOf).forEach((pushedOn, track) => {
-      const place = (pushedOn + (pushedBack.get(track) as number)) / 2;
-      shifts.set(track, toEighths(clamp(place, track.least, track.most) - track.at));
-    });
-    if (tracks.every(track => (lowest.get(track) as number) <= track.most)) return;
-  }
+  const lowestAt = (spacing: number): Map<Track, number> =>
+    packed(tracks, spacing, ({ least }) => least);
+  const spacing =
+    SPACINGS.find(tried => [...lowestAt(tried)].every(([{ most }, place]) => place <= most)) ??
+    LEAST_SPACING;
+  const lowest = lowestAt(spacing);
+  const highest = packed(tracks, -spacing, ({ most }) => most);
+  const wishOf = (track: Track): number =>
+    clamp(track.at, lowest.get(track) as number, highest.get(track) as number);
+  const pushedBack = packed(tracks, -spacing, wishOf);
+  packed(tracks, spacing, wishOf).forEach((pushedOn, track) => {
+    const place = (pushedOn + (pushedBack.get(track) as number)) / 2;
+    shifts.set(track, toEighths(clamp(place, track.least, track.most) - track.at));
+  });
 }
 
 /** How far each track must move aside, in every corridor that a track has joined or left. */

@@ -10,10 +10,13 @@ import { advanced, dot, headingOf, lengthBetween, lengthOf, reversed } from './v
 const TURN_COST = 70;
 /** A way that is too short to turn in would be a hook. */
 const HOOK = { length: 56, cost: 300 };
-/** First the best way is sought. If that takes long, any good one will do; then the search gives up. */
+/**
+ * First the best way is sought. If that takes long, any good one will do, sought from the other
+ * end, which soon shows if that end is shut in. Then the search gives up.
+ */
 const EFFORTS = [
-  { haste: 1, legs: 300 },
-  { haste: 2.5, legs: 900 },
+  { haste: 1, legs: 240, isBackward: false },
+  { haste: 2.5, legs: 600, isBackward: true },
 ];
 /** Lets a way run exactly along the margin of a card. */
 const GRAZE = 0.01;
@@ -72,6 +75,10 @@ function stopAt({ x, y }: Point, away?: Point, terminal?: Terminal): Stop {
 
 function isOutdone(stop: Stop, heading: Point, cost: number): boolean {
   return stop.arrivals.some(other => other.cost + turnCost(other.heading, heading) <= cost);
+}
+
+function swapped<Value>({ from, to }: Both<Value>): Both<Value> {
+  return { from: to, to: from };
 }
 
 function wayTo(last: Leg): Way {
@@ -221,9 +228,11 @@ class Search {
 
 /** A short way with few turns, from any of the gates at one end to any at the other. */
 export function findWay(terrain: Terrain, terminals: Both<Terminal[]>): Way | undefined {
-  for (const { haste, legs } of EFFORTS) {
-    const search = new Search(terrain, terminals, haste);
+  if (terminals.from.length === 0 || terminals.to.length === 0) return undefined;
+  for (const { haste, legs, isBackward } of EFFORTS) {
+    const search = new Search(terrain, isBackward ? swapped(terminals) : terminals, haste);
     const way = search.run(legs);
+    if (way && isBackward) return { gates: swapped(way.gates), points: way.points.reverse() };
     if (way || search.queue.length === 0) return way;
   }
   return undefined;

@@ -27,6 +27,8 @@ interface Knot {
   position: number;
   at: Point;
   heading: Point;
+  /** Keeps the top of an arch as broad as the card under it. */
+  leastHandle?: number;
 }
 
 /** Moves each turning point off its corner, but no further than the middle of a gap. */
@@ -46,11 +48,15 @@ function slackened(way: readonly Waypoint[], terrain: Terrain): Point[] {
   return points;
 }
 
-/** The heading at `b` of the circle through three points. */
+/** A heading at `b` between those of the two stretches, and nearer that of the shorter. */
 function headingThrough(a: Point, b: Point, c: Point): Point {
   const arriving = headingOf(a, b, { x: 1, y: 0 });
   const leaving = headingOf(b, c, arriving);
-  const ahead = advanced(advanced(b, arriving, lengthBetween(b, c)), leaving, lengthBetween(a, b));
+  const ahead = advanced(
+    advanced(b, arriving, Math.sqrt(lengthBetween(b, c))),
+    leaving,
+    Math.sqrt(lengthBetween(a, b)),
+  );
   return headingOf(b, ahead, leaving);
 }
 
@@ -64,10 +70,11 @@ function curveBetween(start: Knot, stop: Knot, leaving: number, arriving: number
 }
 
 /** The handle of a circular arc, held back where a long one would swing far out. */
-function handleFor(heading: Point, a: Point, b: Point): number {
+function handleFor({ heading, leastHandle = 0 }: Knot, a: Point, b: Point): number {
   const length = lengthBetween(a, b);
   const roundness = 2 / (3 * (1 + Math.max(0, dot(heading, headingOf(a, b, heading)))));
-  return length * Math.min(roundness, (0.8 * swingOf(length)) / (asideBy(a, heading, b) || 1));
+  const restraint = (0.8 * swingOf(length)) / (asideBy(a, heading, b) || 1);
+  return Math.max(leastHandle, length * Math.min(roundness, restraint));
 }
 
 class Sweep {
@@ -96,8 +103,39 @@ class Sweep {
       const fall = rise && this.clearCurve(crown, stop, EASY);
       if (fall) return [rise, fall];
     }
+    return this.splitAt(position, start, stop);
+  }
+
+  /** A curve has no room to swing in a narrow gap, so it runs straight there and turns outside. */
+  private splitAt(position: number, start: Knot, stop: Knot): Cubic[] {
     const [before, at, after] = this.points.slice(position - 1) as [Point, Point, Point];
-    const corner = { position, at, heading: headingThrough(before, at, after) };
+    const arriving = headingOf(before, at, start.heading);
+    const leaving = headingOf(at, after, arriving);
+    const outward = Math.sign(arriving.x * leaving.y - arriving.y * leaving.x) * SLACK;
+    const isNarrow = (other: Point, { x, y }: Point): boolean => {
+      const outside = [other, at].map(point => advanced(point, { x: y, y: -x }, outward));
+      return !this.terrain.isClear(outside, this.terrain.clearance * 0.6);
+    };
+    const comesFromGap = isNarrow(before, arriving);
+    const goesIntoGap = isNarrow(after, leaving);
+
+    if (comesFromGap && goesIntoGap) {
+      const radius = Math.min(
+        this.terrain.clearance * 2,
+        lengthBetween(before, at) * 0.45,
+        lengthBetween(at, after) * 0.45,
+      );
+      const first = { position, at: advanced(at, arriving, -radius), heading: arriving };
+      const second = { position, at: advanced(at, leaving, radius), heading: leaving };
+      const bend = curveBetween(first, second, radius * 0.6, radius * 0.6);
+      return [...this.between(start, first), bend, ...this.between(second, stop)];
+    }
+    const heading = comesFromGap
+      ? arriving
+      : goesIntoGap
+        ? leaving
+        : headingThrough(before, at, after);
+    const corner = { position, at, heading };
     return [...this.between(start, corner), ...this.between(corner, stop)];
   }
 
@@ -110,11 +148,14 @@ class Sweep {
         const [before, a, b, after] = this.points.slice(first - 1) as [Point, Point, Point, Point];
         const heading = headingOf(a, b, start.heading);
         const normal = { x: -heading.y, y: heading.x };
-        const outward = Math.sign(aheadBy(before, normal, a));
-        if (outward !== Math.sign(aheadBy(after, normal, b))) return [];
+        if (aheadBy(before, normal, a) * aheadBy(after, normal, b) < 0) return [];
         const length = lengthBetween(a, b);
-        const top = advanced(advanced(a, heading, length / 2), normal, outward * Math.sqrt(length));
-        return { position: first + 0.5, at: top, heading };
+        return {
+          position: first + 0.5,
+          at: advanced(a, heading, length / 2),
+          heading,
+          leastHandle: length * 0.7,
+        };
       });
     return [...overSides, { position, at, heading: headingThrough(start.at, at, stop.at) }];
   }
@@ -125,12 +166,8 @@ class Sweep {
     tensions: Tensions,
     plain?: Cubic,
   ): Cubic | undefined {
-    const leaving = plain
-      ? lengthBetween(plain[0], plain[1])
-      : handleFor(start.heading, start.at, stop.at);
-    const arriving = plain
-      ? lengthBetween(plain[3], plain[2])
-      : handleFor(stop.heading, start.at, stop.at);
+    const leaving = plain ? lengthBetween(plain[0], plain[1]) : handleFor(start, start.at, stop.at);
+    const arriving = plain ? lengthBetween(plain[3], plain[2]) : handleFor(stop, start.at, stop.at);
     const margin = this.terrain.clearance * (tensions === EASY ? 0.9 : 0.6);
     for (const tension of tensions) {
       const curve = curveBetween(start, stop, leaving * tension[0], arriving * tension[1]);
