@@ -1,4 +1,4 @@
-import FlatQueue from 'flatqueue';
+import PriorityQueue from 'fastpriorityqueue';
 import type { Point } from '../geometry';
 import type { Obstacle } from './Survey';
 import type { Terrain } from './Terrain';
@@ -98,7 +98,7 @@ function wayTo(last: Leg): Way {
  * that card's corners, so its work grows with the cards that it meets and not with the canvas.
  */
 class Search {
-  readonly queue = new FlatQueue<Leg>();
+  readonly queue = new PriorityQueue<{ leg: Leg; rank: number }>((a, b) => a.rank < b.rank);
   private readonly corners = new Map<string, Stop[]>();
   private readonly goals: Stop[];
   private readonly isSquare: boolean;
@@ -129,8 +129,8 @@ class Search {
   }
 
   run(mostLegs: number): Way | undefined {
-    for (let tried = 0; tried < mostLegs && this.queue.length > 0;) {
-      const leg = this.queue.pop() as Leg;
+    for (let tried = 0; tried < mostLegs && !this.queue.isEmpty();) {
+      const leg = this.queue.poll()?.leg as Leg;
       const { before, stop } = leg;
       if (isOutdone(stop, leg.heading, leg.cost)) continue;
       tried++;
@@ -204,7 +204,7 @@ class Search {
 
   private offer(leg: Leg): void {
     const left = leg.before && leg.stop.terminal ? 0 : this.leastLeft(leg.stop, leg.heading);
-    this.queue.push(leg, leg.cost + this.haste * left);
+    this.queue.add({ leg, rank: leg.cost + this.haste * left });
   }
 
   private leastLeft(from: Stop, heading: Point): number {
@@ -233,7 +233,7 @@ export function findWay(terrain: Terrain, terminals: Both<Terminal[]>): Way | un
     const search = new Search(terrain, isBackward ? swapped(terminals) : terminals, haste);
     const way = search.run(legs);
     if (way && isBackward) return { gates: swapped(way.gates), points: way.points.reverse() };
-    if (way || search.queue.length === 0) return way;
+    if (way || search.queue.isEmpty()) return way;
   }
   return undefined;
 }
