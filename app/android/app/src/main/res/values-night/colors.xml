@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#101010</color>
+</resources>
