@@ -1,5 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset leaves alone. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['CORKLOOM_SERVER_URL'] }],
+    // zod uses `export * as`, which the preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+    // This one must come last.
+    'react-native-worklets/plugin',
+  ],
 };

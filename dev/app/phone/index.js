@@ -1,0 +1,2 @@
+import '@corkloom/app/phone/polyfills';
+import './main';
