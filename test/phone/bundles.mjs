@@ -16,14 +16,22 @@ const run = (command, args, serverUrl = `${SERVER_URL}/`) =>
     env: { ...process.env, CORKLOOM_SERVER_URL: serverUrl },
   });
 const cli = inRoot('node_modules/react-native/cli.js');
-const hermesc = inRoot('node_modules/hermes-compiler/hermesc', HERMES_FOLDERS[process.platform], 'hermesc');
+const hermesc = inRoot(
+  'node_modules/hermes-compiler/hermesc',
+  HERMES_FOLDERS[process.platform],
+  'hermesc',
+);
 
 async function bundle(platform, serverUrl) {
   const file = inRoot('.cache/phone', `${platform}.js`);
   mkdirSync(path.dirname(file), { recursive: true });
   const asRelease = ['--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'];
   const output = ['--bundle-output', file, '--sourcemap-output', `${file}.map`];
-  await run(process.execPath, [cli, 'bundle', '--platform', platform, ...asRelease, ...output], serverUrl);
+  await run(
+    process.execPath,
+    [cli, 'bundle', '--platform', platform, ...asRelease, ...output],
+    serverUrl,
+  );
   return file;
 }
 
@@ -36,7 +44,12 @@ describe('phone builds', { concurrency: true }, () => {
         .map(source => path.relative(inRoot(), source).replaceAll(path.sep, '/'))
         .filter(source => !source.startsWith('node_modules/'));
       assert.ok(sources.includes('app/phone/main.ts'));
-      assert.deepEqual(sources.filter(source => !/^(app|core)\//.test(source) || /[./](test|web)[./]/.test(source)), []);
+      assert.deepEqual(
+        sources.filter(
+          source => !/^(app|core)\//.test(source) || /[./](test|web)[./]/.test(source),
+        ),
+        [],
+      );
       assert.ok(readFileSync(file, 'utf8').includes(`"${SERVER_URL}"`));
 
       // Optimising takes most of the time, and refuses nothing more.
@@ -49,14 +62,19 @@ describe('phone builds', { concurrency: true }, () => {
     assert.rejects(bundle('ios', ''), /CORKLOOM_SERVER_URL is not set/));
 
   test('every library with native code is linked on both platforms', async () => {
-    const { dependencies, project } = JSON.parse((await run(process.execPath, [cli, 'config'])).stdout);
+    const { dependencies, project } = JSON.parse(
+      (await run(process.execPath, [cli, 'config'])).stdout,
+    );
     const hasNativeCode = folder =>
-      existsSync(path.join(folder, 'android')) && readdirSync(folder).some(name => name.endsWith('.podspec'));
+      existsSync(path.join(folder, 'android')) &&
+      readdirSync(folder).some(name => name.endsWith('.podspec'));
     // The lock file also has libraries that only another library asks for, which are never linked.
     const native = Object.keys(readJson(inRoot('package-lock.json')).packages)
       .filter(folder => hasNativeCode(inRoot(folder)))
       .map(folder => folder.split('node_modules/').at(-1));
-    const linked = Object.values(dependencies).filter(({ platforms }) => platforms.ios && platforms.android);
+    const linked = Object.values(dependencies).filter(
+      ({ platforms }) => platforms.ios && platforms.android,
+    );
     assert.deepEqual(linked.map(({ name }) => name).sort(), native.sort());
     assert.equal(project.android.applicationId, 'com.corkloom.app');
   });
