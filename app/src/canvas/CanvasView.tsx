@@ -18,6 +18,7 @@ import { World } from './stage/World';
 import { Surface } from './surface/Surface';
 import { Pointers } from './tools/Pointers';
 import { useCamera } from './useCamera';
+import { CardWatchers } from './cards/CardWatchers';
 
 export interface CanvasViewProps {
   projectId: string;
@@ -50,6 +51,7 @@ export function CanvasView(props: CanvasViewProps): ReactElement {
         </View>
         {isOutlineOpen && <Outline />}
         <Measurer />
+        <CardWatchers />
       </View>
     </PointersContext>
   );

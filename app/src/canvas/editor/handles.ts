@@ -1,14 +1,11 @@
 import {
   OUTWARD,
-  SECTION_HEADER,
   sideMidpoint,
   SIDES,
   type ArrowEnd,
   type Link,
   type Point,
-  type Rect,
   type SceneNode,
-  type SectionNode,
   type Side,
 } from '@corkloom/core';
 import type { Editor } from './Editor';
@@ -64,29 +61,4 @@ export function handlesOf(editor: Editor, zoom: number, reach: number): Handle[]
     },
   );
   return [...corners, ...sides];
-}
-
-export interface HeaderLayout {
-  rect: Rect;
-  /** How much its words are enlarged, to stay readable when zoomed out. */
-  scale: number;
-  /** Far out there is room for the title alone, and it stands above the section. */
-  isAbove: boolean;
-  foldWidth: number;
-}
-
-export function headerLayout(
-  { rect, isFolded }: Pick<SectionNode, 'rect' | 'isFolded'>,
-  detail: number,
-): HeaderLayout {
-  const wanted = Math.max(1, 0.72 / detail);
-  const isAbove = wanted > 2.1 && !isFolded;
-  const scale = isAbove ? wanted : Math.min(wanted, 1.9);
-  const h = isAbove ? 22 * scale : SECTION_HEADER;
-  return {
-    rect: { ...rect, y: isAbove ? rect.y - h : rect.y, h },
-    scale,
-    isAbove,
-    foldWidth: isAbove ? 0 : 18 + 20 * scale,
-  };
 }

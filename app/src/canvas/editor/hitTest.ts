@@ -12,7 +12,8 @@ import {
   type SectionNode,
 } from '@corkloom/core';
 import type { Editor } from './Editor';
-import { handlesOf, headerLayout, REACH, type Handle } from './handles';
+import { handlesOf, REACH, type Handle } from './handles';
+import { headerLayout, titleRoom } from './headerLayout';
 
 export type NodeHit =
   | { kind: 'card'; node: CardNode }
@@ -61,7 +62,7 @@ export function nodeAt(editor: Editor, point: Point, reach: number): NodeHit | u
       if (isInside) return { kind: 'card', node };
       continue;
     }
-    const header = headerLayout(node, detail);
+    const header = headerLayout(node, detail, titleRoom(editor.scene, node));
     if (
       containsPoint(header.rect, point) ||
       (isInside && point.y <= node.rect.y + SECTION_HEADER)

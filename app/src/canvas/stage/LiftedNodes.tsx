@@ -8,6 +8,7 @@ import { useEditor, useSignal, useSignalPart } from '../context';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { CardFrame } from './CardFrame';
 import { SectionFrame } from './SectionFrame';
+import { titleRoom } from '../editor/headerLayout';
 
 /**
  * The nodes that a gesture has taken out of the resting layers. Those that are carried lie over
@@ -52,6 +53,7 @@ function Lifted({ layer }: { layer: SceneNode['resource'] }): ReactElement {
             node={node}
             rect={rects.get(node.id)}
             detail={detail}
+            titleRoom={titleRoom(scene, node)}
             summary={summaryOf(node.id)}
           />
         ),

@@ -18,6 +18,7 @@ import { Ink } from './Ink';
 import { SectionFrame } from './SectionFrame';
 import { Silhouettes } from './Silhouettes';
 import { WorldSvg, WorldViews } from './Stage';
+import { titleRoom } from '../editor/headerLayout';
 
 interface SceneLayersProps {
   scene: Scene;
@@ -94,6 +95,7 @@ export function SceneLayers({
             key={node.id}
             node={node}
             detail={detail}
+            titleRoom={titleRoom(scene, node)}
             summary={isFar ? '' : summaryOf(node.id)}
             isEditing={node.id === typedId}
             isPending={pendingIds.has(node.id)}

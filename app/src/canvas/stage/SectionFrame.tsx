@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { DirectionContext } from '../../i18n/direction';
 import { placedAt } from '../../theme/layout';
 import { sectionLook, useTheme } from '../../theme/theme';
-import { headerLayout } from '../editor/handles';
+import { headerLayout } from '../editor/headerLayout';
 import { CardHostContext } from '../parts/cardHost';
 import { CardText } from '../parts/CardWords';
 import { WordsInput } from '../parts/WordsInput';
@@ -17,18 +17,20 @@ interface SectionFrameProps {
   node: SectionNode;
   rect?: Rect;
   detail: number;
+  titleRoom: number;
   summary: string;
   isEditing?: boolean;
   isPending?: boolean;
 }
 
-/** On screen. A narrower section has no room for any title. */
-const LEAST_TITLED_WIDTH = 30;
+/** On screen. Below these no title could be read. */
+const LEGIBLE = { width: 30, scale: 0.22 };
 
 export const SectionFrame = memo(function PlacedSection({
   node,
   rect = node.rect,
   detail,
+  titleRoom,
   summary,
   isEditing,
   isPending,
@@ -38,8 +40,9 @@ export const SectionFrame = memo(function PlacedSection({
   const { frame: look, titleColor: color } = sectionLook(useTheme(), record.color, isFolded);
   const frame = useRef<View>(null);
   const host = useCanvasHost(frame, rect, false);
-  const header = headerLayout({ rect, isFolded }, detail);
-  const { scale, isAbove } = header;
+  const header = headerLayout({ rect, isFolded }, detail, titleRoom);
+  const { scale, isTitleOnly } = header;
+  const isLegible = rect.w * detail >= LEGIBLE.width && scale * detail >= LEGIBLE.scale;
   const titleStyle = [styles.title, { color, fontSize: 14 * scale, lineHeight: 20 * scale }];
 
   return (
@@ -48,9 +51,9 @@ export const SectionFrame = memo(function PlacedSection({
       testID={`section-${id}`}
       style={[styles.section, look, { borderWidth: Math.max(1, 0.7 / detail) }, placedAt(rect)]}
     >
-      {(isEditing || rect.w * detail >= LEAST_TITLED_WIDTH) && (
+      {(isEditing || isLegible) && (
         <View style={[styles.header, { top: header.rect.y - rect.y - 1, height: header.rect.h }]}>
-          {!isAbove && (
+          {!isTitleOnly && (
             <View style={[styles.fold, { width: header.foldWidth }]}>
               <DirectionContext value="ltr">
                 <Icon
@@ -76,8 +79,8 @@ export const SectionFrame = memo(function PlacedSection({
             </CardText>
           )}
           {record.locked && <Icon name="lock-outline" size={14 * scale} tint={color} />}
-          {isPending && !isAbove && <Badge label={t('sync:pending')} style={styles.chip} />}
-          {!isAbove && !isEditing && (
+          {isPending && !isTitleOnly && <Badge label={t('sync:pending')} style={styles.chip} />}
+          {!isTitleOnly && !isEditing && (
             <CardText
               numberOfLines={1}
               style={[styles.summary, { color, fontSize: 12 * scale, lineHeight: 20 * scale }]}

@@ -62,8 +62,8 @@ export function Shell({
         overlayAccessibilityLabel={t('close')}
         overlayStyle={styles.veil}
         renderDrawerContent={() => (
-          <View style={[styles.menu, hasSidebar && styles.divided, !isShown && styles.hidden]}>
-            <Sidebar route={route} onLeave={close} />
+          <View style={[styles.menu, hasSidebar && isShown && styles.divided]}>
+            {isShown && <Sidebar route={route} onLeave={close} />}
           </View>
         )}
       >
@@ -82,7 +82,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   collapsed: { width: 0 },
   menu: { flex: 1 },
   divided: { borderEndWidth: 1, borderColor: colors.cardEdge },
-  hidden: { display: 'none' },
   page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
   pushedAside: { borderRadius: 44, boxShadow: shadows.menu },
   veil: { borderRadius: 44, backgroundColor: colors.veil },
