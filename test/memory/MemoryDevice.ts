@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { MemoryFolders } from './MemoryFiles';
 
 export class MemoryStorage {
   readonly values = new Map();
@@ -28,10 +29,12 @@ export class MemoryStorage {
 /** A device that outlives the apps which run on it. Each call of `openTab` gives one of them its services. */
 export class MemoryDevice extends EventEmitter {
   readonly storage = new MemoryStorage();
+  readonly folders = new MemoryFolders();
   tokens = null;
   clipboardText = '';
   languages = ['en-GB'];
   documentToPick = null;
+  media = { hasCamera: true, choosePicture: async () => null, chooseFile: async () => null };
   readonly savedDocuments = [];
   readonly hapticCues = [];
   private readonly locks = new Map();
@@ -75,6 +78,8 @@ export class MemoryDevice extends EventEmitter {
         pick: async () => this.documentToPick,
         save: async document => void this.savedDocuments.push(document),
       },
+      folder: name => this.folders.open(name),
+      media: this.media,
       locale: { preferredLanguages: () => this.languages, apply: () => undefined },
     };
   }

@@ -18,7 +18,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }));
+jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

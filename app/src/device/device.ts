@@ -1,4 +1,5 @@
 import type { Tokens } from '@corkloom/core';
+import type { FileFolder, Media } from './files';
 
 export type Unsubscribe = () => void;
 
@@ -70,11 +71,13 @@ export interface SyncDevice {
   secrets: Secrets;
   tabs: Tabs;
   lifecycle: Lifecycle;
+  folder(name: string): FileFolder;
 }
 
 export interface Device extends SyncDevice {
   clipboard: Clipboard;
   haptics: Haptics;
   documents: Documents;
+  media: Media;
   locale: Locale;
 }

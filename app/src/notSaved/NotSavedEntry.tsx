@@ -8,8 +8,9 @@ import { Text } from '../components/Text';
 import { useCopy } from '../hooks/useCopy';
 import { useMoment } from '../i18n/useMoment';
 import { useServices } from '../services';
-import type { QueuedWrite } from '../store/queueSlice';
+import { isUpload, type QueuedWrite } from '../store/queueSlice';
 import { makeStyles } from '../theme/theme';
+import { UnsentFile } from './UnsentFile';
 import { wordsIn } from './wordsIn';
 
 /** A refused write and those that depend on it: why, what was typed, and what can be done. */
@@ -23,9 +24,12 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   const [first] = writes;
   if (!first?.refusal) return null;
 
-  const { code, groupId } = first.refusal;
+  const { code, limit, groupId } = first.refusal;
   const words = wordsIn(writes);
-  const count = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id))).size;
+  const uploads = writes.filter(isUpload);
+  const recordIds = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id)));
+  const count = recordIds.size || uploads.length;
+  const reason = limit === 'storage' ? limit : code;
   const discard = async (): Promise<void> => {
     const question = {
       title: t('notSaved.discardTitle'),
@@ -48,9 +52,12 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
       <View style={styles.row}>
         <Icon name="alert-circle-outline" size={20} color="red" />
         <Text type="small" color="red" style={styles.reason}>
-          {t(`reasons.${code}`, { defaultValue: t('reasons.invalid') })}
+          {t(`reasons.${reason}`, { defaultValue: t('reasons.invalid') })}
         </Text>
       </View>
+      {uploads.map(({ id, upload }) => (
+        <UnsentFile key={id} path={id} {...upload} />
+      ))}
       {words !== '' && (
         <Text type="small" selectable numberOfLines={6} style={styles.words}>
           {words}

@@ -1,4 +1,4 @@
-import { cardMarkdown, cardSchema, type Fields } from '@corkloom/core';
+import { cardMarkdown, cardSchema, cardText, type Fields } from '@corkloom/core';
 import type { QueuedWrite } from '../store/queueSlice';
 
 const WORDED_FIELDS = ['name', 'title', 'label', 'text', 'description'];
@@ -13,9 +13,11 @@ export function wordsIn(writes: QueuedWrite[]): string {
       records.set(operation.id, { ...records.get(operation.id), kind, ...operation.fields });
     }
   }
+  const fileNames = writes.map(({ upload }) => upload?.name);
   return [...records.values()]
     .flatMap(({ kind, content, ...fields }) => {
       const card = content ? cardSchema.safeParse({ kind, content }).data : undefined;
+      if (card && fileNames.includes(cardText(card))) return [];
       return card ? cardMarkdown(card) : WORDED_FIELDS.map(field => fields[field]);
     })
     .filter(words => typeof words === 'string' && words.trim())

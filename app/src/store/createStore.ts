@@ -2,6 +2,7 @@ import type { ServerConfig } from '@corkloom/core';
 import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { preferencesSlice, type Preferences } from './preferencesSlice';
+import { progressSlice } from './progressSlice';
 import { queueReducer, type QueuedWrite } from './queueSlice';
 import { recordsReducer, type RecordsState } from './recordsSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
@@ -18,6 +19,7 @@ export interface AppState {
   records: RecordsState;
   views: Record<string, ProjectView>;
   queue: readonly QueuedWrite[];
+  progress: Record<string, number>;
   status: StatusState;
 }
 
@@ -62,6 +64,7 @@ export function createStore(shelf: Shelf): PersistedStore {
       records: persisted('records', recordsReducer),
       views: persisted('views', viewsSlice.reducer),
       queue: queueReducer,
+      progress: progressSlice.reducer,
       status: statusSlice.reducer,
     },
     middleware: defaults => defaults({ serializableCheck: false, immutableCheck: false }),

@@ -3,6 +3,16 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { commitApplied, PROJECT_LIST } from './recordsSlice';
 import { accountForgotten } from './sessionSlice';
 
+export type FileOwner = { projectId: string } | { clientId: string };
+
+interface Upload {
+  owner: FileOwner;
+  name: string;
+  mimeType: string;
+  bytes: number;
+  isPicture: boolean;
+}
+
 export interface QueuedWrite {
   /** Also its Idempotency-Key. */
   id: string;
@@ -18,7 +28,11 @@ export interface QueuedWrite {
   attempted: boolean;
   /** Set once it is in Not saved. Writes that depend on a refused one share its `groupId`. */
   refusal?: RefusalBody & { groupId: string };
+  /** Makes this the upload of a file, whose path is `id`. It then has no operations. */
+  upload?: Upload;
 }
+
+export type QueuedUpload = QueuedWrite & { upload: Upload };
 
 export interface QueueChange {
   put?: QueuedWrite[];
@@ -26,6 +40,18 @@ export interface QueueChange {
 }
 
 export const queueChanged = createAction<QueueChange>('queue/changed');
+
+export function isUpload(write: QueuedWrite): write is QueuedUpload {
+  return write.upload !== undefined;
+}
+
+export function ownerIdOf(owner: FileOwner): string {
+  return 'projectId' in owner ? owner.projectId : owner.clientId;
+}
+
+export function nextOrder(queue: readonly QueuedWrite[]): number {
+  return Math.max(Date.now(), (queue.at(-1)?.order ?? 0) + 1);
+}
 
 export function scopeIdOf({
   projectId,

@@ -11,9 +11,10 @@ import {
   type Operation,
   type Tables,
 } from '@corkloom/core';
+import type { FileFolder } from '../device/files';
 import type { AppState, AppStore } from '../store/createStore';
 import { predict } from '../store/overlay';
-import { scopeIdOf, type QueuedWrite } from '../store/queueSlice';
+import { isUpload, nextOrder, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
 import {
   selectElementCount,
   selectOwnedProjectCount,
@@ -83,6 +84,7 @@ export class Outbox {
   constructor(
     private readonly store: AppStore,
     private readonly journal: Journal,
+    private readonly folder: FileFolder,
     private readonly onQueued: (options: WriteOptions) => void,
   ) {}
 
@@ -101,7 +103,7 @@ export class Outbox {
   /** Queues a group from Not saved again. Words typed into a record that is gone bring it back. */
   retry(groupId: string): void {
     const state = this.store.getState();
-    const order = this.nextOrder();
+    const order = nextOrder(state.queue);
     const revived = new Set<string>();
     const put = this.group(groupId).map(({ refusal, ...write }, position): QueuedWrite => {
       const shown = selectTables(state, scopeIdOf(write));
@@ -123,8 +125,11 @@ export class Outbox {
     this.onQueued({});
   }
 
-  discard(groupId: string): void {
-    void this.journal.change({ remove: this.group(groupId).map(({ id }) => id) });
+  async discard(groupId: string): Promise<void> {
+    const group = this.group(groupId);
+    await this.journal.change({ remove: group.map(({ id }) => id) });
+    // A copy that cannot be removed now is swept at the next start.
+    await Promise.allSettled(group.filter(isUpload).map(({ id }) => this.folder.remove(id)));
   }
 
   private accept(
@@ -135,7 +140,7 @@ export class Outbox {
     const state = this.store.getState();
     const { user } = state.session;
     if (!user) throw new Refusal('unauthorized', 'Nobody is signed in.');
-    const order = this.nextOrder();
+    const order = nextOrder(state.queue);
     const before = selectTables(state, scopeIdOf({ projectId, operations: wanted }));
     const { changes, skipped } = predict(before, { projectId, operations: wanted, order }, user);
     requireRoomFor(state, projectId, before, changes);
@@ -161,9 +166,5 @@ export class Outbox {
 
   private group(groupId: string): QueuedWrite[] {
     return this.store.getState().queue.filter(write => write.refusal?.groupId === groupId);
-  }
-
-  private nextOrder(): number {
-    return Math.max(Date.now(), (this.store.getState().queue.at(-1)?.order ?? 0) + 1);
   }
 }

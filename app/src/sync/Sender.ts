@@ -1,18 +1,16 @@
-import { composeWrites, Refusal, type Commit } from '@corkloom/core';
+import { composeWrites, type Commit } from '@corkloom/core';
 import type { ApiClient } from '../api/ApiClient';
 import type { Tabs } from '../device/device';
 import type { AppStore } from '../store/createStore';
-import type { QueuedWrite } from '../store/queueSlice';
+import { isUpload, type QueuedWrite } from '../store/queueSlice';
 import { selectUnsent } from '../store/selectors';
-import { limitHitChanged } from '../store/statusSlice';
+import { filesNamedBy, readyAmong } from './dependencies';
 import type { Journal } from './Journal';
 import type { Receiver } from './Receiver';
-import { refusedGroup, skippedRemainder } from './refusals';
+import { skippedRemainder } from './refusals';
+import { Refuser } from './Refuser';
 import { sendWrite } from './sendWrite';
 import type { TabMessage } from './tabMessage';
-
-/** After this many, a write that a working server keeps failing on stops holding up the rest. */
-const MOST_SERVER_ERRORS = 8;
 
 interface SenderParts {
   store: AppStore;
@@ -23,11 +21,13 @@ interface SenderParts {
   stopped: AbortSignal;
 }
 
-/** Sends the queue in order. Tabs take turns, under one lock. */
+/** Sends writes in order, passing over those that wait for a file. Tabs take turns, under one lock. */
 export class Sender {
-  private serverErrors = 0;
+  private readonly refuser: Refuser;
 
-  constructor(private readonly parts: SenderParts) {}
+  constructor(private readonly parts: SenderParts) {
+    this.refuser = new Refuser(parts);
+  }
 
   /** Joins each write to the one before it, where that was never attempted and can take it in. */
   compact(): Promise<void> {
@@ -39,11 +39,11 @@ export class Sender {
     const { tabs, journal, stopped } = this.parts;
     return tabs.exclusively('queue', async () => {
       await journal.load();
-      for (let next = this.unsent()[0]; next && !stopped.aborted; next = this.unsent()[0]) {
+      for (let next = this.next(); next && !stopped.aborted; next = this.next()) {
         await this.mergeNeighbours();
         // Another tab may have merged into it, sent it or seen it refused.
         await journal.load([next.id]);
-        const write = this.unsent()[0];
+        const write = this.next();
         if (write?.id !== next.id) continue;
         if (!write.attempted) await journal.change({ put: [{ ...write, attempted: true }] });
         if (!stopped.aborted) await this.deliver({ ...write, attempted: true });
@@ -53,6 +53,17 @@ export class Sender {
 
   private unsent(): QueuedWrite[] {
     return selectUnsent(this.parts.store.getState());
+  }
+
+  private next(): QueuedWrite | undefined {
+    return readyAmong(this.unsent()).find(({ upload }) => !upload);
+  }
+
+  /** A paste or a redo can name a file whose upload is already in Not saved. */
+  private refusalOfFileIn(write: QueuedWrite): QueuedWrite['refusal'] {
+    const paths = filesNamedBy(write);
+    const { queue } = this.parts.store.getState();
+    return queue.find(({ id, refusal }) => refusal && paths.includes(id))?.refusal;
   }
 
   private async mergeNeighbours(): Promise<void> {
@@ -65,40 +76,20 @@ export class Sender {
 
   private async deliver(write: QueuedWrite): Promise<void> {
     const { api, journal, receiver, tabs } = this.parts;
+    const inherited = this.refusalOfFileIn(write);
+    if (inherited) return this.refuser.refuse(write, inherited);
     let commit: Commit;
     try {
       commit = await sendWrite(api, write);
     } catch (error) {
-      if (!this.isFinal(error)) throw error;
-      return this.refuse(write, error);
+      if (!this.refuser.isFinal(write, error)) throw error;
+      return this.refuser.refuse(write, error.body);
     }
-    this.serverErrors = 0;
     await receiver.reach(commit);
     const remainder = skippedRemainder(write, commit);
     if (remainder) await journal.change({ put: [remainder], remove: [write.id] });
     else void journal.confirm(write.id);
     tabs.tell({ type: 'commit', commit } satisfies TabMessage);
-  }
-
-  private isFinal(error: unknown): error is Refusal {
-    if (!(error instanceof Refusal) || error.status === 401 || error.status === 429) return false;
-    return error.status < 500 || ++this.serverErrors >= MOST_SERVER_ERRORS;
-  }
-
-  private async refuse(write: QueuedWrite, { body }: Refusal): Promise<void> {
-    const { store, journal, stopped } = this.parts;
-    this.serverErrors = 0;
-    const { limit, details } = body;
-    const isNews = limit && !store.getState().queue.some(({ refusal }) => refusal?.limit === limit);
-    await journal.change({
-      put: refusedGroup(
-        write,
-        this.unsent().filter(({ id }) => id !== write.id),
-        body,
-      ),
-    });
-    if (isNews && !stopped.aborted)
-      store.dispatch(limitHitChanged({ limit, details, projectId: write.projectId, by: 'server' }));
   }
 }
 
@@ -108,12 +99,17 @@ function planMerges(
 ): { put: QueuedWrite[]; remove: string[] } {
   const merged = new Map<string, QueuedWrite>();
   const remove: string[] = [];
+  const uploads = new Set(writes.filter(isUpload).map(({ id }) => id));
+  // Otherwise the earlier write would wait for that file too, and be refused with it.
+  const addsUpload = (earlier: QueuedWrite, later: QueuedWrite): boolean =>
+    filesNamedBy(later).some(path => uploads.has(path) && !filesNamedBy(earlier).includes(path));
   let last: QueuedWrite | undefined;
   for (const write of writes) {
-    const isOpen = !write.attempted && isFresh(write.id);
+    const isOpen = !write.attempted && !write.upload && isFresh(write.id);
     const operations =
       isOpen &&
       last?.projectId === write.projectId &&
+      !addsUpload(last, write) &&
       composeWrites(last.operations, write.operations);
     if (last && operations) {
       last = { ...last, operations, surroundings: { ...last.surroundings, ...write.surroundings } };

@@ -2,17 +2,19 @@ import type { Commit } from '@corkloom/core';
 import type { ApiClient } from '../api/ApiClient';
 import type { Realtime, RealtimeConnection } from '../api/realtime';
 import type { SyncDevice, Unsubscribe } from '../device/device';
+import { Files } from '../files/Files';
+import { Uploader } from '../files/Uploader';
 import type { PersistedStore } from '../store/createStore';
+import { progressMade } from '../store/progressSlice';
 import type { Shelf } from '../store/Shelf';
 import { connectionChanged, type Connection } from '../store/statusSlice';
+import { Backoff } from './Backoff';
 import { Journal } from './Journal';
 import { Outbox } from './Outbox';
 import { Receiver } from './Receiver';
 import { Sender } from './Sender';
 import type { TabMessage } from './tabMessage';
 
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 20_000;
 const UNHURRIED_MS = 250;
 const SLOW_MS = 1_500;
 
@@ -29,17 +31,18 @@ export class Sync {
   readonly outbox: Outbox;
   readonly journal: Journal;
   readonly receiver: Receiver;
+  readonly files: Files;
   private readonly sender: Sender;
+  private readonly uploader: Uploader;
   private readonly connection: RealtimeConnection;
   private readonly stopping = new AbortController();
+  private readonly backoff = new Backoff(this.stopping.signal, () => void this.refresh());
   private readonly subscriptions: Unsubscribe[];
 
   /** The cache may have missed something. It is then fetched before anything is sent. */
   private isStale = true;
   private isWanted = false;
   private running?: Promise<void>;
-  private failures = 0;
-  private retryTimer?: ReturnType<typeof setTimeout>;
   private sendTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -55,13 +58,13 @@ export class Sync {
     });
     this.journal = new Journal(userId, shelf, cache, device.tabs);
     this.receiver = new Receiver({ ...shared, connection: this.connection });
-    this.sender = new Sender({
-      ...shared,
-      tabs: device.tabs,
-      journal: this.journal,
-      receiver: this.receiver,
-    });
-    this.outbox = new Outbox(cache.store, this.journal, ({ unhurried }) =>
+    const sending = { ...shared, tabs: device.tabs, journal: this.journal };
+    this.sender = new Sender({ ...sending, receiver: this.receiver });
+    const folder = device.folder(userId);
+    const uploading = { ...sending, folder, onChange: () => void this.run() };
+    this.uploader = new Uploader(uploading, () => void this.refresh());
+    this.files = new Files(uploading);
+    this.outbox = new Outbox(cache.store, this.journal, folder, ({ unhurried }) =>
       unhurried ? this.runShortly() : void this.run(),
     );
     this.subscriptions = [
@@ -73,13 +76,13 @@ export class Sync {
   /** Fetches and sends now, whatever the backoff says. Resolves when that has been tried. */
   refresh(): Promise<void> {
     this.isStale = true;
-    this.endBackoff();
+    this.backoff.end();
+    this.uploader.backoff.end();
     return this.run();
   }
 
   stop(): Promise<void> {
     this.stopping.abort();
-    this.endBackoff();
     clearTimeout(this.sendTimer);
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.connection.close();
@@ -97,6 +100,7 @@ export class Sync {
 
   private hearTab(message: TabMessage): void {
     if (message.type === 'commit') this.hear(message.commit);
+    if (message.type === 'progress') this.parts.cache.store.dispatch(progressMade(message));
     // That tab may close before it has sent what it queued.
     if (message.type === 'queue')
       void this.journal.load(message.changedIds).then(() => this.runShortly());
@@ -121,7 +125,7 @@ export class Sync {
     while (this.isWanted && !this.stopping.signal.aborted) {
       this.isWanted = false;
       await this.sender.compact();
-      if (!this.retryTimer) await this.exchange();
+      if (!this.backoff.isWaiting) await this.exchange();
     }
     this.running = undefined;
   }
@@ -134,31 +138,21 @@ export class Sync {
       if (this.isStale) {
         this.isStale = false;
         await this.receiver.catchUp();
-        if (this.failures > 0) this.report('slow');
+        if (this.backoff.hasFailed) this.report('slow');
         if (!this.stopping.signal.aborted) this.connection.revive();
       }
       await this.sender.drain();
-      this.failures = 0;
+      this.uploader.start();
+      this.backoff.forgetFailures();
       this.report('online');
     } catch {
       this.report('offline');
       // If the network changed during the attempt, the next one need not wait.
-      if (!this.isStale) this.beginBackoff();
+      if (!this.isStale) this.backoff.begin();
       this.isStale = true;
     } finally {
       clearTimeout(slow);
     }
-  }
-
-  private beginBackoff(): void {
-    if (this.stopping.signal.aborted) return;
-    const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-    this.retryTimer = setTimeout(() => void this.refresh(), ceiling * (0.5 + Math.random() / 2));
-  }
-
-  private endBackoff(): void {
-    clearTimeout(this.retryTimer);
-    this.retryTimer = undefined;
   }
 
   private report(connection: Connection): void {

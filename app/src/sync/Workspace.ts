@@ -2,6 +2,7 @@ import { Refusal, type Operation, type SignedIn, type Tokens, type User } from '
 import { ApiClient } from '../api/ApiClient';
 import type { Backend } from '../api/backend';
 import type { SyncDevice, Unsubscribe } from '../device/device';
+import type { Files } from '../files/Files';
 import { createStore, type AppStore, type PersistedStore } from '../store/createStore';
 import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
 import { Shelf } from '../store/Shelf';
@@ -45,6 +46,11 @@ export class Workspace {
     ];
   }
 
+  /** Undefined while nobody is signed in. */
+  get files(): Files | undefined {
+    return this.sync?.files;
+  }
+
   /** Accepts an edit into the queue and shows it at once, or refuses it and changes nothing. */
   write(projectId: string, operations: Operation[], options?: WriteOptions): WriteResult {
     return (
@@ -60,7 +66,7 @@ export class Workspace {
   }
 
   discard(groupId: string): void {
-    this.sync?.outbox.discard(groupId);
+    void this.sync?.outbox.discard(groupId);
   }
 
   /** Fetches and sends now. Resolves when that has been tried. */
@@ -86,7 +92,7 @@ export class Workspace {
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
   }
 
-  /** Clears the account from the device, unsent writes included. The screen asks first. */
+  /** Clears the account from the device, unsent writes and files included. The screen asks first. */
   async signOut(): Promise<void> {
     const { user } = this.store.getState().session;
     if (!user) return;
@@ -97,6 +103,7 @@ export class Workspace {
       .catch(() => undefined);
     await this.keepTokens(null);
     this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
+    await this.device.folder(user.id).clear().catch(this.reportWriteFault);
     await this.forget([queuePrefix(user.id)]);
   }
 
@@ -120,8 +127,12 @@ export class Workspace {
   }
 
   private async enter(user: User): Promise<void> {
-    // Another account's records go. Its queue stays in storage for when it signs in again.
-    if (this.store.getState().session.user?.id !== user.id) await this.forget([]);
+    // Another account's records and files go. Its queue stays in storage for when it signs in again.
+    const previous = this.store.getState().session.user;
+    if (previous?.id !== user.id) {
+      if (previous) await this.forgetSentFiles(previous).catch(this.reportWriteFault);
+      await this.forget([]);
+    }
     this.store.dispatch(signedIn(user));
     await this.startSync(user);
   }
@@ -130,6 +141,13 @@ export class Workspace {
     this.store.dispatch(accountForgotten());
     await this.cache.flush();
     await this.shelf.clear(['records/', 'views/', ...morePrefixes]).catch(this.reportWriteFault);
+  }
+
+  private async forgetSentFiles({ id }: User): Promise<void> {
+    const folder = this.device.folder(id);
+    const queued = await this.shelf.keys(queuePrefix(id));
+    const sent = (await folder.keys()).filter(key => !queued.includes(queuePrefix(id) + key));
+    await Promise.all(sent.map(key => folder.remove(key)));
   }
 
   private async keepTokens(tokens: Tokens | null): Promise<void> {
@@ -147,6 +165,8 @@ export class Workspace {
     this.sync = sync;
     await sync.journal.load();
     void sync.refresh();
+    // What cannot be freed now is tried again at the next start.
+    sync.files.sweep().catch(() => undefined);
   }
 
   private async stopSync(): Promise<void> {

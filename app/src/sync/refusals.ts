@@ -1,5 +1,6 @@
 import { newId, RESOURCES, type Commit, type Operation, type RefusalBody } from '@corkloom/core';
 import type { QueuedWrite } from '../store/queueSlice';
+import { idsMadeBy, idsNeededBy } from './dependencies';
 
 export function guardedFieldsIn(operation: Operation): string[] {
   if (operation.action === 'delete') return [];
@@ -8,19 +9,10 @@ export function guardedFieldsIn(operation: Operation): string[] {
   );
 }
 
-function idsNeededBy({ projectId, operations }: QueuedWrite): unknown[] {
-  const named = operations.flatMap(operation =>
-    operation.action === 'delete'
-      ? [operation.id]
-      : [
-          operation.id,
-          ...RESOURCES[operation.resource].references.map(({ field }) => operation.fields[field]),
-        ],
-  );
-  return [projectId, ...named];
-}
-
-/** A refused write, and the later ones that need something which it would have created. */
+/**
+ * A refused write, and the later ones that need something which it would have created. A reason that
+ * already has a group adds them to that one.
+ */
 export function refusedGroup(
   refused: QueuedWrite,
   later: QueuedWrite[],
@@ -30,8 +22,8 @@ export function refusedGroup(
   const group: QueuedWrite[] = [];
   for (const write of [refused, ...later]) {
     if (write !== refused && !idsNeededBy(write).some(id => unborn.has(id))) continue;
-    for (const { action, id } of write.operations) if (action === 'create') unborn.add(id);
-    group.push({ ...write, refusal: { ...reason, groupId: refused.id } });
+    for (const id of idsMadeBy(write)) unborn.add(id);
+    group.push({ ...write, refusal: { groupId: refused.id, ...reason } });
   }
   return group;
 }

@@ -4,4 +4,5 @@ import type { Commit, User } from '@corkloom/core';
 export type TabMessage =
   | { type: 'queue'; changedIds: string[] }
   | { type: 'commit'; commit: Commit }
+  | { type: 'progress'; path: string; share: number }
   | { type: 'session'; user: User | null };

@@ -22,3 +22,4 @@ export * from './typed/coordinates';
 export { formatDuration, parseDuration } from './typed/duration';
 export { parseNumber, parsePositiveNumber } from './typed/number';
 export type { Parsed, TypingProblem } from './typed/parsed';
+export { PICTURE_RATIOS, pictureCardSize, pictureHeight } from './image';

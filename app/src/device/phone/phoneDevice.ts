@@ -10,6 +10,8 @@ import Restart from 'react-native-restart';
 import type { Device, Lifecycle, Locale, Secrets } from '../device';
 import { onlyTab } from './onlyTab';
 import { phoneDocuments } from './phoneDocuments';
+import { phoneFolder } from './phoneFolder';
+import { phoneMedia } from './phoneMedia';
 
 const service = 'com.corkloom.app.session';
 
@@ -81,6 +83,8 @@ export function createPhoneDevice(): Device {
       play: cue => HapticFeedback.trigger(HAPTICS[cue][Platform.OS === 'ios' ? 'ios' : 'android']),
     },
     documents: phoneDocuments,
+    media: phoneMedia,
+    folder: phoneFolder,
     locale,
   };
 }

@@ -4,22 +4,41 @@ import {
   keepLocalCopy,
   pick,
   saveDocuments,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 import type { Documents } from '../device';
+import type { FileLabel } from '../files';
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
   throw error;
 }
 
-async function readText(uri: string): Promise<string> {
+export function pathOf(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace('file://', ''));
+}
+
+export async function pickDocument(): Promise<DocumentPickerResponse | undefined> {
+  return (await pick().catch(nullIfCancelled))?.[0];
+}
+
+export async function localCopyOf(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
-  const path = decodeURIComponent(copy.localUri.replace('file://', ''));
+  return copy.localUri;
+}
+
+export async function offerToSave(folder: string, { name, mimeType }: FileLabel): Promise<void> {
+  const sourceUris = [`file://${encodeURI(folder)}/${encodeURIComponent(name)}`];
+  await saveDocuments({ sourceUris, fileName: name, mimeType, copy: true }).catch(nullIfCancelled);
+}
+
+async function readText(uri: string): Promise<string> {
+  const path = pathOf(await localCopyOf(uri));
   try {
     return (await BlobUtil.fs.readFile(path, 'utf8')) as string;
   } finally {
@@ -29,7 +48,7 @@ async function readText(uri: string): Promise<string> {
 
 export const phoneDocuments: Documents = {
   async pick() {
-    const [file] = (await pick().catch(nullIfCancelled)) ?? [];
+    const file = await pickDocument();
     return file
       ? { name: file.name ?? '', bytes: file.size ?? 0, readText: () => readText(file.uri) }
       : null;
@@ -39,10 +58,7 @@ export const phoneDocuments: Documents = {
     const folder = BlobUtil.fs.dirs.CacheDir;
     await BlobUtil.fs.writeFile(`${folder}/${name}`, data, encoding);
     try {
-      const sourceUris = [`file://${encodeURI(folder)}/${encodeURIComponent(name)}`];
-      await saveDocuments({ sourceUris, fileName: name, mimeType, copy: true }).catch(
-        nullIfCancelled,
-      );
+      await offerToSave(folder, { name, mimeType });
     } finally {
       await BlobUtil.fs.unlink(`${folder}/${name}`);
     }

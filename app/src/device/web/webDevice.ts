@@ -2,6 +2,8 @@ import type { Tokens } from '@corkloom/core';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device, Secrets, Tabs, Unsubscribe } from '../device';
 import { webDocuments } from './webDocuments';
+import { webFolder } from './webFolder';
+import { webMedia } from './webMedia';
 
 function on(target: EventTarget, types: string[], listener: (event: Event) => void): Unsubscribe {
   const stop = new AbortController();
@@ -54,6 +56,8 @@ export function createWebDevice(): Device {
       },
     },
     documents: webDocuments,
+    media: webMedia,
+    folder: webFolder,
     locale: {
       preferredLanguages: () => [...navigator.languages],
       apply(language, direction) {

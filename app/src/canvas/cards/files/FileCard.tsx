@@ -1,36 +1,82 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { CardText } from '../../parts/CardWords';
+import { fileIconOf } from '../../../files/fileIcons';
+import { splitName } from '../../../files/fileNames';
+import { OPENING, useOpenFile } from '../../../files/useOpenFile';
+import { isolate } from '../../../i18n/direction';
+import { useByteSize } from '../../../i18n/useByteSize';
+import { TOUCH_TARGET } from '../../../theme/layout';
+import { makeStyles, useTheme } from '../../../theme/theme';
+import { CardControl } from '../../parts/CardControl';
+import { useCardHost } from '../../parts/cardHost';
+import { CardInput } from '../../parts/CardInput';
 import type { CardViewProps } from '../cardView';
+import { FILE_TEXT, FileRow } from './FileRow';
+import { MissingFile } from './MissingFile';
+import { UploadMeter } from './UploadMeter';
 
-export function FileCard({ content }: CardViewProps<'file'>): ReactElement {
-  const { t } = useTranslation('files');
+export function FileCard(props: CardViewProps<'file'>): ReactElement {
+  const { path } = props.content;
+  return path ? <AttachedFile {...props} path={path} /> : <MissingFile {...props} />;
+}
+
+function AttachedFile({
+  path,
+  content,
+  isEditing,
+  onChange,
+  onDone,
+}: CardViewProps<'file'> & { path: string }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation(['files', 'common']);
+  const byteSize = useByteSize();
+  const { isActive } = useCardHost();
+  const { open, isOpening } = useOpenFile(path, content);
+  const { base, extension } = splitName(content.name);
+  const details = [extension.toUpperCase(), byteSize(content.bytes)].filter(Boolean);
+
+  const face = (
+    <CardControl
+      aria-label={t(OPENING.label)}
+      style={[styles.opener, isActive && styles.offered]}
+      onPress={open}
+    >
+      {isOpening ? (
+        <ActivityIndicator color={colors.softText} />
+      ) : (
+        <Icon name={isActive ? OPENING.icon : fileIconOf(content)} size={isActive ? 22 : 26} />
+      )}
+    </CardControl>
+  );
   return (
-    <View style={styles.row}>
-      <Icon name="file-question-outline" size={24} color="greyText" />
-      <View style={styles.words}>
-        <CardText numberOfLines={1} style={styles.name}>
-          {content.name.split('/').at(-1)}
-        </CardText>
-        <CardText isHint style={styles.detail}>
-          {t('file.missing')}
-        </CardText>
-      </View>
-    </View>
+    <>
+      <FileRow face={face} name={base} detail={details.map(isolate).join(' · ')}>
+        {isEditing && (
+          <CardInput
+            hasCaret
+            label={t('common:name')}
+            value={content.name}
+            style={FILE_TEXT.name}
+            onChangeText={name => onChange({ ...content, name })}
+            onEnter={onDone}
+          />
+        )}
+      </FileRow>
+      <UploadMeter path={path} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
-    flexDirection: 'row',
+const useStyles = makeStyles(({ colors }) => ({
+  opener: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 10,
+    borderRadius: 22,
   },
-  words: { flexShrink: 1 },
-  name: { fontWeight: '600' },
-  detail: { fontSize: 13, lineHeight: 18 },
-});
+  offered: { backgroundColor: colors.hover, transform: [{ scale: 0.86 }] },
+}));

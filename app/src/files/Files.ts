@@ -1,0 +1,107 @@
+import {
+  CAPS,
+  fieldsOf,
+  filesNamedIn,
+  newId,
+  Refusal,
+  requireRoom,
+  RESOURCE_NAMES,
+  type AnyRecord,
+} from '@corkloom/core';
+import type { ChosenFile, Picture } from '../device/files';
+import type { AppState } from '../store/createStore';
+import { nextOrder, ownerIdOf, type FileOwner, type QueuedUpload } from '../store/queueSlice';
+import { selectProject, selectTables } from '../store/selectors';
+import { limitHitChanged } from '../store/statusSlice';
+import { filesNamedBy } from '../sync/dependencies';
+import { FileCache } from './FileCache';
+import { isPaidForByUser, refreshUsage, selectStorageUsed } from './quota';
+import type { UploaderParts } from './Uploader';
+
+function pathsInUse(state: AppState): Set<string> {
+  const inRecords = Object.keys(state.records).flatMap(scopeId =>
+    RESOURCE_NAMES.flatMap(resource =>
+      Object.values<AnyRecord>(selectTables(state, scopeId)[resource]).flatMap(record =>
+        filesNamedIn(resource, fieldsOf(record)),
+      ),
+    ),
+  );
+  const inQueue = state.queue.flatMap(write => [write.id, ...filesNamedBy(write)]);
+  return new Set([...inRecords, ...inQueue]);
+}
+
+/** One account's files: the way into the upload queue, and the local copies. */
+export class Files {
+  readonly cache: FileCache;
+
+  constructor(private readonly parts: UploaderParts) {
+    this.cache = new FileCache(parts);
+  }
+
+  /**
+   * Keeps a copy and queues its upload. `write` makes the record that names the path; if it answers
+   * false, the file is dropped again. If it throws, nothing has changed.
+   */
+  async add(
+    owner: FileOwner,
+    file: ChosenFile | Picture,
+    write: (path: string) => boolean,
+  ): Promise<boolean> {
+    const { folder, journal, tabs, onChange } = this.parts;
+    if (file.bytes === 0) throw new Refusal('empty_file', 'The file is empty.');
+    if (file.bytes > CAPS.fileBytes) throw new Refusal('too_large', 'The file is too large.');
+    await this.requireQuota(owner, file.bytes);
+
+    return tabs.exclusively('files', async () => {
+      const path = newId();
+      await folder.keep(path, file.uri);
+      const queued = journal.change({ put: [this.uploadOf(path, owner, file)] });
+      const isNamed = write(path);
+      if (isNamed) onChange();
+      else await Promise.all([journal.change({ remove: [path] }), folder.remove(path)]);
+      await queued;
+      return isNamed;
+    });
+  }
+
+  /** Frees the copies of files that nothing on this device names any more. */
+  sweep(): Promise<void> {
+    const { store, journal, tabs, stopped } = this.parts;
+    return tabs.exclusively('files', async () => {
+      await journal.load();
+      const state = store.getState();
+      // What could not be read may be an upload, whose copy is the only one.
+      if (state.status.storageFault || stopped.aborted) return;
+      await this.cache.keepOnly(pathsInUse(state));
+    });
+  }
+
+  private uploadOf(path: string, owner: FileOwner, file: ChosenFile | Picture): QueuedUpload {
+    const state = this.parts.store.getState();
+    const projectId = ownerIdOf(owner);
+    const { name, mimeType, bytes } = file;
+    return {
+      id: path,
+      order: nextOrder(state.queue),
+      projectId,
+      projectName: selectProject(state, projectId)?.name ?? '',
+      operations: [],
+      surroundings: {},
+      attempted: false,
+      upload: { owner, name, mimeType, bytes, isPicture: 'aspectRatio' in file },
+    };
+  }
+
+  private async requireQuota(owner: FileOwner, added: number): Promise<void> {
+    const { store } = this.parts;
+    // Only the server knows how full someone else's plan is.
+    if (!isPaidForByUser(store.getState(), owner)) return;
+    const allowed = (): number => store.getState().session.user?.limits.storage ?? 0;
+    const used = (): number => selectStorageUsed(store.getState());
+    // The count may date from before something was deleted.
+    if (used() + added > allowed()) await refreshUsage(this.parts);
+    if (used() + added > allowed())
+      store.dispatch(limitHitChanged({ limit: 'storage', by: 'device' }));
+    requireRoom('storage', allowed(), used(), { added, removed: 0 });
+  }
+}
