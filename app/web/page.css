@@ -36,3 +36,8 @@ body,
 [role='application'] * {
   touch-action: none !important;
 }
+
+/* A sheet takes the focus while it is still below the screen, and `hidden` would be scrolled to it. */
+[data-testid='sheet'] > div {
+  overflow: clip !important;
+}

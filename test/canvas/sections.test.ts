@@ -191,3 +191,20 @@ it('tidies along its arrows as one step, saved before the cards have slid there'
   canvas.run('undo');
   expect([canvas.record(ids[0]).x, canvas.record(section).w]).toEqual([900, 1200]);
 });
+
+it('moves its neighbours aside when it grows without a drag, as one undo step', () => {
+  const top = canvas.section(100, 100, 232, 164);
+  const member = canvas.note(116, 148, { sectionId: top });
+  const below = canvas.section(100, 300, 232, 164);
+  const [carried, last, aside] = [
+    canvas.note(116, 348, { sectionId: below }),
+    canvas.note(100, 474),
+    canvas.note(600, 300),
+  ];
+  const tops = () => [below, carried, last, aside].map(id => canvas.record(id).y);
+  canvas.select(member);
+  canvas.press('mod+arrowdown');
+  expect([canvas.record(top).h, ...tops()]).toEqual([316, 440, 488, 614, 300]);
+  canvas.run('undo');
+  expect(tops()).toEqual([300, 348, 474, 300]);
+});

@@ -85,7 +85,7 @@ function RisingSheet({
   );
   return (
     <Overlay dimmed label={title} onDismiss={onClose}>
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView testID="sheet" style={styles.root}>
         <BottomSheet
           accessible={false}
           topInset={insets.top + 24}

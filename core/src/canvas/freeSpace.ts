@@ -68,12 +68,11 @@ export function freeSpotBeside(scene: Scene, node: SceneNode, side: Side, { w, h
     h,
   };
   const ownSections = new Set(scene.ancestorsOf(node.id).map(({ id }) => id));
+  // Only its own neighbours count: what lies outside its section is moved aside as the section grows.
   const isFree = (rect: Rect): boolean =>
     scene
-      .within(inflate(rect, CARD_GAP))
-      .every(
-        other => ownSections.has(other.id) || !overlaps(inflate(other.rect, CARD_GAP / 2), rect),
-      );
+      .childrenOf(node.parentId)
+      .every(other => !overlaps(inflate(other.extent, CARD_GAP / 2), rect));
   const fan = [0, 1, -1, 2, -2, 3, -3].map(step =>
     translate(first, {
       x: Math.abs(out.y) * step * (w + CARD_GAP),

@@ -12,31 +12,36 @@ export type TidyShape = (typeof TIDY_SHAPES)[number];
 
 type Places = Map<SceneNode, Rect>;
 
+/** Joined nodes stand further apart, and their rows turn back at each end, so that every arrow is short. */
 function inColumns(
   nodes: SceneNode[],
   columns: number,
-  gap: number,
+  areJoined: boolean,
   corner: Point = { x: 0, y: 0 },
 ): Places {
-  const widths = Array.from({ length: columns }, (_, column) =>
-    Math.max(
-      0,
-      ...nodes
-        .filter((_node, position) => position % columns === column)
-        .map(({ extent }) => extent.w),
-    ),
-  );
-  const places: Places = new Map();
-  for (let start = 0, { y } = corner; start < nodes.length; start += columns) {
-    const row = nodes.slice(start, start + columns);
-    let { x } = corner;
-    row.forEach((node, column) => {
-      places.set(node, { ...node.extent, x, y });
-      x += (widths[column] ?? 0) + gap;
-    });
-    y += Math.max(...row.map(({ extent }) => extent.h)) + gap;
+  const gap = areJoined ? ARROW_GAP : CARD_GAP;
+  const cells = nodes.map((node, position) => {
+    const [row, step] = [Math.floor(position / columns), position % columns];
+    return { node, row, column: areJoined && row % 2 === 1 ? columns - 1 - step : step };
+  });
+  const widths: number[] = [];
+  const heights: number[] = [];
+  for (const { node, row, column } of cells) {
+    widths[column] = Math.max(widths[column] ?? 0, node.extent.w);
+    heights[row] = Math.max(heights[row] ?? 0, node.extent.h);
   }
-  return places;
+  const startOf = (sizes: number[], index: number): number =>
+    sizes.slice(0, index).reduce((sum, size) => sum + size + gap, 0);
+  return new Map(
+    cells.map(({ node, row, column }) => [
+      node,
+      {
+        ...node.extent,
+        x: corner.x + startOf(widths, column),
+        y: corner.y + startOf(heights, row),
+      },
+    ]),
+  );
 }
 
 function alongArrows(scene: Scene, nodes: SceneNode[], direction: 'LR' | 'TB'): Places {
@@ -62,21 +67,21 @@ function alongArrows(scene: Scene, nodes: SceneNode[], direction: 'LR' | 'TB'): 
   const corner = flow && { x: flow.x, y: flow.y + flow.h + 2 * CARD_GAP };
   return new Map([
     ...places,
-    ...inColumns(loose, Math.ceil(Math.sqrt(loose.length)), CARD_GAP, corner),
+    ...inColumns(loose, Math.ceil(Math.sqrt(loose.length)), false, corner),
   ]);
 }
 
 /** Lays nodes out from the corner where they begin now. */
 export function tidy(scene: Scene, unordered: readonly SceneNode[], shape: TidyShape): Moves {
   const nodes = inArrowOrder(scene, unordered);
-  const gap = stepsAmong(scene, nodes).length > 0 ? ARROW_GAP : CARD_GAP;
+  const areJoined = stepsAmong(scene, nodes).length > 0;
   const places =
     shape === 'flowAcross' || shape === 'flowDown'
       ? alongArrows(scene, nodes, shape === 'flowAcross' ? 'LR' : 'TB')
       : inColumns(
           nodes,
           { row: nodes.length, column: 1, grid: Math.ceil(Math.sqrt(nodes.length)) }[shape],
-          gap,
+          areJoined,
         );
 
   const [before, after] = [

@@ -3,6 +3,7 @@ import {
   drop,
   fitToContents,
   LEAST_SIZE,
+  makeRoomFor,
   moveToSection,
   OUTWARD,
   rearrange,
@@ -63,7 +64,9 @@ export function tidySelection(editor: Editor, shape: TidyShape): void {
   const [first, second] = editor.movableNodes;
   editSliding(editor, edit => {
     rearrange(edit, tidy(edit.scene, nodesToTidy(editor), shape));
-    if (!second && first?.resource === 'sections') fitToContents(edit, first);
+    if (second || first?.resource !== 'sections') return makeRoomFor(edit, first?.parentId ?? null);
+    fitToContents(edit, first);
+    makeRoomFor(edit, first.id);
   });
   bringIntoView(editor, editor.selection.get());
 }

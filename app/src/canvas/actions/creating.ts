@@ -1,9 +1,9 @@
 import {
+  addToSection,
   branchFrom,
   CARD_KINDS,
   centredOn,
   drawSection,
-  freeSpotInside,
   freeSpotNear,
   wrapInSection,
   type CardKindName,
@@ -16,7 +16,7 @@ import {
   type Size,
 } from '@corkloom/core';
 import type { Editor } from '../editor/Editor';
-import { editInPlace } from './navigating';
+import { bringIntoView, editInPlace } from './navigating';
 
 export interface NewCard {
   kind: CardKindName;
@@ -49,16 +49,11 @@ export function addCard(
   const section =
     !at && soleNode?.resource === 'sections' && !soleNode.isFolded ? soleNode : undefined;
   const wanted = centredOn(at ?? camera.centre(), size);
-  let rect = avoidsOthers ? freeSpotNear(scene, wanted) : wanted;
-  if (section)
-    rect = freeSpotInside(
-      section.rect,
-      scene.childrenOf(section.id).map(({ extent }) => extent),
-      size,
-    );
-
+  const fields = { kind, content: content ?? {} };
   const build = (edit: Edit): NodeKey =>
-    edit.add('cards', rect, { kind, content: content ?? {} }, section?.id);
+    section
+      ? addToSection(edit, section, size, fields)
+      : edit.add('cards', avoidsOthers ? freeSpotNear(scene, wanted) : wanted, fields);
   if (!content) return createAndEdit(editor, build);
 
   const group = {};
@@ -66,7 +61,7 @@ export function addCard(
   if (id) {
     editor.select([id]);
     editor.typing.measure(id, group);
-    camera.reveal(rect);
+    bringIntoView(editor, [id]);
   }
   return id;
 }
@@ -101,9 +96,10 @@ export function addSection(editor: Editor, rect: Rect): void {
 }
 
 export function wrapSelection(editor: Editor): void {
-  createAndEdit(editor, edit =>
+  const id = createAndEdit(editor, edit =>
     wrapInSection(edit, editor.scene.outermostOf(editor.selection.get())),
   );
+  if (id) bringIntoView(editor, [id]);
 }
 
 /** The height that a card must have at this width, if it keeps its proportions. */

@@ -1,4 +1,12 @@
-import { Edit, update, type CardNode, type Operation, type Rect } from '@corkloom/core';
+import {
+  Edit,
+  makeRoomFor,
+  update,
+  type CardNode,
+  type Operation,
+  type Rect,
+  type SceneNode,
+} from '@corkloom/core';
 import type { Editor } from './Editor';
 import { Signal } from './Signal';
 
@@ -23,6 +31,8 @@ export class Typing {
   readonly session = new Signal<TypingSession | null>(null);
   /** A card whose content this device has just changed. Only such a card grows, so viewing never writes. */
   readonly toMeasure = new Signal<{ id: string } | null>(null);
+  /** How tall the card with the caret is drawn. Its editing controls may need more than is stored. */
+  readonly drawnHeight = new Signal(0);
   private growth?: { id: string; leastHeight: number; group: unknown };
   private caretLine?: Rect;
 
@@ -36,6 +46,7 @@ export class Typing {
       return this.editor.notice.set({ name: 'locked' });
     const current = this.session.get();
     this.caretLine = undefined;
+    if (current?.id !== id) this.drawnHeight.set(0);
     this.session.set(
       current?.id === id ? { ...current, field, place } : { id, field, place, group },
     );
@@ -44,6 +55,12 @@ export class Typing {
 
   stop(): void {
     this.session.set(null);
+  }
+
+  drawnRect({ id, rect }: SceneNode): Rect {
+    return this.session.get()?.id === id
+      ? { ...rect, h: Math.max(rect.h, this.drawnHeight.get()) }
+      : rect;
   }
 
   /** Keeps the caret's line clear of the keyboard and the floating controls. */
@@ -110,6 +127,7 @@ export class Typing {
     const edit = new Edit(this.editor.scene);
     edit.reshape(node, { ...node.rect, h });
     edit.file(node, node.parentId);
+    makeRoomFor(edit, node.id);
     return edit.operations();
   }
 

@@ -38,7 +38,8 @@ export function handlesOf(editor: Editor, zoom: number, reach: number): Handle[]
     return (['to', 'from'] as const).map(end => ({ kind: 'arrowEnd', link, end, at: route[end] }));
   if (!node || editor.scene.shownAs(node.id) !== node) return [];
 
-  const { x, y, w, h } = node.rect;
+  const rect = editor.typing.drawnRect(node);
+  const { x, y, w, h } = rect;
   const fits = (length: number): boolean => length * zoom >= 2 * reach;
   const isResizable = !node.record.locked && !(node.resource === 'sections' && node.isFolded);
   const cornerCount = fits(Math.min(w, h)) ? 4 : Number(fits(Math.max(w, h)));
@@ -51,7 +52,7 @@ export function handlesOf(editor: Editor, zoom: number, reach: number): Handle[]
   const gap = LINK_HANDLE_GAP / zoom;
   const sides = SIDES.filter(side => fits(Math.hypot((OUTWARD[side].x ? h : w) / 2, gap))).map(
     (side): Handle => {
-      const edge = sideMidpoint(node.rect, side);
+      const edge = sideMidpoint(rect, side);
       return {
         kind: 'link',
         node,

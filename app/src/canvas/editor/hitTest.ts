@@ -28,7 +28,11 @@ const EDGE_GRIP = 4;
 function handleAt(editor: Editor, point: Point, reach: number): Handle | undefined {
   const { zoom } = editor.camera;
   const node = editor.soleNode;
-  if (node && containsPoint(inflate(node.rect, -HANDLE_INTRUSION / zoom), point)) return undefined;
+  if (
+    node &&
+    containsPoint(inflate(editor.typing.drawnRect(node), -HANDLE_INTRUSION / zoom), point)
+  )
+    return undefined;
   const handles = handlesOf(editor, zoom, reach);
   const [nearest] = handles
     .filter(({ at }) => distance(at, point) <= reach / zoom)
@@ -54,6 +58,14 @@ export function nodeAt(editor: Editor, point: Point, reach: number): NodeHit | u
   const { zoom } = editor.camera;
   const detail = editor.camera.mounted.get()?.detail ?? 1;
   const border = reach / 2 / zoom;
+  const { soleNode, typing } = editor;
+  // The card with the caret lies over the others.
+  if (
+    typing.session.get() &&
+    soleNode?.resource === 'cards' &&
+    containsPoint(typing.drawnRect(soleNode), point)
+  )
+    return { kind: 'card', node: soleNode };
   const near = editor.scene.within(inflate({ ...point, w: 0, h: 0 }, 24 / zoom)).reverse();
   let body: NodeHit | undefined;
   for (const node of near) {

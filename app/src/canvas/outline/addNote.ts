@@ -1,10 +1,9 @@
 import {
+  addToSection,
   boundsOf,
   branchFrom,
   CARD_GAP,
   CARD_KINDS,
-  freeSpotInside,
-  freeSpotNear,
   type Edit,
   type NodeKey,
   type SceneNode,
@@ -22,12 +21,16 @@ export function addNoteIn(editor: Editor, sectionId: string | null): void {
   const { scene } = editor;
   const { size } = CARD_KINDS.note;
   const section = scene.section(sectionId);
-  const members = scene.childrenOf(sectionId).map(({ extent }) => extent);
-  const all = boundsOf(members) ?? { ...editor.camera.centre(), w: 0, h: 0 };
-  const spot = section
-    ? freeSpotInside(section.extent, members, size)
-    : freeSpotNear(scene, { x: all.x, y: all.y + all.h + CARD_GAP, ...size });
-  addAndEdit(editor, edit => edit.add('cards', spot, { kind: 'note' }, sectionId));
+  if (section)
+    return addAndEdit(editor, edit => addToSection(edit, section, size, { kind: 'note' }));
+  const all = boundsOf(scene.childrenOf(null).map(({ extent }) => extent)) ?? {
+    ...editor.camera.centre(),
+    w: 0,
+    h: 0,
+  };
+  addAndEdit(editor, edit =>
+    edit.add('cards', { x: all.x, y: all.y + all.h + CARD_GAP, ...size }, { kind: 'note' }, null),
+  );
 }
 
 export function addNoteAfter(editor: Editor, node: SceneNode): void {

@@ -48,6 +48,7 @@ export const CardFrame = memo(function PlacedCard({
       testID={`card-${node.id}`}
       style={[styles.card, useCardLook(record), hasShadow && styles.carried, place]}
     >
+      {session && <HeightGauge />}
       <CardHostContext value={host}>
         <CardBody card={record} session={session} />
         {(isPending || record.replaced.length > 0) && <Chips node={node} isPending={isPending} />}
@@ -55,6 +56,16 @@ export const CardFrame = memo(function PlacedCard({
     </View>
   );
 });
+
+function HeightGauge(): ReactElement {
+  const { drawnHeight } = useEditor().typing;
+  return (
+    <View
+      style={useStyles().gauge}
+      onLayout={({ nativeEvent }) => drawnHeight.set(nativeEvent.layout.height)}
+    />
+  );
+}
 
 function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>): ReactElement {
   const styles = useStyles();
@@ -78,6 +89,7 @@ function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>):
 
 const useStyles = makeStyles(({ shadows }) => ({
   card: { position: 'absolute', overflow: 'hidden' },
+  gauge: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
   carried: { boxShadow: shadows.lifted },
   chips: { position: 'absolute', right: 4, bottom: 4, flexDirection: 'row', gap: 4 },
 }));

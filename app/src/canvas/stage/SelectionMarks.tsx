@@ -23,10 +23,13 @@ function Marks(): ReactElement {
   const pointers = usePointers();
   const { editor } = pointers;
   const { scene } = useSignal(editor.picture);
+  useSignal(editor.typing.drawnHeight);
+  useSignalPart(editor.typing.session, session => session?.id);
   const lifted = useSignal(editor.live.lifted);
   const nodes = scene
     .nodesOf(useSignal(editor.selection))
-    .filter(node => !lifted.has(node.id) && scene.shownAs(node.id) === node);
+    .filter(node => !lifted.has(node.id) && scene.shownAs(node.id) === node)
+    .map(node => ({ ...node, rect: editor.typing.drawnRect(node) }));
   const zoom = useSignalPart(editor.camera.resting, view => view.zoom);
   const isZooming = useSignalPart(editor.camera.motion, motion => motion === 'zoom');
   const isBusy = useSignalPart(

@@ -10,6 +10,8 @@ import type { Claim, Pointer, ToolState } from './state';
 const HOLD_MS = 280;
 const EDGE_ZONE = 40;
 const EDGE_SPEED = 0.8;
+/** It starts gently, so that brushing an edge does not throw the view. */
+const EDGE_RAMP_MS = 500;
 const DOUBLE_TAP = { ms: 400, distance: 24 };
 
 function middleOf(a: Pointer, b: Pointer): Point {
@@ -176,7 +178,7 @@ export class Pointers {
     this.edgePan.run(elapsed => {
       const push = this.edgePush();
       if (!push) return false;
-      const step = Math.min(50, elapsed - last) * EDGE_SPEED;
+      const step = Math.min(50, elapsed - last) * EDGE_SPEED * Math.min(1, elapsed / EDGE_RAMP_MS);
       last = elapsed;
       this.editor.camera.panBy({ x: push.x * step, y: push.y * step });
       this.follow();

@@ -12,7 +12,8 @@ interface Tap {
   isSecond: boolean;
 }
 
-const TAPPED_SECTION = { w: 320, h: 260 };
+/** Room for two rows of two notes. */
+const TAPPED_SECTION = { w: 456, h: 264 };
 
 function idOf(hit: Hit): string | undefined {
   if ('node' in hit) return hit.node.id;

@@ -1,9 +1,10 @@
 import { CARD_KINDS } from '../../cards/kinds';
 import { arrowEndFields, arrowEndId, type Arrow, type ArrowStyle } from '../../records/arrow';
 import { freeSpotBeside } from '../freeSpace';
-import { overlaps, type Side } from '../geometry';
-import { grownToHold, type SceneNode } from '../nodes';
+import type { Side } from '../geometry';
+import type { SceneNode } from '../nodes';
 import type { Edit, NodeKey } from './Edit';
+import { makeRoomFor } from './makeRoom';
 
 export function reverseArrow(edit: Edit, arrow: Arrow): void {
   edit.patch(
@@ -31,7 +32,7 @@ export function insertOnArrow(edit: Edit, card: NodeKey, arrow: Arrow): void {
   edit.connect(card, target, { route, heads, dash, color, toSide });
 }
 
-/** Adds a note on one side of a node, joined to it. It shares the node's section if that has room to grow. */
+/** Adds a note on one side of a node, joined to it. It shares the node's section. */
 export function branchFrom(
   edit: Edit,
   node: SceneNode,
@@ -42,18 +43,13 @@ export function branchFrom(
   const isNote = node.resource === 'cards' && node.record.kind === 'note';
   const { size } = CARD_KINDS.note;
   const spot = freeSpotBeside(scene, node, side, isNote ? { ...size, w: node.rect.w } : size);
-  const wouldCollide = scene.ancestorsOf(node.id).some(section => {
-    const grown = grownToHold(section.extent, spot);
-    return scene
-      .childrenOf(section.parentId)
-      .some(other => overlaps(other.rect, grown) && !overlaps(other.rect, section.extent));
-  });
   const note = edit.add(
     'cards',
     spot,
     { kind: 'note', color: isNote ? node.record.color : null },
-    wouldCollide ? undefined : node.parentId,
+    node.parentId,
   );
+  makeRoomFor(edit, node.parentId);
   edit.connect(node, note, style);
   return note;
 }

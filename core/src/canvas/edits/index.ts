@@ -3,3 +3,4 @@ export * from './clip';
 export * from './Edit';
 export * from './moving';
 export * from './sections';
+export * from './makeRoom';

@@ -1,8 +1,10 @@
+import type { Patch } from '../../writes/operation';
 import { freeSpotInside } from '../freeSpace';
-import { containsRect, translate, type Point, type Rect } from '../geometry';
+import { containsRect, translate, type Point, type Rect, type Size } from '../geometry';
 import { openSections, sectionUnder, smallestHolder } from '../membership';
 import type { SceneNode } from '../nodes';
-import type { Edit } from './Edit';
+import type { Edit, NodeKey } from './Edit';
+import { makeRoomFor } from './makeRoom';
 
 export type Moves = ReadonlyMap<SceneNode, Point>;
 
@@ -55,6 +57,7 @@ export function moveToSection(
     edit.move(node, { x: spot.x - node.extent.x, y: spot.y - node.extent.y });
     edit.file(node, sectionId);
   }
+  makeRoomFor(edit, sectionId);
 }
 
 /** A resized section lets go of what it no longer contains, and takes in neighbours that it now does. */
@@ -84,4 +87,17 @@ export function restack(edit: Edit, nodes: readonly SceneNode[], place: 'front' 
     .forEach((node, position) =>
       edit.patch(node, { z: place === 'front' ? edit.nextZ() : lowest - nodes.length + position }),
     );
+}
+
+/** Adds a card in the first free place of a section. */
+export function addToSection(
+  edit: Edit,
+  section: SceneNode,
+  size: Size,
+  fields: Patch<'cards'>,
+): NodeKey {
+  const taken = edit.scene.childrenOf(section.id).map(({ extent }) => extent);
+  const card = edit.add('cards', freeSpotInside(section.extent, taken, size), fields, section.id);
+  makeRoomFor(edit, section.id);
+  return card;
 }
