@@ -106,6 +106,24 @@ CREATE TABLE "strokes" (
 	"width" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"path" uuid,
+	"name" text NOT NULL,
+	"image_type" text,
+	CONSTRAINT "blobs_path_unique" UNIQUE("path")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"project_id" uuid NOT NULL,
+	"path" uuid NOT NULL,
+	"bytes" bigint NOT NULL,
+	"state" text NOT NULL,
+	"state_since" bigint NOT NULL,
+	CONSTRAINT "files_project_id_path_pk" PRIMARY KEY("project_id","path")
+);
+--> statement-breakpoint
 CREATE TABLE "projects" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -147,6 +165,8 @@ ALTER TABLE "arrows" ADD CONSTRAINT "arrows_project_id_projects_id_fk" FOREIGN K
 ALTER TABLE "cards" ADD CONSTRAINT "cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sections" ADD CONSTRAINT "sections_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "strokes" ADD CONSTRAINT "strokes_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_path_blobs_path_fk" FOREIGN KEY ("path") REFERENCES "public"."blobs"("path") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -155,6 +175,8 @@ CREATE INDEX "arrows_project_id_updated_at_index" ON "arrows" USING btree ("proj
 CREATE INDEX "cards_project_id_updated_at_index" ON "cards" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "sections_project_id_updated_at_index" ON "sections" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "strokes_project_id_updated_at_index" ON "strokes" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "files_path_index" ON "files" USING btree ("path");--> statement-breakpoint
+CREATE INDEX "files_state_state_since_index" ON "files" USING btree ("state","state_since");--> statement-breakpoint
 CREATE INDEX "projects_owner_id_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "projects_member_ids_index" ON "projects" USING gin ("member_ids");--> statement-breakpoint
 CREATE INDEX "tombstones_project_id_updated_at_index" ON "tombstones" USING btree ("project_id","updated_at");--> statement-breakpoint

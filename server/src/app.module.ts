@@ -3,14 +3,15 @@ import { AccountModule } from './account/account.module';
 import { AuthModule } from './auth/auth.module';
 import { DATABASE, type Database } from './database/database';
 import { DatabaseUpkeep } from './database/upkeep.service';
+import { FilesModule } from './files/files.module';
+import { ConfigController } from './http/config.controller';
 import { HealthController } from './http/health.controller';
 import { ServerOptions } from './options';
 import { ProjectsModule } from './projects/projects.module';
 import { RecordsModule } from './records/records.module';
-import { ConfigController } from './http/config.controller';
 
 @Module({
-  imports: [AuthModule, AccountModule, ProjectsModule, RecordsModule],
+  imports: [AuthModule, AccountModule, FilesModule, ProjectsModule, RecordsModule],
   controllers: [ConfigController, HealthController],
   providers: [DatabaseUpkeep],
 })

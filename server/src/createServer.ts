@@ -28,6 +28,10 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   server.use(securityHeaders(options.publicUrl));
   server.use('/api', noStore, compression());
   server.use('/api/auth', express.json({ limit: '16kb' }));
+  server.use(
+    '/api/projects/:id/jsoncanvas',
+    express.raw({ type: () => true, limit: CAPS.bodyBytes }),
+  );
   server.use('/api', express.json({ limit: CAPS.bodyBytes }));
   if (options.webAppDir) server.use(webApp(options.webAppDir));
   server.setGlobalPrefix('api');

@@ -9,6 +9,10 @@ export function isOpenTo(userId: string): SQL | undefined {
   return or(eq(projects.ownerId, userId), arrayContains(projects.memberIds, [userId]));
 }
 
+export function noSuchProject(projectId: string): Refusal {
+  return new Refusal('not_found', `There is no project with the id ${projectId}.`);
+}
+
 /** The one gate to a project. Someone else's project gets the same answer as a missing one. */
 @Injectable()
 export class ProjectAccess {
@@ -41,7 +45,7 @@ export class ProjectAccess {
       and(eq(projects.id, projectId), isOpenTo(userId)),
       locking,
     );
-    if (!project) throw new Refusal('not_found', `There is no project with the id ${projectId}.`);
+    if (!project) throw noSuchProject(projectId);
     return project;
   }
 

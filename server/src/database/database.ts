@@ -1,8 +1,9 @@
 import { userInfo } from 'node:os';
 import { Logger } from '@nestjs/common';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn, PgDatabase, PgInsertBase, PgTable } from 'drizzle-orm/pg-core';
 import { DatabaseError, defaults, Pool } from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
 
@@ -35,6 +36,27 @@ export async function openDatabase(url: string): Promise<Database> {
     client.release(true);
   }
   return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Like `inArray`, with one parameter however many ids there are. */
+export function isOneOf(column: AnyPgColumn, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)})`;
+}
+
+/** Inserts whole rows from one JSON parameter, which is far cheaper than a parameter for each value. */
+export function insertion(
+  queries: Queries,
+  table: PgTable,
+  rows: object[],
+): PgInsertBase<PgTable, NodePgQueryResultHKT> {
+  const shape = Object.entries(getTableColumns(table)).map(
+    ([field, column]) => `"${field}" ${column.getSQLType()}`,
+  );
+  return queries
+    .insert(table)
+    .select(
+      sql`select * from json_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(shape.join())})`,
+    );
 }
 
 export function isUniqueViolation(error: unknown): boolean {

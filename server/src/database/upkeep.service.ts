@@ -6,6 +6,7 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import { lt } from 'drizzle-orm';
+import { FilesService } from '../files/files.service';
 import { DAY, HOUR } from '../time';
 import { DATABASE, type Database } from './database';
 import { emailCodes, rateLimits, sessions, writeReceipts } from './schema';
@@ -13,12 +14,15 @@ import { emailCodes, rateLimits, sessions, writeReceipts } from './schema';
 /** Twice the life of an unused session, so a device that comes back still finds its receipt. */
 const RECEIPT_LIFETIME = 180 * DAY;
 
-/** Sweeps expired rows while the server runs, and closes the pool when it stops. */
+/** Sweeps expired rows and files while the server runs, and closes the pool when it stops. */
 @Injectable()
 export class DatabaseUpkeep implements OnModuleInit, OnApplicationShutdown {
   private timer?: NodeJS.Timeout;
 
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  constructor(
+    @Inject(DATABASE) private readonly database: Database,
+    private readonly files: FilesService,
+  ) {}
 
   onModuleInit(): void {
     this.timer = setInterval(() => {
@@ -38,5 +42,6 @@ export class DatabaseUpkeep implements OnModuleInit, OnApplicationShutdown {
     await this.database
       .delete(writeReceipts)
       .where(lt(writeReceipts.createdAt, now - RECEIPT_LIFETIME));
+    await this.files.sweep(now);
   }
 }

@@ -2,12 +2,12 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module';
 import { WritesModule } from '../writes/writes.module';
 import { ChangeFeed } from './changeFeed.service';
+import { JsonCanvasController } from './jsonCanvas.controller';
 import { ProjectsController } from './projects.controller';
 
 @Module({
   imports: [AccessModule, WritesModule],
-  controllers: [ProjectsController],
+  controllers: [ProjectsController, JsonCanvasController],
   providers: [ChangeFeed],
-  exports: [ChangeFeed],
 })
 export class ProjectsModule {}

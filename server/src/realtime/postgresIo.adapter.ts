@@ -26,4 +26,10 @@ export class PostgresIoAdapter extends IoAdapter {
       maxHttpBufferSize: 16_000,
     }) as Server;
   }
+
+  /** Nest closes the HTTP server by force, but would leave the adapter holding the pool open. */
+  override async close(server: Server): Promise<void> {
+    server.engine.close();
+    await server.sockets.adapter.close();
+  }
 }

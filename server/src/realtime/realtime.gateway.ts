@@ -71,6 +71,11 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     this.server.to(audience).emit(event, commit);
   }
 
+  /** Empties a deleted project's room, since anyone may now make a project with its id. */
+  closeProject(projectId: string): void {
+    this.server.in(rooms.project(projectId)).socketsLeave(rooms.project(projectId));
+  }
+
   disconnectSession(sessionId: string): void {
     this.server.in(rooms.session(sessionId)).disconnectSockets(true);
   }

@@ -1,20 +1,11 @@
 import type { AnyRecord, Change, ResourceName } from '@corkloom/core';
-import { and, eq, getTableColumns, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import type { Queries } from '../database/database';
+import { insertion, isOneOf, type Queries } from '../database/database';
 import { tombstones } from '../database/schema';
 import type { RecordKey } from '../writes/scope';
 import { contentTable } from './contentTables';
-
-/** Keeps a statement below PostgreSQL's 65,535 parameters. */
-const ROWS_PER_STATEMENT = 2_000;
-
-function* inStatements<T>(rows: T[]): Generator<T[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
-  }
-}
 
 /** The rows of one project, for any resource. The caller has checked access. */
 export class ProjectRows {
@@ -38,42 +29,36 @@ export class ProjectRows {
     const columns = getTableColumns(contentTable(resource));
     const tests = Object.entries(idsByField)
       .filter(([, ids]) => ids.length > 0)
-      .map(([field, ids]) => inArray(columns[field] as AnyPgColumn, [...new Set(ids)]));
+      .map(([field, ids]) => isOneOf(columns[field] as AnyPgColumn, [...new Set(ids)]));
     return tests.length > 0 ? this.all(resource, or(...tests)) : [];
   }
 
   async insert(resource: ResourceName, records: AnyRecord[]): Promise<void> {
-    for (const rows of inStatements(records))
-      await this.queries.insert(contentTable(resource)).values(rows);
+    if (records.length > 0) await insertion(this.queries, contentTable(resource), records);
   }
 
   /** Rewrites rows that were read from this project. An upsert does many in one statement. */
   async replace(resource: ResourceName, records: AnyRecord[]): Promise<void> {
+    if (records.length === 0) return;
     const table = contentTable(resource);
-    for (const rows of inStatements(records)) {
-      const set = Object.fromEntries(
-        Object.keys(getTableColumns(table)).map(field => [
-          field,
-          sql`excluded.${sql.identifier(toSnakeCase(field))}`,
-        ]),
-      );
-      await this.queries.insert(table).values(rows).onConflictDoUpdate({ target: table.id, set });
-    }
+    const set = Object.fromEntries(
+      Object.keys(getTableColumns(table)).map(field => [
+        field,
+        sql`excluded.${sql.identifier(toSnakeCase(field))}`,
+      ]),
+    );
+    await insertion(this.queries, table, records).onConflictDoUpdate({ target: table.id, set });
   }
 
   /** Deletes rows, and leaves a tombstone for each so that other devices learn of it. */
   async bury(resource: ResourceName, ids: string[], timestamp: number): Promise<void> {
+    if (ids.length === 0) return;
     const table = contentTable(resource);
-    for (const some of inStatements(ids)) {
-      await this.queries
-        .delete(table)
-        .where(and(eq(table.projectId, this.projectId), inArray(table.id, some)));
-      await this.queries
-        .insert(tombstones)
-        .values(
-          some.map(id => ({ projectId: this.projectId, resource, id, updatedAt: timestamp })),
-        );
-    }
+    await this.queries
+      .delete(table)
+      .where(and(eq(table.projectId, this.projectId), isOneOf(table.id, ids)));
+    const rows = ids.map(id => ({ projectId: this.projectId, resource, id, updatedAt: timestamp }));
+    await insertion(this.queries, tombstones, rows);
   }
 
   tombstones(condition: SQL | undefined): Promise<RecordKey[]> {
@@ -101,7 +86,7 @@ function isAmong(keys: RecordKey[]): SQL | undefined {
     ...resources.map(resource =>
       and(
         eq(tombstones.resource, resource),
-        inArray(
+        isOneOf(
           tombstones.id,
           keys.filter(key => key.resource === resource).map(({ id }) => id),
         ),

@@ -1,22 +1,32 @@
 import { Refusal, type Commit } from '@corkloom/core';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { writeReceipts, type Receipt } from '../database/schema';
+import { writeReceipts } from '../database/schema';
+import type { Scope } from './scope';
 import type { Writer } from './writer';
 
-export async function findReceipt(
+/** The answer to a write that was committed before, with its records as they are now. */
+export async function replay(
   transaction: Queries,
   { userId, idempotency }: Writer,
-): Promise<Receipt | undefined> {
+  scope: Scope,
+): Promise<Commit | undefined> {
   if (!idempotency) return undefined;
   const [found] = await transaction
     .select()
     .from(writeReceipts)
     .where(and(eq(writeReceipts.userId, userId), eq(writeReceipts.key, idempotency.key)));
-  if (found && found.fingerprint !== idempotency.fingerprint) {
+  if (!found) return undefined;
+  if (found.fingerprint !== idempotency.fingerprint) {
     throw new Refusal('key_reused', 'This Idempotency-Key was used for a different request.');
   }
-  return found?.receipt;
+  const { receipt } = found;
+  const now = await scope.current(receipt.changes);
+  const changes = receipt.changes.map(key => ({
+    ...key,
+    record: now[key.resource][key.id] ?? null,
+  }));
+  return { ...receipt, changes };
 }
 
 export async function keepReceipt(

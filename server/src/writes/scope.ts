@@ -18,6 +18,6 @@ export interface Scope {
   load(operations: readonly Operation[]): Promise<WorkingSet>;
   /** Checks the plan's limits, then stores the changes. */
   save(before: Tables, changes: Change[], timestamp: number): Promise<void>;
-  /** The records as they are now, to answer a write that is sent again. */
-  current(keys: RecordKey[]): Promise<Tables>;
+  /** The records as they are now: those with these keys, and all of the `whole` resources. */
+  current(keys: RecordKey[], whole?: ResourceName[]): Promise<Tables>;
 }

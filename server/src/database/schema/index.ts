@@ -1,4 +1,5 @@
 export * from './accounts';
 export * from './canvas';
+export * from './files';
 export * from './projects';
 export * from './sync';
