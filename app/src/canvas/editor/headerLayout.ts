@@ -10,7 +10,9 @@ export interface HeaderLayout {
 }
 
 const LINE_HEIGHT = 20;
-const MOST_SCALE_INSIDE = 2.05;
+const MOST_SCALE_INSIDE = 2.3;
+/** Below this, even the largest title that fits in the header is too small to read. */
+const LEAST_DETAIL_INSIDE = 0.24;
 
 /** How tall a section's title can be without reaching the title of the section round it. */
 export function titleRoom(scene: Scene, { rect, parentId }: SectionNode): number {
@@ -25,7 +27,7 @@ export function headerLayout(
   room: number,
 ): HeaderLayout {
   const wanted = Math.max(1, 0.72 / detail);
-  if (wanted <= MOST_SCALE_INSIDE || isFolded) {
+  if (detail >= LEAST_DETAIL_INSIDE || isFolded) {
     const scale = Math.min(wanted, MOST_SCALE_INSIDE);
     return {
       rect: { ...rect, h: SECTION_HEADER },

@@ -49,8 +49,8 @@ export const OutlineCard = memo(function ListedCard({
         <CardHostContext value={host}>
           <CardBody card={node.record} session={session} place="outline" />
         </CardHostContext>
-        <PendingChip id={node.id} style={styles.chip} />
       </Pressable>
+      <PendingChip id={node.id} style={styles.chip} />
       <OutlineMenu node={node} />
     </View>
   );
@@ -60,5 +60,5 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   card: { flex: 1, minHeight: 44, borderRadius: 10, overflow: 'hidden' },
   selected: { borderColor: colors.blue, boxShadow: `0 0 0 1px ${colors.blue}` },
-  chip: { position: 'absolute', end: 4, bottom: 4 },
+  chip: { position: 'absolute', end: 54, bottom: -8 },
 }));
