@@ -106,7 +106,7 @@ export function orchardWedding({ image, file }: WeddingFiles = NAMES_ONLY): Oper
   const food = plan.section('Food and drink', 'mint', [580, 0, 480, 318]);
   const caterers = plan.table(
     food,
-    [596, 48, 210, 125],
+    [596, 50, 210, 125],
     [
       ['Caterer', 'Per head'],
       ['Field Kitchen', '£48'],

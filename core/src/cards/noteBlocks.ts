@@ -23,6 +23,12 @@ const markdown = new Marked({ tokenizer: { html: off, tag: off, code: off } });
 
 const MAY_BE_MARKED = /[*_`~[\\|@]|:\/\/|www\.|<tel:|^[ \t]*(?:[#>+=-]|\d+[.)](?:\s|$))/im;
 
+const DEEPEST = 8;
+
+// Search, the outline and panning all ask for the same notes again and again.
+const parsed = new Map<string, NoteBlock[] | null>();
+const MOST_KEPT = 600;
+
 function spansOf(tokens: Token[], look: Omit<Span, 'text'> = { marks: [] }): Span[] {
   return (tokens as MarkedToken[]).flatMap((token): Span[] => {
     switch (token.type) {
@@ -48,7 +54,12 @@ function spansOf(tokens: Token[], look: Omit<Span, 'text'> = { marks: [] }): Spa
   });
 }
 
-function blocksOf(tokens: Token[]): NoteBlock[] {
+function asTyped({ raw }: Token): NoteBlock {
+  return { type: 'paragraph', spans: [{ text: raw.trim(), marks: [] }] };
+}
+
+function blocksOf(tokens: Token[], depth: number): NoteBlock[] {
+  if (depth > DEEPEST) return tokens.map(asTyped);
   return (tokens as MarkedToken[]).flatMap((token): NoteBlock | [] => {
     switch (token.type) {
       case 'space':
@@ -61,7 +72,7 @@ function blocksOf(tokens: Token[]): NoteBlock[] {
       case 'heading':
         return { type: 'heading', level: token.depth, spans: spansOf(token.tokens) };
       case 'blockquote':
-        return { type: 'quote', blocks: blocksOf(token.tokens) };
+        return { type: 'quote', blocks: blocksOf(token.tokens, depth + 1) };
       case 'table':
         return {
           type: 'table',
@@ -71,20 +82,32 @@ function blocksOf(tokens: Token[]): NoteBlock[] {
         return {
           type: 'list',
           start: token.ordered ? Number(token.start) : undefined,
-          items: token.items.map(item => ({ done: item.checked, blocks: blocksOf(item.tokens) })),
+          items: token.items.map(item => ({ done: item.checked, blocks: blocksOf(item.tokens, depth + 1) })),
         };
       case 'paragraph':
       case 'text':
         return { type: 'paragraph', spans: spansOf(token.tokens ?? [token]) };
       default:
-        return { type: 'paragraph', spans: [{ text: token.raw.trim(), marks: [] }] };
+        return asTyped(token);
     }
   });
 }
 
+function parse(text: string): NoteBlock[] | null {
+  try {
+    return blocksOf(markdown.lexer(text), 0);
+  } catch {
+    // Marks nested thousands deep overflow the lexer's stack. Such a note is shown as it was typed.
+    return null;
+  }
+}
+
 /** A note's Markdown, ready to draw. Null for plain text, which never meets the parser. */
 export function noteBlocks(text: string): NoteBlock[] | null {
-  return MAY_BE_MARKED.test(text) ? blocksOf(markdown.lexer(text)) : null;
+  if (!MAY_BE_MARKED.test(text)) return null;
+  if (parsed.size > MOST_KEPT) parsed.clear();
+  if (!parsed.has(text)) parsed.set(text, parse(text));
+  return parsed.get(text) ?? null;
 }
 
 export function blocksText(blocks: NoteBlock[]): string {

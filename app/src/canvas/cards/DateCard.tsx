@@ -39,7 +39,7 @@ export function DateCard(props: CardViewProps<'date'>): ReactElement {
   ];
 
   return (
-    <FollowsText text={content.label}>
+    <FollowsText text={content.label} style={shared.centred}>
       <View style={[shared.row, shared.spaced]}>
         <View style={[shared.well, styles.leaf]}>
           {day ? (

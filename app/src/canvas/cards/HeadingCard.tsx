@@ -2,6 +2,7 @@ import { HEADING_LEVELS } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { makeStyles } from '../../theme/theme';
 import { FollowsText } from '../parts/CardWords';
 import type { CardViewProps } from './cardView';
 import { CardChoices } from './pieces/CardChoices';
@@ -10,10 +11,12 @@ import { useBareColor } from './pieces/useBareColor';
 
 export function HeadingCard(props: CardViewProps<'heading'>): ReactElement {
   const { t } = useTranslation('cards');
+  const styles = useStyles();
   const { content, color, isEditing, onChange, onDone } = props;
   return (
     <FollowsText
       text={content.text}
+      style={isEditing && styles.editing}
       {...(!isEditing && { role: 'heading', 'aria-level': content.level })}
     >
       <CardField
@@ -37,6 +40,11 @@ export function HeadingCard(props: CardViewProps<'heading'>): ReactElement {
     </FollowsText>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  /** The sizes hang over whatever lies below the heading, so they need a ground of their own. */
+  editing: { flexGrow: 1, margin: -4, padding: 4, paddingBottom: 5, borderRadius: 10, backgroundColor: colors.card },
+}));
 
 const SIZES = StyleSheet.create({
   1: { fontSize: 30, lineHeight: 38, fontWeight: '700', letterSpacing: -0.6 },

@@ -2,7 +2,7 @@ import { parseAddress, type Address } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { IconName } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { FollowsText } from '../parts/CardWords';
 import type { CardViewProps } from './cardView';
 import { CardField, partsOf } from './pieces/CardField';
@@ -30,8 +30,9 @@ export function LinkCard(props: CardViewProps<'link'>): ReactElement {
   const heading = isEditing ? title : title || (address?.target ?? '');
 
   return (
-    <FollowsText text={title || url}>
+    <FollowsText text={title || url} style={shared.centred}>
       <View style={[shared.row, styles.link]}>
+        {!isEditing && !url && <Icon name="link-variant" size={18} color="greyText" />}
         <View style={shared.rest}>
           {(isEditing || heading !== '') && (
             <CardField
@@ -73,5 +74,5 @@ export function LinkCard(props: CardViewProps<'link'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: 44, gap: 4, marginVertical: -2, marginEnd: -5 },
+  link: { minHeight: 44, gap: 6, marginVertical: -2, marginEnd: -5 },
 });

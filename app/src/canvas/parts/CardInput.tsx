@@ -37,6 +37,7 @@ export function CardInput({
   boxStyle,
   style,
   placeholder,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...props
@@ -49,14 +50,14 @@ export function CardInput({
   const textStyle = [useCardTextStyle(), styles[directionOfText(value, useDirection())], style];
 
   useLayoutEffect(() => {
-    if (hasCaret && input.current && !input.current.isFocused()) focusAtEnd(input.current);
-  }, [hasCaret]);
+    if (hasCaret && input.current && !input.current.isFocused()) focusAtEnd(input.current, selectTextOnFocus);
+  }, [hasCaret, selectTextOnFocus]);
 
   useEffect(() => {
     if (upToCaret.current) host.revealCaret(upToCaret.current);
   }, [host, caret, value]);
 
-  const keys = Platform.select<TextInputProps>({
+  const byPlatform = Platform.select<TextInputProps>({
     web: {
       onKeyPress: event => {
         const { key, altKey, shiftKey, isComposing, keyCode } = event.nativeEvent as KeyboardEvent;
@@ -70,6 +71,7 @@ export function CardInput({
       },
     },
     default: {
+      selectTextOnFocus,
       onKeyPress: ({ nativeEvent }) => onKeys?.[nativeEvent.key]?.(),
       ...(onEnter && { submitBehavior: 'submit', onSubmitEditing: () => onEnter() }),
     },
@@ -101,7 +103,7 @@ export function CardInput({
         placeholder={placeholder}
         placeholderTextColor={colors.greyText}
         {...props}
-        {...keys}
+        {...byPlatform}
         style={[textStyle, styles.input]}
         onSelectionChange={({ nativeEvent }) =>
           setCaret(now => (now === null ? null : nativeEvent.selection.end))

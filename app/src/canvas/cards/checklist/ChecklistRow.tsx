@@ -69,7 +69,7 @@ export function ReorderGrip({
       }
       style={[useStyles().grip, DRAGGABLE]}
     >
-      <Icon name="drag" size={18} color="greyText" />
+      <Icon name="drag-vertical" size={18} color="greyText" />
     </View>
   );
 }

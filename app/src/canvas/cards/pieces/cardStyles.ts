@@ -7,6 +7,7 @@ export const useCardStyles = makeStyles(({ colors }) => ({
   figure: { fontSize: 26, lineHeight: 34, fontWeight: '700', letterSpacing: -0.5 },
   longFigure: { fontSize: 19 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   spaced: { gap: 12 },
   rest: { flex: 1, minWidth: 0 },
   /** A figure beside round buttons, whose targets reach into the card's padding. */

@@ -20,6 +20,7 @@ interface Typed<Value> {
 }
 
 const PAUSE_MS = 900;
+const UNASSISTED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'none', selectTextOnFocus: true } as const;
 
 /**
  * A field whose text stands for a value. Good text is saved as it is typed. Bad text puts the earlier
@@ -33,10 +34,7 @@ export function useParsedField<Value>({
   onChange,
   onEnter,
 }: ParsedField<Value>): {
-  input: Pick<
-    CardInputProps,
-    'value' | 'onChangeText' | 'onEnter' | 'autoCorrect' | 'autoCapitalize'
-  >;
+  input: Pick<CardInputProps, 'value' | 'onChangeText' | 'onEnter' | keyof typeof UNASSISTED>;
   problem?: TypingProblem;
   /** Call when a control changes the value, so that the field shows it. */
   forget: () => void;
@@ -54,8 +52,7 @@ export function useParsedField<Value>({
     problem: typed?.isFinished ? typed.problem : undefined,
     forget: () => setTyped(undefined),
     input: {
-      autoCorrect: false,
-      autoCapitalize: 'none',
+      ...UNASSISTED,
       value: typed?.text ?? text,
       onEnter: () => (typed?.problem ? setTyped({ ...typed, isFinished: true }) : onEnter()),
       onChangeText(next) {

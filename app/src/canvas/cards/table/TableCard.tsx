@@ -56,7 +56,7 @@ function Rows({ content, isEditing, grid, at, input }: RowsProps): ReactElement[
             looks[columns]?.isFigures ? end : start,
             isHeader && styles.heading,
           ];
-          const box = [shares[columns], hasLines && styles.parted];
+          const box = [shares[columns], hasLines && columns > 0 && styles.parted];
           const placeholder = rows + columns === 0 ? hint : undefined;
           return isEditing && rows === at.rows && columns === at.columns ? (
             <CardInput
@@ -98,6 +98,6 @@ const useStyles = makeStyles(({ colors }) => ({
   hint: { color: colors.greyText },
   left: { textAlign: 'left' },
   right: { textAlign: 'right' },
-  parted: { boxShadow: `0 0 0 0.5px ${colors.hover}` },
+  parted: { borderStartWidth: 1, borderColor: colors.pressed },
   active: { borderRadius: 4, boxShadow: `inset 0 0 0 1.5px ${colors.blue}` },
 }));
