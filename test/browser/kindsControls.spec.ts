@@ -2,13 +2,20 @@ import { CanvasPage, card, moved, note } from './CanvasPage';
 import { Fingers } from './Fingers';
 import { button, expect, PHONE, test } from './fixtures';
 
-const checklist = (...texts) => card('checklist', { items: texts.map(text => ({ text })) }, 0, 0, { h: 140 });
+const checklist = (...texts) =>
+  card('checklist', { items: texts.map(text => ({ text })) }, 0, 0, { h: 140 });
 const middle = (canvas, target) => canvas.at(target, 0.5, 0.5);
-const expectSaved = (canvas, record, read = content => content) => expect.poll(async () => read((await canvas.savedAs(record)).content));
+const expectSaved = (canvas, record, read = content => content) =>
+  expect.poll(async () => read((await canvas.savedAs(record)).content));
 const texts = ({ items }) => items.map(({ text, done }) => (done ? `✓${text}` : text)).join();
-const cells = ({ rows, columns }) => rows.map(row => columns.map(({ id }) => row.cells[id]).join()).join(' / ');
+const cells = ({ rows, columns }) =>
+  rows.map(row => columns.map(({ id }) => row.cells[id]).join()).join(' / ');
 
-test('a checklist is ticked on two devices at once, and reordered by mouse and keyboard', async ({ page, newAccount, newDevice }) => {
+test('a checklist is ticked on two devices at once, and reordered by mouse and keyboard', async ({
+  page,
+  newAccount,
+  newDevice,
+}) => {
   const list = checklist('Tent', 'Band', 'Cake');
   const canvas = await CanvasPage.open(page, await newAccount(), [list]);
   const other = await canvas.openOn(await newDevice());
@@ -33,11 +40,15 @@ test('a checklist is ticked on two devices at once, and reordered by mouse and k
   await page.keyboard.insertText('- Wine\n- Ice');
   await page.keyboard.press('Enter');
   await page.keyboard.press('Backspace');
-  await expectSaved(canvas, list, texts).toBe('Cakes,Wine,Ice,✓Band,✓Tent');
+  await page.getByRole('checkbox', { name: 'Wine' }).press('Space');
+  await expectSaved(canvas, list, texts).toBe('Cakes,✓Wine,Ice,✓Band,✓Tent');
   await expect.poll(() => canvas.savedAs(list)).toMatchObject({ x: 0, y: 0, h: 183 });
 });
 
-test('a table takes pasted cells, and its rows and columns are rearranged', async ({ page, newAccount }) => {
+test('a table takes pasted cells, and its rows and columns are rearranged', async ({
+  page,
+  newAccount,
+}) => {
   const table = card('table', {}, 0, 0);
   const canvas = await CanvasPage.open(page, await newAccount(), [table]);
   await page.getByText('Type or paste').click();
@@ -63,7 +74,10 @@ test('a table takes pasted cells, and its rows and columns are rearranged', asyn
   await expect(button(page, 'Row')).toBeFocused();
 });
 
-test('links open only safe addresses, and not at the end of a drag', async ({ page, newAccount }) => {
+test('links open only safe addresses, and not at the end of a drag', async ({
+  page,
+  newAccount,
+}) => {
   const opened = [];
   await page.exposeFunction('open', href => void opened.push(href));
   const unsafe = card('link', { url: 'javascript:alert(1)' }, 0, 200);
@@ -75,18 +89,22 @@ test('links open only safe addresses, and not at the end of a drag', async ({ pa
   const inNote = page.getByRole('link', { name: 'the menu' });
   const start = await middle(canvas, inNote);
   await canvas.drag(start, moved(start, 0, 100));
-  await page.getByRole('link', { name: 'Open example.org' }).click();
+  await button(page, 'Open example.org').click();
   await inNote.click();
   await expect.poll(() => opened).toEqual(['https://example.org/', 'https://example.com/menu']);
-  await expect(page.getByTestId('canvas').getByRole('link')).toHaveCount(2);
+  await expect(page.getByTestId('canvas').getByRole('link')).toHaveCount(1);
+  await expect(canvas.view(unsafe).getByRole('button')).toHaveCount(0);
   await expect(canvas.view(unsafe)).toContainText('Only web addresses');
 
   await inNote.press('Enter');
-  await page.getByRole('link', { name: 'Open example.org' }).press('Enter');
+  await button(page, 'Open example.org').press('Enter');
   await expect.poll(() => opened).toHaveLength(4);
 });
 
-test('an unclear number is explained, and no half-typed value is kept', async ({ page, newAccount }) => {
+test('an unclear number is explained, and no half-typed value is kept', async ({
+  page,
+  newAccount,
+}) => {
   const counter = card('counter', { label: 'Guests', count: 60 }, 0, 0);
   const canvas = await CanvasPage.open(page, await newAccount(), [counter]);
   await canvas.view(counter).getByText('60').click();
@@ -97,7 +115,10 @@ test('an unclear number is explained, and no half-typed value is kept', async ({
   await expectSaved(canvas, counter).toMatchObject({ count: 59 });
 });
 
-test('a timer runs on through a reload, ends, and becomes a stopwatch', async ({ page, newAccount }) => {
+test('a timer runs on through a reload, ends, and becomes a stopwatch', async ({
+  page,
+  newAccount,
+}) => {
   const timer = card('timer', { label: 'Toast', seconds: 3 }, 0, 0);
   const canvas = await CanvasPage.open(page, await newAccount(), [timer]);
   await button(page, 'Start').click();
@@ -114,21 +135,29 @@ test('a timer runs on through a reload, ends, and becomes a stopwatch', async ({
   await expectSaved(canvas, timer, ({ elapsedMs }) => elapsedMs).toBeGreaterThanOrEqual(1000);
 });
 
-test('a map is captioned by its coordinates, which stand alone when its picture fails', async ({ page, newAccount }) => {
+test('a map is captioned by its coordinates, which stand alone when its picture fails', async ({
+  page,
+  newAccount,
+}) => {
   const asked = [];
   await page.route('**/api/config', route => route.fulfill({ json: { mapsKey: 'test-key' } }));
   await page.route('https://maps.googleapis.com/**', route => {
     const query = Object.fromEntries(new URL(route.request().url()).searchParams);
     asked.push(query);
-    const body = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><path fill="tan" d="M0 0h9v9H0z"/></svg>';
-    return route.fulfill(query.center === '51.5,-1' ? { contentType: 'image/svg+xml', body } : { status: 403 });
+    const body =
+      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><path fill="tan" d="M0 0h9v9H0z"/></svg>';
+    return route.fulfill(
+      query.center === '51.5,-1' ? { contentType: 'image/svg+xml', body } : { status: 403 },
+    );
   });
   const map = card('map', { label: 'Gate', pin: [51.5, -1] }, 0, 0);
   const canvas = await CanvasPage.open(page, await newAccount(), [map]);
   await expect(canvas.view(map).locator('img')).toBeAttached();
   await page.getByText('51.5, −1').click();
   await button(page, 'Zoom map in').click();
-  await expect.poll(() => asked.at(-1)).toMatchObject({ markers: '51.5,-1', zoom: '15', key: 'test-key' });
+  await expect
+    .poll(() => asked.at(-1))
+    .toMatchObject({ markers: '51.5,-1', zoom: '15', key: 'test-key' });
 
   await page.getByLabel('Coordinates').fill('https://www.google.com/maps/@24.7,46.6,9z');
   await expect(page.getByText('Open in maps')).toBeVisible();
@@ -137,7 +166,10 @@ test('a map is captioned by its coordinates, which stand alone when its picture 
   await expectSaved(canvas, map).toMatchObject({ pin: [24.7, 46.6], zoom: 9 });
 });
 
-test('a date is typed with the keyboard, and counts days on the calendar', async ({ page, newAccount }) => {
+test('a date is typed with the keyboard, and counts days on the calendar', async ({
+  page,
+  newAccount,
+}) => {
   await page.clock.setFixedTime(new Date(2027, 0, 8, 23, 30));
   const date = card('date', { label: 'Deposit', date: '2027-02-14', time: '09:00' }, 0, 0);
   const canvas = await CanvasPage.open(page, await newAccount(), [date]);
@@ -152,11 +184,17 @@ test('a date is typed with the keyboard, and counts days on the calendar', async
 test.describe('by touch', () => {
   test.use({ ...PHONE, permissions: ['clipboard-read', 'clipboard-write'] });
 
-  test('an Arabic checklist has its boxes on the right, and is ticked and reordered', async ({ page, newAccount }) => {
+  test('an Arabic checklist has its boxes on the right, and is ticked and reordered', async ({
+    page,
+    newAccount,
+  }) => {
     const list = checklist('خيمة', 'كعكة', 'ورد');
     const canvas = await CanvasPage.open(page, await newAccount(), [list]);
     const fingers = await Fingers.on(page);
-    const [box, words] = [await middle(canvas, page.getByRole('checkbox').first()), await middle(canvas, page.getByText('ورد'))];
+    const [box, words] = [
+      await middle(canvas, page.getByRole('checkbox').first()),
+      await middle(canvas, page.getByText('ورد')),
+    ];
     expect(box.x).toBeGreaterThan(words.x);
     await fingers.tap(box);
     await fingers.tap(words);

@@ -82,7 +82,10 @@ function blocksOf(tokens: Token[], depth: number): NoteBlock[] {
         return {
           type: 'list',
           start: token.ordered ? Number(token.start) : undefined,
-          items: token.items.map(item => ({ done: item.checked, blocks: blocksOf(item.tokens, depth + 1) })),
+          items: token.items.map(item => ({
+            done: item.checked,
+            blocks: blocksOf(item.tokens, depth + 1),
+          })),
         };
       case 'paragraph':
       case 'text':

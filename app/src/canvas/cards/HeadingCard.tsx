@@ -43,7 +43,14 @@ export function HeadingCard(props: CardViewProps<'heading'>): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   /** The sizes hang over whatever lies below the heading, so they need a ground of their own. */
-  editing: { flexGrow: 1, margin: -4, padding: 4, paddingBottom: 5, borderRadius: 10, backgroundColor: colors.card },
+  editing: {
+    flexGrow: 1,
+    margin: -4,
+    padding: 4,
+    paddingBottom: 5,
+    borderRadius: 10,
+    backgroundColor: colors.card,
+  },
 }));
 
 const SIZES = StyleSheet.create({

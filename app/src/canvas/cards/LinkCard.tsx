@@ -61,7 +61,6 @@ export function LinkCard(props: CardViewProps<'link'>): ReactElement {
         </View>
         {address && (
           <RoundControl
-            role="link"
             icon={ICONS[address.type]}
             label={t('link.open', { target: address.target })}
             onPress={() => open(address.href)}

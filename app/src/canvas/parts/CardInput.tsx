@@ -50,7 +50,8 @@ export function CardInput({
   const textStyle = [useCardTextStyle(), styles[directionOfText(value, useDirection())], style];
 
   useLayoutEffect(() => {
-    if (hasCaret && input.current && !input.current.isFocused()) focusAtEnd(input.current, selectTextOnFocus);
+    if (hasCaret && input.current && !input.current.isFocused())
+      focusAtEnd(input.current, selectTextOnFocus);
   }, [hasCaret, selectTextOnFocus]);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import {
+  Platform,
   Text,
   type StyleProp,
   type TextProps,
@@ -11,7 +12,7 @@ import { DirectionView } from '../../components/DirectionView';
 import { DirectionContext, directionOfText, useDirection } from '../../i18n/direction';
 import { FONTS } from '../../theme/fonts';
 import { makeStyles } from '../../theme/theme';
-import { onPressStart, useCardHost } from './cardHost';
+import { onPressStart, useCardHost, type CardHost } from './cardHost';
 
 /** The style of a card's ordinary text. */
 export function useCardTextStyle(): TextStyle {
@@ -40,6 +41,14 @@ export function FollowsText({ text, ...props }: ViewProps & { text: string }): R
   );
 }
 
+// A browser gives a finger's tap to the nearest thing that listens for clicks, such as the box beside a word.
+const KEEPS_TAPS = Platform.select({ web: { onClick: () => undefined } });
+
+/** Props that make a tap start editing at `field`. */
+export function editsOnTap(host: CardHost, field?: string): ReturnType<typeof onPressStart> {
+  return { ...KEEPS_TAPS, ...onPressStart(() => host.claim({ by: 'words', field })) };
+}
+
 interface CardWordsProps extends PropsWithChildren {
   /** Gives the direction. */
   text: string;
@@ -57,7 +66,7 @@ export function CardWords({ text, field, style, children }: CardWordsProps): Rea
     <DirectionView
       direction={direction}
       style={[styles.words, styles[direction], style]}
-      {...onPressStart(() => host.claim({ by: 'words', field }))}
+      {...editsOnTap(host, field)}
     >
       {children}
     </DirectionView>

@@ -80,7 +80,6 @@ export function MapCard(props: CardViewProps<'map'>): ReactElement {
           </View>
           {hasPicture && (
             <RoundControl
-              role="link"
               icon="open-in-new"
               label={t('map.open')}
               onPress={() => open(mapsAddress(pin))}
@@ -90,7 +89,6 @@ export function MapCard(props: CardViewProps<'map'>): ReactElement {
         {place.problem && <CardProblem problem={place.problem} />}
         {pin && !hasPicture && (
           <CardControl
-            role="link"
             aria-label={t('map.open')}
             style={[shared.row, styles.open]}
             onPress={() => open(mapsAddress(pin))}

@@ -5,7 +5,7 @@ import { TOUCH_TARGET } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import { CardControl, type CardControlProps } from '../../parts/CardControl';
 
-interface RoundControlProps extends Pick<CardControlProps, 'onPress' | 'role' | 'disabled'> {
+interface RoundControlProps extends Pick<CardControlProps, 'onPress' | 'disabled'> {
   icon: IconName;
   label: string;
   isMain?: boolean;

@@ -20,7 +20,12 @@ interface Typed<Value> {
 }
 
 const PAUSE_MS = 900;
-const UNASSISTED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'none', selectTextOnFocus: true } as const;
+const UNASSISTED = {
+  autoCorrect: false,
+  spellCheck: false,
+  autoCapitalize: 'none',
+  selectTextOnFocus: true,
+} as const;
 
 /**
  * A field whose text stands for a value. Good text is saved as it is typed. Bad text puts the earlier

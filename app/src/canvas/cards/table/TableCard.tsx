@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Text, View, type TextStyle } from 'react-native';
 import { useStartAlignment } from '../../../components/useStartAlignment';
 import { makeStyles } from '../../../theme/theme';
-import { onPressStart, useCardHost } from '../../parts/cardHost';
+import { useCardHost } from '../../parts/cardHost';
 import { CardInput } from '../../parts/CardInput';
-import { FollowsText, useCardTextStyle } from '../../parts/CardWords';
+import { editsOnTap, FollowsText, useCardTextStyle } from '../../parts/CardWords';
 import type { CardViewProps } from '../cardView';
 import { TableMenus } from './TableMenus';
 import { cellField, useTableEditing, type TableEditing } from './useTableEditing';
@@ -75,9 +75,7 @@ function Rows({ content, isEditing, grid, at, input }: RowsProps): ReactElement[
               role={isHeader ? 'columnheader' : 'cell'}
               allowFontScaling={false}
               style={[base, look, box, !!placeholder && styles.hint]}
-              {...onPressStart(() =>
-                host.claim({ by: 'words', field: cellField(content, { rows, columns }) }),
-              )}
+              {...editsOnTap(host, cellField(content, { rows, columns }))}
             >
               {text || placeholder}
             </Text>
