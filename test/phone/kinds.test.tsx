@@ -13,7 +13,6 @@ async function showCard(kind, content) {
   client.write(projectId, creation('cards', id, { kind, content }));
   await renderApp(client, `projects/${projectId}`);
   View.prototype.measureInWindow.mockImplementation(report => report(20, 200, 44, 44));
-  fireEvent.press(screen.getByLabelText('Canvas menu'));
   fireEvent.press(screen.getByLabelText('Outline'));
   await settle(200);
   const row = screen.getByTestId(`outline-${id}`);
