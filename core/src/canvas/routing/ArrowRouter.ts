@@ -1,5 +1,6 @@
-import { centreOf, clamp, sameRect, toBox, translate, type Point, type Rect } from '../geometry';
+import { boundsOf, centreOf, clamp, toBox, translate, type Point, type Rect } from '../geometry';
 import { BoxIndex, type OwnedBox } from './BoxIndex';
+import { differences, isSameLink, isSameNode } from './differences';
 import type { Track } from './lanes';
 import { ENDS, OTHER_END, type End } from './pair';
 import { Revision, type Routed, type World } from './Revision';
@@ -32,38 +33,6 @@ function obstacleBoxes(
   return boxes;
 }
 
-function isSameNode(a: RoutingNode, b: RoutingNode): boolean {
-  return a.isObstacle === b.isObstacle && (a.rect === b.rect || sameRect(a.rect, b.rect));
-}
-
-function isSameLink(a: RoutingLink, b: RoutingLink): boolean {
-  const fields = ['from', 'to', 'fromSide', 'toSide', 'route', 'label'] as const;
-  return a === b || fields.every(field => a[field] === b[field]);
-}
-
-/** What is new, changed or (as undefined) gone. Lists mostly keep their order, which makes it quick. */
-function differences<Item extends { id: string }>(
-  before: readonly Item[],
-  after: readonly Item[],
-  isSame: (a: Item, b: Item) => boolean,
-): Map<string, Item | undefined> {
-  const changes = new Map<string, Item | undefined>();
-  const displaced: Item[] = [];
-  for (let at = 0; at < before.length || at < after.length; at++) {
-    const old = before[at];
-    const item = after[at];
-    if (old && old.id === item?.id && isSame(old, item)) continue;
-    if (old) displaced.push(old);
-    if (item) changes.set(item.id, item);
-  }
-  for (const old of displaced) {
-    const item = changes.get(old.id);
-    if (item && isSame(old, item)) changes.delete(old.id);
-    else changes.set(old.id, item);
-  }
-  return changes;
-}
-
 /** Finds the line of every arrow on a canvas. The result depends on the canvas, never on its past. */
 export class ArrowRouter {
   private given: { nodes: readonly RoutingNode[]; links: readonly RoutingLink[] } = {
@@ -94,14 +63,14 @@ export class ArrowRouter {
     this.given = { nodes: nodes.slice(), links: links.slice() };
 
     changedNodes.forEach((node, id) => changedNodes.set(id, node && tidied(node)));
-    const staleIds = this.linksAffectedBy(changedNodes);
+    const { staleIds, area } = this.effectOf(changedNodes);
     changedNodes.forEach((node, id) => (node ? this.nodes.set(id, node) : this.nodes.delete(id)));
     this.obstacles.replace(obstacleBoxes(changedNodes));
     changedLinks.forEach((link, id) => {
       this.setLink(id, link);
       staleIds.add(id);
     });
-    if (staleIds.size > 0) this.keep(new Revision(this.world, staleIds));
+    if (staleIds.size > 0) this.keep(new Revision(this.world, staleIds, area));
     return this.routes;
   }
 
@@ -118,7 +87,8 @@ export class ArrowRouter {
       obstacles: this.obstacles.supposing(obstacleBoxes(nodes)),
     };
     const routes = new Map<string, ArrowRoute>();
-    new Revision(world, this.linksAffectedBy(nodes)).routed.forEach((arrow, id) => {
+    const { staleIds, area } = this.effectOf(nodes);
+    new Revision(world, staleIds, area).routed.forEach((arrow, id) => {
       if (arrow?.route && arrow.route !== this.routes.get(id)) routes.set(id, arrow.route);
     });
     return routes;
@@ -150,16 +120,23 @@ export class ArrowRouter {
     return new Revision(world, [SKETCH_ID]).routed.get(SKETCH_ID)?.route as ArrowRoute;
   }
 
-  private linksAffectedBy(changes: ReadonlyMap<string, RoutingNode | undefined>): Set<string> {
-    const ids = new Set<string>();
-    for (const nodeId of changes.keys()) this.linkIds.get(nodeId)?.forEach(id => ids.add(id));
-    if (ids.size === this.links.size) return ids;
+  /** The arrows that may have to change with these nodes, and the area in which cards come or go. */
+  private effectOf(changes: ReadonlyMap<string, RoutingNode | undefined>): {
+    staleIds: Set<string>;
+    area: Rect | undefined;
+  } {
+    const staleIds = new Set<string>();
+    const rects: Rect[] = [];
     changes.forEach((after, nodeId) => {
-      for (const node of [this.nodes.get(nodeId), after]) {
-        if (node?.isObstacle) for (const { id } of this.watched.within(node.rect)) ids.add(id);
-      }
+      this.linkIds.get(nodeId)?.forEach(id => staleIds.add(id));
+      const before = this.nodes.get(nodeId);
+      if (before?.isObstacle) rects.push(before.rect);
+      if (after?.isObstacle) rects.push(after.rect);
     });
-    return ids;
+    if (staleIds.size < this.links.size) {
+      for (const rect of rects) for (const { id } of this.watched.within(rect)) staleIds.add(id);
+    }
+    return { staleIds, area: boundsOf(rects) };
   }
 
   private setLink(id: string, link: RoutingLink | undefined): void {

@@ -2,11 +2,11 @@ import equal from 'fast-deep-equal';
 import { centredOn, sameRect, translate, type Point, type Rect } from '../geometry';
 import { labelSize } from '../labels';
 import type { BoxIndex, Lookup } from './BoxIndex';
-import { centred, runsOf, shifted, type Run } from './elbows';
+import { centred, runsOf, type Run } from './elbows';
 import type { Gate } from './gates';
 import { labelPlace } from './labelling';
 import { laneShifts, tracksOf, type Track } from './lanes';
-import type { Line } from './lines';
+import { inLanes, type Line } from './lines';
 import { ENDS, pairOf, type Both, type Pair } from './pair';
 import { lineFor, planFor, type Plan } from './plan';
 import { placed, shapeOf, type Shape } from './shapes';
@@ -22,7 +22,7 @@ const MOST_LABELS_AVOIDED = 8;
 /** One arrow's route, with the stages that led to it. A stage's notes include those before it. */
 export interface Routed {
   link: RoutingLink;
-  origin: Point;
+  origin: Rect;
   pair: Pair;
   plan: Plan;
   notes: Notes;
@@ -57,6 +57,7 @@ export class Revision {
   constructor(
     private readonly world: World,
     staleIds: Iterable<string>,
+    private readonly disturbed?: Rect,
   ) {
     for (const id of staleIds) this.replan(id);
     this.unsettledNodeIds.forEach(id => this.spreadEnds(id));
@@ -94,7 +95,9 @@ export class Revision {
       const isSame =
         before?.link === link &&
         ENDS.every(end => sameRect(before.pair[end], pair[end])) &&
-        new Survey(world.obstacles, origin, before.drawn?.notes).stillHolds();
+        new Survey(world.obstacles, origin, before.drawn?.notes).stillHolds(
+          sameRect(before.origin, origin) ? this.disturbed : undefined,
+        );
       if (isSame) {
         this.editable(id).origin = origin;
         return;
@@ -110,7 +113,7 @@ export class Revision {
         notes: survey.notes(),
         gates: plan.gates,
         traced: undefined,
-        shifts: [],
+        shifts: before?.shifts ?? [],
         drawn: undefined,
         route: before?.route,
       });
@@ -145,9 +148,10 @@ export class Revision {
       let line = lineFor(arrow.plan, straightened(arrow.gates), terrain);
       const isElbow = arrow.pair.style === 'elbow';
       if (isElbow) line = { ...line, corners: centred(line.corners, terrain) };
-      const runs = isElbow ? runsOf(line.corners, terrain) : [];
+      const runs = isElbow ? runsOf(line.corners, arrow.gates, terrain) : [];
       arrow.traced = { line, runs, notes: survey.notes() };
-      arrow.shifts = runs.map(() => 0);
+      // Runs that come out the same keep their lanes. Any others are about to be given new ones.
+      arrow.shifts = runs.map((_, position) => arrow.shifts[position] ?? 0);
       arrow.drawn = undefined;
     }
     const tracks = arrow?.traced ? tracksOf(id, arrow.traced.runs, arrow.origin) : [];
@@ -192,7 +196,7 @@ export class Revision {
       const { line, notes } = arrow.traced as NonNullable<Routed['traced']>;
       const survey = this.surveyFor(arrow, notes);
       const terrain = new Terrain(survey, arrow.pair, arrow.plan.manner);
-      const shape = shapeOf({ ...line, corners: shifted(line.corners, arrow.shifts) });
+      const shape = shapeOf(inLanes(line, arrow.shifts));
       const labelAt = labelPlace(shape.points, arrow.link.label, terrain, taken);
       arrow.drawn = { shape, labelAt, taken, notes: survey.notes() };
     }

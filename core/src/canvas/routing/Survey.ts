@@ -1,5 +1,14 @@
-import { containsRect, inflate, sameRect, translate, type Point, type Rect } from '../geometry';
+import {
+  containsRect,
+  inflate,
+  overlaps,
+  sameRect,
+  translate,
+  type Point,
+  type Rect,
+} from '../geometry';
 import type { Lookup } from './BoxIndex';
+import { reversed } from './vectors';
 
 /** A probe takes in a little more than was asked, since the next question is usually next door. */
 const SURPLUS = 40;
@@ -23,10 +32,6 @@ export interface Notes {
 }
 
 const NO_NOTES: Notes = { probes: [], concerns: [] };
-
-function missingFrom(others: Obstacle[], cards: Obstacle[]): Obstacle[] {
-  return cards.filter(card => !others.some(other => sameRect(other, card) && other.id === card.id));
-}
 
 /**
  * One arrow's only view of the cards, measured from its own origin. It notes what was seen and what
@@ -66,14 +71,20 @@ export class Survey {
     };
   }
 
-  stillHolds(): boolean {
+  /** `disturbed`, if given, is the only part of the canvas that can look different from here. */
+  stillHolds(disturbed?: Rect): boolean {
     const { probes, concerns } = this.earlier;
+    const suspect = disturbed && inflate(translate(disturbed, reversed(this.origin)), 1);
     const changed: Obstacle[] = [];
     for (const { area, found } of probes) {
-      const now = this.look(area);
-      changed.push(
-        ...missingFrom(changed, missingFrom(found, now).concat(missingFrom(now, found))),
-      );
+      if (suspect && !overlaps(suspect, area)) continue;
+      const gone = new Map(found.map(card => [card.id, card]));
+      for (const card of this.look(area)) {
+        const before = gone.get(card.id);
+        if (before && sameRect(before, card)) gone.delete(card.id);
+        else changed.push(card);
+      }
+      gone.forEach(card => changed.push(card));
     }
     return !changed.some(card => concerns.some(concern => concern(card)));
   }

@@ -61,6 +61,7 @@ export class Terrain {
 
   /** `ownMargin` is kept from the arrow's own two ends. */
   isClear(points: readonly Point[], margin: number, ownMargin = margin): boolean {
+    if (points.length < 2) return true;
     const area = inflate(boundsOfPoints(points), margin);
     if (points.length > 2 && Math.min(area.w, area.h) > STRETCH) {
       const middle = Math.floor(points.length / 2);

@@ -1,13 +1,13 @@
 import { HORIZONTAL, pointOn, VERTICAL, type Axis } from '../axes';
 import { clamp, rectBetween, type Point } from '../geometry';
-import type { Port, Slot } from './gates';
-import { LEAST_GAP } from './pair';
+import type { Gate, Port, Slot } from './gates';
+import { LEAST_GAP, type Both } from './pair';
 import type { Terrain } from './Terrain';
 import { advanced, aheadBy, dot, toEighths } from './vectors';
 
 /** How far from a card a run likes to be: room for a corner and a head. */
 const BERTH = 24;
-const LANE_ROOM = 72;
+const LANE_ROOM = { between: 72, atEnd: 8 };
 const LANE_MARGIN = { card: 6, turn: 14 };
 
 /** One straight piece of an elbow. It lies along `axis`, and its slot is across it. */
@@ -79,14 +79,13 @@ function runAt(
   const run = {
     axis,
     at,
-    least: before && after ? at - reach : at,
-    most: before && after ? at + reach : at,
+    least: at - reach,
+    most: at + reach,
     start: a[axis.at],
     stop: b[axis.at],
     startTurn: Math.sign((before ?? a)[axis.crossAt] - at),
     stopTurn: Math.sign((after ?? b)[axis.crossAt] - at),
   };
-  if (!before || !after) return run;
 
   const keepFrom = (wall: number, by: number): void => {
     if (wall < at) run.least = clamp(wall + by, run.least, at);
@@ -94,11 +93,11 @@ function runAt(
   };
   const overhang = terrain.clearance / 2;
   const swept = rectBetween(
-    pointOn(axis, run.start - overhang, run.least - margin.card),
-    pointOn(axis, run.stop + overhang, run.most + margin.card),
+    pointOn(axis, run.start - (before ? overhang : 0), run.least - margin.card),
+    pointOn(axis, run.stop + (after ? overhang : 0), run.most + margin.card),
   );
-  keepFrom(before[axis.crossAt], margin.turn);
-  keepFrom(after[axis.crossAt], margin.turn);
+  if (before) keepFrom(before[axis.crossAt], margin.turn);
+  if (after) keepFrom(after[axis.crossAt], margin.turn);
   for (const card of terrain.within(swept))
     keepFrom(
       card[axis.crossAt] + (card[axis.crossAt] < at ? card[axis.crossSize] : 0),
@@ -123,10 +122,26 @@ export function centred(way: readonly Point[], terrain: Terrain): Point[] {
   return corners;
 }
 
-export function runsOf(corners: readonly Point[], terrain: Terrain): Run[] {
-  return corners
-    .slice(1)
-    .map((_, position) => runAt(corners, position, terrain, LANE_ROOM, LANE_MARGIN));
+/** The first and last run can move only as far as their gates allow. */
+export function runsOf(corners: readonly Point[], gates: Both<Gate>, terrain: Terrain): Run[] {
+  const runs = corners.slice(1).map((_, position) => {
+    const isAtEnd = position === 0 || position === corners.length - 2;
+    return runAt(
+      corners,
+      position,
+      terrain,
+      isAtEnd ? LANE_ROOM.atEnd : LANE_ROOM.between,
+      LANE_MARGIN,
+    );
+  });
+  for (const [run, gate] of [
+    [runs[0], gates.from],
+    [runs[runs.length - 1], gates.to],
+  ] as [Run, Gate][]) {
+    run.least = clamp(gate.least, run.least, run.at);
+    run.most = clamp(gate.most, run.at, run.most);
+  }
+  return runs;
 }
 
 /** Moves each run sideways into its lane. */

@@ -31,6 +31,10 @@ export function axisAlong(side: Side): Axis {
   return side === 'top' || side === 'bottom' ? HORIZONTAL : VERTICAL;
 }
 
+export function runsClockwise(side: Side): boolean {
+  return side === 'top' || side === 'right';
+}
+
 export function portOf({ side, out, at, level }: Gate): Port {
   const { x, y } = pointOn(axisAlong(side), at, level);
   return { x, y, side, out };

@@ -36,19 +36,18 @@ export function tracksOf(id: string, runs: readonly Run[], origin: Point): Track
   });
 }
 
-function isMovable({ least, most }: Track): boolean {
-  return least < most;
+function isAtEnd({ startTurn, stopTurn }: Track): boolean {
+  return startTurn === 0 || stopTurn === 0;
 }
 
-/** Runs that only meet end to end count too, since they would read as one line. */
+/** Runs that meet end to end count too, since they would read as one line. */
 function areAbreast(a: Track, b: Track): boolean {
-  return (
-    a.axis === b.axis &&
-    a.id !== b.id &&
-    a.start <= b.stop &&
-    b.start <= a.stop &&
-    (isMovable(a) || isMovable(b))
-  );
+  return a.axis === b.axis && a.id !== b.id && a.start <= b.stop && b.start <= a.stop;
+}
+
+/** Ends are spread already, so they give way only to a run that all but covers them. */
+function shareCorridor(a: Track, b: Track): boolean {
+  return areAbreast(a, b) && (Math.abs(a.at - b.at) < LEAST_SPACING || !isAtEnd(a) || !isAtEnd(b));
 }
 
 /** Positive if `a` crosses `b` less on its far side: a run belongs on the side to which it turns off. */
@@ -127,7 +126,7 @@ export function laneShifts(
   const shifts = new Map<Track, number>();
   const neighboursOf = (track: Track): Track[] =>
     lookup(stripOf(track, 2 * LANE)).filter(
-      other => !shifts.has(other) && areAbreast(track, other),
+      other => !shifts.has(other) && shareCorridor(track, other),
     );
   const settle = (seed: Track): void => {
     if (shifts.has(seed)) return;

@@ -1,6 +1,6 @@
 import { clamp, type Point } from '../geometry';
 import { flattened, plainCurve, type Cubic } from './curves';
-import { cornersOnly, plainElbow } from './elbows';
+import { cornersOnly, plainElbow, shifted } from './elbows';
 import { portOf, type Gate, type Port } from './gates';
 import type { Both } from './pair';
 import type { Way } from './search';
@@ -35,6 +35,17 @@ export function clearPlainLine(terrain: Terrain, gates: Both<Gate>): Line | unde
       )
     : terrain.isClear(line.corners, margin, 0) && terrain.isClear(line.corners.slice(1, -1), 1);
   return isClear ? line : undefined;
+}
+
+export function inLanes(line: Line, shifts: readonly number[]): Line {
+  if (shifts.every(shift => shift === 0)) return line;
+  const corners = shifted(line.corners, shifts);
+  return {
+    from: { ...line.from, ...corners[0] },
+    to: { ...line.to, ...corners[corners.length - 1] },
+    curves: [],
+    corners,
+  };
 }
 
 export function lineAlong(terrain: Terrain, way: Way): Line {

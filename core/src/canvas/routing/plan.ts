@@ -3,7 +3,7 @@ import { freeGates, openGate, portOf, type Gate } from './gates';
 import { clearPlainLine, lineAlong, plainLine, type Line } from './lines';
 import { ENDS, LEAST_GAP, sideToward, type Both, type End, type Pair } from './pair';
 import { findWay, type Terminal, type Way } from './search';
-import { BENDING_GAP, bluntSides, naturalSides, settled } from './sides';
+import { BENDING_GAP, bluntSides, naturalSides, parted, settled } from './sides';
 import type { Survey } from './Survey';
 import { ROOMY, Terrain, type Manner } from './Terrain';
 import { advanced, entryInto } from './vectors';
@@ -47,6 +47,7 @@ function terminalsAt(terrain: Terrain, end: End): Terminal[] {
   const natural = bluntSides(terrain.pair)[end];
   return (pin ? [pin] : SIDES)
     .flatMap(side => freeGates(terrain, end, side))
+    .map(gate => (terrain.pair.isLoop ? parted(gate, end) : gate))
     .map(gate => {
       const port = portOf(gate);
       const ahead = advanced(port, gate.out, TURNING_ROOM);

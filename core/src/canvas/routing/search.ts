@@ -1,5 +1,5 @@
 import PriorityQueue from 'fastpriorityqueue';
-import type { Point } from '../geometry';
+import { overlaps, type Point } from '../geometry';
 import type { Obstacle } from './Survey';
 import type { Terrain } from './Terrain';
 import { portOf, type Gate } from './gates';
@@ -14,10 +14,13 @@ const HOOK = { length: 56, cost: 300 };
  * First the best way is sought. If that takes long, any good one will do, sought from the other
  * end, which soon shows if that end is shut in. Then the search gives up.
  */
-const EFFORTS = [
-  { haste: 1, legs: 240, isBackward: false },
-  { haste: 2.5, legs: 600, isBackward: true },
+const EFFORTS: Effort[] = [
+  { haste: 1, doubt: 0, legs: 200, legsAmongFew: 300, isBackward: false },
+  { haste: 2.5, doubt: 800, legs: 700, legsAmongFew: 2000, isBackward: true },
 ];
+const FEW_CARDS = 40;
+/** Among this many cards that lie on one another, a way is unlikely and would not be seen. */
+const MOST_HEAPED = 24;
 /** Lets a way run exactly along the margin of a card. */
 const GRAZE = 0.01;
 const DIAGONALS = [
@@ -26,6 +29,17 @@ const DIAGONALS = [
   { x: 1, y: 1 },
   { x: -1, y: 1 },
 ];
+
+interface Effort {
+  /** How much more the distance left counts than the distance gone. */
+  haste: number;
+  /** Counts against a stop for each card that has barred the way from it. */
+  doubt: number;
+  legs: number;
+  /** A small maze is worth solving to the end. */
+  legsAmongFew: number;
+  isBackward: boolean;
+}
 
 export interface Terminal {
   gate: Gate;
@@ -44,6 +58,7 @@ export interface Way {
 }
 
 interface Stop extends Waypoint {
+  card: Obstacle | undefined;
   terminal: Terminal | undefined;
   arrivals: Leg[];
 }
@@ -69,8 +84,8 @@ function areOpposed(a: Point, b: Point): boolean {
   return dot(a, b) < -0.999;
 }
 
-function stopAt({ x, y }: Point, away?: Point, terminal?: Terminal): Stop {
-  return { x, y, away, terminal, arrivals: [] };
+function stopAt({ x, y }: Point, { away, card, terminal }: Partial<Stop>): Stop {
+  return { x, y, away, card, terminal, arrivals: [] };
 }
 
 function isOutdone(stop: Stop, heading: Point, cost: number): boolean {
@@ -98,22 +113,20 @@ function wayTo(last: Leg): Way {
  * that card's corners, so its work grows with the cards that it meets and not with the canvas.
  */
 class Search {
-  readonly queue = new PriorityQueue<{ leg: Leg; rank: number }>((a, b) => a.rank < b.rank);
+  private readonly queue = new PriorityQueue<{ leg: Leg; rank: number }>((a, b) => a.rank < b.rank);
   private readonly corners = new Map<string, Stop[]>();
   private readonly goals: Stop[];
+  private readonly cards: Obstacle[] = [];
+  private heaped = 0;
   private readonly isSquare: boolean;
 
   constructor(
     private readonly terrain: Terrain,
     terminals: Both<Terminal[]>,
-    private readonly haste: number,
+    private readonly effort: Effort,
   ) {
     const outside = (terminal: Terminal): Stop =>
-      stopAt(
-        advanced(portOf(terminal.gate), terminal.gate.out, terrain.clearance),
-        undefined,
-        terminal,
-      );
+      stopAt(advanced(portOf(terminal.gate), terminal.gate.out, terrain.clearance), { terminal });
     this.isSquare = terrain.pair.style === 'elbow';
     this.goals = terminals.to.map(outside);
     for (const start of terminals.from)
@@ -128,8 +141,8 @@ class Search {
       });
   }
 
-  run(mostLegs: number): Way | undefined {
-    for (let tried = 0; tried < mostLegs && !this.queue.isEmpty();) {
+  run(): Way | undefined {
+    for (let tried = 0; tried < this.mostLegs() && !this.isHopeless();) {
       const leg = this.queue.poll()?.leg as Leg;
       const { before, stop } = leg;
       if (isOutdone(stop, leg.heading, leg.cost)) continue;
@@ -143,9 +156,19 @@ class Search {
         if (before && stop.terminal) return wayTo(leg);
         stop.arrivals.push(leg);
         for (const goal of this.goals) this.headFor(goal, leg);
+        // Following a wall is the quick way out of a dead end.
+        if (stop.card) this.goRound(stop.card, leg);
       }
     }
     return undefined;
+  }
+
+  isHopeless(): boolean {
+    return this.queue.isEmpty() || this.heaped > MOST_HEAPED;
+  }
+
+  private mostLegs(): number {
+    return this.corners.size <= FEW_CARDS ? this.effort.legsAmongFew : this.effort.legs;
   }
 
   private cardAcross(from: Point, { bend, stop }: Leg): Obstacle | undefined {
@@ -168,14 +191,18 @@ class Search {
     }
   }
 
-  private cornersOf({ id, x, y, w, h }: Obstacle): Stop[] {
+  private cornersOf(card: Obstacle): Stop[] {
+    const { id, x, y, w, h } = card;
     let corners = this.corners.get(id);
     if (!corners) {
       corners = DIAGONALS.map(away => {
         const corner = { x: away.x < 0 ? x : x + w, y: away.y < 0 ? y : y + h };
-        return stopAt(advanced(corner, away, this.terrain.clearance), away);
+        return stopAt(advanced(corner, away, this.terrain.clearance), { away, card });
       });
       this.corners.set(id, corners);
+      if (this.terrain.isOwn(card)) return corners;
+      if (this.cards.some(other => overlaps(other, card))) this.heaped++;
+      this.cards.push(card);
     }
     return corners;
   }
@@ -204,7 +231,8 @@ class Search {
 
   private offer(leg: Leg): void {
     const left = leg.before && leg.stop.terminal ? 0 : this.leastLeft(leg.stop, leg.heading);
-    this.queue.add({ leg, rank: leg.cost + this.haste * left });
+    const doubt = this.effort.doubt * (leg.before?.met?.length ?? 0);
+    this.queue.add({ leg, rank: leg.cost + this.effort.haste * left + doubt });
   }
 
   private leastLeft(from: Stop, heading: Point): number {
@@ -229,11 +257,12 @@ class Search {
 /** A short way with few turns, from any of the gates at one end to any at the other. */
 export function findWay(terrain: Terrain, terminals: Both<Terminal[]>): Way | undefined {
   if (terminals.from.length === 0 || terminals.to.length === 0) return undefined;
-  for (const { haste, legs, isBackward } of EFFORTS) {
-    const search = new Search(terrain, isBackward ? swapped(terminals) : terminals, haste);
-    const way = search.run(legs);
-    if (way && isBackward) return { gates: swapped(way.gates), points: way.points.reverse() };
-    if (way || search.queue.isEmpty()) return way;
+  for (const effort of EFFORTS) {
+    const search = new Search(terrain, effort.isBackward ? swapped(terminals) : terminals, effort);
+    const way = search.run();
+    if (way && effort.isBackward)
+      return { gates: swapped(way.gates), points: way.points.reverse() };
+    if (way || search.isHopeless()) return way;
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import { centreOf, clamp, OUTWARD, sideMidpoint, SIDES, type Side } from '../geometry';
-import { axisAlong, slidTo, type Gate } from './gates';
-import { sideToward, type Both, type Pair } from './pair';
+import { axisAlong, runsClockwise, slidTo, type Gate } from './gates';
+import { sideToward, type Both, type End, type Pair } from './pair';
 import { aheadBy, dot } from './vectors';
 
 /** Ends that are out of line by no more than this slide into line. */
@@ -10,6 +10,7 @@ export const BENDING_GAP = 36;
 /** A smaller end, such as the pointer, draws the other end aside only as a card of this size would. */
 const LEAST_PULL = 60;
 const LOOP_FROM_CORNER = 28;
+const LOOP_WIDTH = 44;
 
 const OPPOSITE: Record<Side, Side> = { top: 'bottom', right: 'left', bottom: 'top', left: 'right' };
 const LOOPS: Both<Side>[] = [
@@ -67,9 +68,19 @@ export function straightened(gates: Both<Gate>): Both<Gate> {
   return { from: slidTo(from, at), to: slidTo(to, at) };
 }
 
+/** Keeps the two ends of a loop apart when they share a gate. */
+export function parted(gate: Gate, end: End): Gate {
+  return slidTo(
+    gate,
+    gate.at + (LOOP_WIDTH / 2) * (runsClockwise(gate.side) === (end === 'from') ? 1 : -1),
+  );
+}
+
 /** Puts each end where it looks best in its gate, were it alone there. */
 export function settled(pair: Pair, gates: Both<Gate>): Both<Gate> {
   const { from, to } = gates;
+  if (pair.isLoop && from.side === to.side)
+    return { from: parted(from, 'from'), to: parted(to, 'to') };
   if (pair.isLoop && dot(from.out, to.out) === 0) {
     const nearCorner = ({ level, out }: Gate): number => level - (out.x + out.y) * LOOP_FROM_CORNER;
     return { from: slidTo(from, nearCorner(to)), to: slidTo(to, nearCorner(from)) };

@@ -1,6 +1,6 @@
 import { clamp, type Point } from '../geometry';
 import { labelSize } from '../labels';
-import { axisAlong, portOf, withSlot, type Gate } from './gates';
+import { axisAlong, portOf, runsClockwise, withSlot, type Gate } from './gates';
 import { OTHER_END, type End, type Pair } from './pair';
 import type { Plan } from './plan';
 import { aheadBy, toEighths } from './vectors';
@@ -58,7 +58,7 @@ function claimOf(landing: Landing): Claim {
     otherId,
     bearing: bearingOf(gate, firstTurn ?? target),
     finalBearing: bearingOf(gate, target),
-    winding: isFirst === (gate.side === 'top' || gate.side === 'right') ? 1 : -1,
+    winding: isFirst === runsClockwise(gate.side) ? 1 : -1,
   };
 }
 
