@@ -45,9 +45,10 @@ export interface Growth {
 /** Only creation is refused, so an account above its limit can still edit and delete. */
 export function requireRoom(limit: LimitName, allowed: number, used: number, growth: Growth): void {
   if (growth.added === 0 || used + growth.added - growth.removed <= allowed) return;
+  const unit = limit === 'storage' ? 'bytes of storage' : limit;
   throw new Refusal(
     'limit_reached',
-    `The plan allows ${allowed} ${limit}. There are ${used}, and this would add ${growth.added}.`,
+    `The plan allows ${allowed} ${unit}. There are ${used}, and this would add ${growth.added}.`,
     { limit, details: { allowed, used, added: growth.added } },
   );
 }

@@ -1,11 +1,10 @@
 import 'reflect-metadata';
-import { CAPS } from '@corkloom/core';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import express from 'express';
 import { AppModule } from './app.module';
 import { openDatabase } from './database/database';
+import { bodies } from './http/bodies';
 import { RefusalFilter } from './http/refusal.filter';
 import { noStore, securityHeaders } from './http/securityHeaders';
 import { webApp } from './http/webApp';
@@ -26,13 +25,7 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   server.set('trust proxy', options.trustedProxies ?? 0);
   server.set('etag', false);
   server.use(securityHeaders(options.publicUrl));
-  server.use('/api', noStore, compression());
-  server.use('/api/auth', express.json({ limit: '16kb' }));
-  server.use(
-    '/api/projects/:id/jsoncanvas',
-    express.raw({ type: () => true, limit: CAPS.bodyBytes }),
-  );
-  server.use('/api', express.json({ limit: CAPS.bodyBytes }));
+  server.use('/api', noStore, compression(), bodies());
   if (options.webAppDir) server.use(webApp(options.webAppDir));
   server.setGlobalPrefix('api');
   server.useGlobalFilters(new RefusalFilter());

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export function digest(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+export function digest(data: string | Buffer): string {
+  return createHash('sha256').update(data).digest('base64url');
 }

@@ -1,3 +1,4 @@
+import type { AddressInfo } from 'node:net';
 import { PLAN_LIMITS } from '@corkloom/core';
 import { runCommand } from './command';
 import { createServer } from './createServer';
@@ -18,6 +19,6 @@ runCommand(async () => {
     webAppDir: WEB_APP_DIR,
   });
   server.enableShutdownHooks();
-  await server.listen(settings.PORT);
-  console.log(`Corkloom is listening on port ${settings.PORT}, for ${settings.PUBLIC_URL}`);
+  const { port } = (await server.listen(settings.PORT)).address() as AddressInfo;
+  console.log(`Corkloom is listening on port ${port}, for ${settings.PUBLIC_URL}`);
 });

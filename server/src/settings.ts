@@ -11,7 +11,7 @@ const settingsSchema = databaseSchema.extend({
     protocol: /^https?$/,
     error: 'must be the http or https address that people open',
   }),
-  FILES_DIR: z.string(required).min(1, required),
+  FILES_DIR: z.string(required),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }),
   MAIL_FROM: z.string(required).includes('@', 'must hold an email address'),
   GOOGLE_MAPS_KEY: z.string().optional(),
@@ -24,7 +24,12 @@ const settingsSchema = databaseSchema.extend({
 });
 
 function read<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv): T {
-  const result = schema.safeParse(environment);
+  // A line such as `PORT=` in a settings file means that it is not set.
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   throw new Error(
     result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join('\n'),

@@ -3,6 +3,7 @@ import type { Clip } from '../canvas/edits/clip';
 import type { Rect } from '../canvas/geometry';
 import { smallestHolder } from '../canvas/membership';
 import { LEAST_SIZE } from '../canvas/nodes';
+import { CAPS } from '../caps';
 import type { PortableNode } from '../cards/definition';
 import { newId } from '../ids';
 import { ARROW_ROUTES, arrowEndFields, arrowSchema, type ArrowFields } from '../records/arrow';
@@ -32,6 +33,11 @@ export interface SkippedEdge {
 export interface CanvasImport {
   clip: Clip;
   skippedEdges: SkippedEdge[];
+}
+
+interface Room {
+  allowed: number;
+  used: number;
 }
 
 interface Placed {
@@ -160,12 +166,21 @@ function arrowOf(edge: CanvasEdge, from: Placed, to: Placed): ArrowFields {
   });
 }
 
+function requireRoomFor(added: number, room: Room): void {
+  if (added === 0 || room.used + added <= room.allowed) return;
+  const message = `The file has ${added} elements. The project holds ${room.used}, and its plan allows ${room.allowed}.`;
+  throw new Refusal('limit_reached', message, { limit: 'elements', details: { ...room, added } });
+}
+
 /** Reads a `.canvas` file for a project with the given room. Throws a Refusal that says what is wrong. */
-export function readJsonCanvas(
-  text: string,
-  room: { allowed: number; used: number },
-): CanvasImport {
+export function readJsonCanvas(text: string, room: Room): CanvasImport {
   const document = parseDocument(text);
+  const listed =
+    (document.nodes?.length ?? 0) +
+    (document.edges?.length ?? 0) +
+    document.corkloom.strokes.length;
+  // No write holds this many, so the file is refused before its items are read.
+  if (listed > CAPS.operationsPerBatch) requireRoomFor(listed, room);
   const placed = placeNodes(parseEach('node', nodeSchema, document.nodes ?? []));
   const edges = parseEach('edge', edgeSchema, document.edges ?? []).map((edge, index) => ({
     edge,
@@ -180,11 +195,7 @@ export function readJsonCanvas(
       missingNode: (from ? edge.toNode : edge.fromNode) ?? null,
     }));
 
-  const added = placed.size + edges.length - skippedEdges.length + document.corkloom.strokes.length;
-  if (added > 0 && room.used + added > room.allowed) {
-    const message = `The file has ${added} elements. The project holds ${room.used}, and its plan allows ${room.allowed}.`;
-    throw new Refusal('limit_reached', message, { limit: 'elements', details: { ...room, added } });
-  }
+  requireRoomFor(listed - skippedEdges.length, room);
 
   const clip: Clip = { sections: {}, cards: {}, arrows: {}, strokes: {} };
   addNodes(clip, [...placed.values()]);

@@ -12,7 +12,7 @@ import type { Change, Tables } from '../records/tables';
 import { parseOrRefuse, Refusal } from '../refusal';
 import { Draft } from './Draft';
 import { guardWords } from './guardWords';
-import type { CreateOperation, Operation, UpdateOperation } from './operation';
+import { update, type CreateOperation, type Operation, type UpdateOperation } from './operation';
 
 export interface WriteContext {
   userId: string;
@@ -57,6 +57,8 @@ class Write {
   private readonly stamp: Fields;
   /** Lets a record refer to one that the same write creates further on. */
   private readonly promised: Set<string>;
+  /** Values that met an objection which the rest of the write may lift, as when two sections swap places. */
+  private readonly postponed = new Map<string, UpdateOperation>();
 
   constructor(
     before: Tables,
@@ -76,8 +78,16 @@ class Write {
     const skipped = this.operations.flatMap((operation, position) =>
       this.apply(operation) ? [] : [position],
     );
+    this.retryPostponed();
     this.draft.followDeletions(this.stamp);
     return { changes: this.draft.changes(), skipped };
+  }
+
+  private retryPostponed(): void {
+    for (let waiting = Infinity; this.postponed.size < waiting;) {
+      waiting = this.postponed.size;
+      for (const operation of [...this.postponed.values()]) this.apply(operation);
+    }
   }
 
   private apply(operation: Operation): boolean {
@@ -119,17 +129,25 @@ class Write {
     );
     if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
 
-    const { values, ...kept } = guarded.length
-      ? guardWords(current as Fields & Guarded, operation, guarded, this.context.timestamp)
-      : { values: {} };
-    const wanted = { ...this.withoutServerFields(fields), ...values };
+    const wanted = this.withoutServerFields(fields);
     const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
+    const { values, ...kept } = guarded.length
+      ? guardWords(
+          current as Fields & Guarded,
+          { ...operation, fields: pickFields(parsed, Object.keys(wanted)) },
+          guarded,
+          this.context.timestamp,
+          (field, value) => schema.safeParse({ ...parsed, [field]: value }).data?.[field],
+        )
+      : { values: {} };
     // Untouched content keeps its identity, so that a move does not redraw the words.
     const untouched = 'kind' in wanted ? [] : guarded.filter(field => !(field in wanted));
+    for (const field of Object.keys(wanted)) this.postponed.delete(`${resource}/${id}/${field}`);
     const next = {
       ...current,
       ...parsed,
       ...pickFields(current, untouched),
+      ...values,
       ...kept,
       ...this.stamp,
     };
@@ -155,9 +173,14 @@ class Write {
     }
     const objection = definition.objection?.(record as unknown as AnyRecord, this.draft.find);
     if (!objection) return record;
-    if (!this.context.forgiving)
-      throw new Refusal('invalid', `${objection.field}: ${objection.message}`);
-    return { ...record, [objection.field]: previous?.[objection.field] ?? null };
+    const { field, message } = objection;
+    if (!this.context.forgiving) throw new Refusal('invalid', `${field}: ${message}`);
+    const id = record.id as string;
+    this.postponed.set(
+      `${resource}/${id}/${field}`,
+      update(resource, id, pickFields(record, [field])),
+    );
+    return { ...record, [field]: previous?.[field] ?? null };
   }
 
   private requireForgivableAbsence(resource: ResourceName, id: string): void {
@@ -170,9 +193,12 @@ class Write {
   }
 
   private withoutServerFields(fields: Fields): Fields {
-    const names = Object.keys(fields).filter(
-      name => !SERVER_FIELDS.has(name) && !Object.hasOwn(this.context.inherited, name),
+    const sent = Object.entries(fields).filter(
+      ([name, value]) =>
+        value !== undefined &&
+        !SERVER_FIELDS.has(name) &&
+        !Object.hasOwn(this.context.inherited, name),
     );
-    return pickFields(fields, names);
+    return Object.fromEntries(sent);
   }
 }

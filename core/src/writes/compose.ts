@@ -27,10 +27,12 @@ export function composeWrites(
     if (!first || first.action === 'delete' || next.action !== 'update' || !carriesOn(first, next))
       return undefined;
     const fields = { ...first.fields, ...next.fields };
+    // What the earlier write set never reaches the server, so it cannot be a base there.
+    const bases = Object.entries(next.base ?? {}).filter(([field]) => !(field in first.fields));
     composed[position] =
       first.action === 'create'
         ? { ...first, fields }
-        : { ...first, fields, base: { ...next.base, ...first.base } };
+        : { ...first, fields, base: { ...Object.fromEntries(bases), ...first.base } };
   }
   return composed;
 }

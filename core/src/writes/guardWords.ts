@@ -6,15 +6,28 @@ import type { UpdateOperation } from './operation';
 
 const MOST_KEPT_VALUES = 20;
 
+/** Gives a value as the field would store it, or undefined if the field cannot hold it. */
+type Check = (field: string, value: unknown) => unknown;
+
 function resolveField(
   current: Fields & Guarded,
-  operation: UpdateOperation,
+  { fields, base, basedOn = Infinity }: UpdateOperation,
   field: string,
+  check: Check,
 ): Merged {
-  const { fields, base, basedOn = Infinity } = operation;
-  if (base?.[field] !== undefined) return mergeValues(base[field], fields[field], current[field]);
-  const unseen = (current.editedAt[field] ?? 0) > basedOn;
-  return { value: fields[field], overwrote: unseen && !isEqual(fields[field], current[field]) };
+  const [seen, mine, theirs] = [base?.[field], fields[field], current[field]];
+  const sawTheirs =
+    seen === undefined ? (current.editedAt[field] ?? 0) <= basedOn : isEqual(theirs, seen);
+  if (sawTheirs) return { value: mine, overwrote: false };
+
+  const checkedBase = seen === undefined ? undefined : check(field, seen);
+  if (checkedBase !== undefined) {
+    const merged = mergeValues(checkedBase, mine, theirs);
+    // Two sound values can merge into one that is not, such as a list that is too long.
+    const value = check(field, merged.value);
+    if (value !== undefined) return { ...merged, value };
+  }
+  return { value: mine, overwrote: !isEqual(mine, theirs) };
 }
 
 /** Resolves an update's guarded fields against the record, keeping any unseen value that gives way. */
@@ -23,13 +36,14 @@ export function guardWords(
   operation: UpdateOperation,
   guarded: string[],
   timestamp: number,
+  check: Check,
 ): Guarded & { values: Fields } {
   const values: Fields = {};
   const editedAt = { ...current.editedAt };
   let replaced = current.replaced.filter(kept => kept.replacedAt !== operation.dismiss);
 
   for (const field of guarded.filter(name => operation.fields[name] !== undefined)) {
-    const { value, overwrote } = resolveField(current, operation, field);
+    const { value, overwrote } = resolveField(current, operation, field, check);
     values[field] = value;
     editedAt[field] = timestamp;
     // A kept value that this write restores, or carries on from, needs no more keeping.

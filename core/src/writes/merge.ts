@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { stepped } from '../cards/counter';
 
 export interface Merged {
   value: unknown;
@@ -30,7 +31,7 @@ export function mergeValues(base: unknown, mine: unknown, theirs: unknown, key =
     typeof mine === 'number' &&
     typeof theirs === 'number'
   ) {
-    return { value: Number((theirs + mine - base).toPrecision(15)), overwrote: false };
+    return { value: stepped(theirs, stepped(mine, -base)), overwrote: false };
   }
   if (isPlain(base) && isPlain(mine) && isPlain(theirs)) return mergeKeys(base, mine, theirs);
   if (isRows(base) && isRows(mine) && isRows(theirs)) return mergeRows(base, mine, theirs);

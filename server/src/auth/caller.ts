@@ -3,6 +3,7 @@ import {
   SetMetadata,
   type CustomDecorator,
   type ExecutionContext,
+  type RawBodyRequest,
 } from '@nestjs/common';
 import type { Request } from 'express';
 
@@ -11,7 +12,7 @@ export interface Caller {
   sessionId: string;
 }
 
-export type CallerRequest = Request & { caller: Caller };
+export type CallerRequest = RawBodyRequest<Request> & { caller: Caller };
 
 export const IS_PUBLIC = Symbol('isPublic');
 

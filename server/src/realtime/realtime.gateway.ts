@@ -43,6 +43,9 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
 
   async handleConnection(socket: CallerSocket): Promise<void> {
     await socket.join([rooms.user(socket.data.userId), rooms.session(socket.data.sessionId)]);
+    // A sign-out during the handshake found no socket in the session's room yet.
+    if (!(await this.sessions.isAlive(socket.data.sessionId).catch(() => false)))
+      socket.disconnect(true);
   }
 
   @SubscribeMessage('project:join')

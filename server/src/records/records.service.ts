@@ -32,11 +32,12 @@ export class RecordsService {
   /** The id of the project that holds a record, or held it until it was deleted. */
   async locate(userId: string, resource: ResourceName, id: string): Promise<string> {
     for (const table of [contentTable(resource), tombstones]) {
+      const isOfResource = table === tombstones ? eq(tombstones.resource, resource) : undefined;
       const [project] = await this.database
         .select({ id: projects.id })
         .from(projects)
         .innerJoin(table, eq(table.projectId, projects.id))
-        .where(and(eq(table.id, id), isOpenTo(userId)));
+        .where(and(eq(table.id, id), isOfResource, isOpenTo(userId)));
       if (project) return project.id;
     }
     throw new Refusal('not_found', `There is no ${RESOURCES[resource].noun} with the id ${id}.`);

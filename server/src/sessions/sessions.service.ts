@@ -66,6 +66,10 @@ export class SessionsService {
     return { ...tokens, userId: session.userId };
   }
 
+  async isAlive(sessionId: string): Promise<boolean> {
+    return (await this.database.$count(sessions, eq(sessions.id, sessionId))) > 0;
+  }
+
   async end(sessionId: string): Promise<void> {
     await this.database.delete(sessions).where(eq(sessions.id, sessionId));
   }

@@ -22,7 +22,7 @@ export const CurrentWriter = createParamDecorator(
       userId,
       idempotency: {
         key,
-        fingerprint: digest(JSON.stringify([request.method, request.path, request.body])),
+        fingerprint: digest(`${request.method} ${request.path} ${digest(request.rawBody ?? '')}`),
       },
     };
   },

@@ -1,0 +1,34 @@
+import { readSettings } from './settings';
+
+const REQUIRED = {
+  DATABASE_URL: 'postgres://db.example.test/corkloom',
+  PUBLIC_URL: 'https://corkloom.example.test',
+  FILES_DIR: '/var/lib/corkloom',
+  SMTP_URL: 'smtps://mail.example.test',
+  MAIL_FROM: 'hello@example.test',
+};
+
+test('five settings are enough, and a blank one is not set', () => {
+  const settings = readSettings({
+    ...REQUIRED,
+    FILES_DIR: '/var/lib/corkloom\r',
+    PORT: '',
+    GOOGLE_MAPS_KEY: ' ',
+  });
+  expect(settings).toEqual({ ...REQUIRED, PORT: 3000, TRUST_PROXY: 0 });
+});
+
+test('every missing setting is named at once', () => {
+  expect(() => readSettings({})).toThrow(new RegExp(Object.keys(REQUIRED).join('.*\n')));
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://db'],
+  ['PUBLIC_URL', 'corkloom.example.test'],
+  ['SMTP_URL', 'https://mail.example.test'],
+  ['MAIL_FROM', 'Corkloom'],
+  ['PORT', '70000'],
+  ['TRUST_PROXY', 'true'],
+])('%s=%s is refused', (name, value) => {
+  expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
+});
