@@ -10,6 +10,7 @@ import { noStore, securityHeaders } from './http/securityHeaders';
 import { webApp } from './http/webApp';
 import type { ServerOptions } from './options';
 import { PostgresIoAdapter } from './realtime/postgresIo.adapter';
+import { HOUR } from './time';
 
 /** Migrates the database and builds the server. The caller listens, and closes it. */
 export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
@@ -23,6 +24,8 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
     },
   );
   server.set('trust proxy', options.trustedProxies ?? 0);
+  // Node's five minutes would end a large upload on a slow connection every time.
+  server.getHttpServer().requestTimeout = HOUR;
   server.set('etag', false);
   server.use(securityHeaders(options.publicUrl));
   server.use('/api', noStore, compression(), bodies());

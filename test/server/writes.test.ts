@@ -1,4 +1,5 @@
 import { creation, deletion, newId, update } from '@corkloom/core';
+import { DATABASE } from '@corkloom/server';
 import { Client } from 'pg';
 import {
   DAY,
@@ -162,6 +163,16 @@ describe('the feed', () => {
       cards.map(({ id }) => ({ id })),
     );
   });
+});
+
+test('a transaction that cannot begin gives its connection back', async () => {
+  const database = server.app.get(DATABASE);
+  const released = jest.fn();
+  await until(() => database.$client.totalCount - database.$client.idleCount === 1);
+  database.$client.once('release', released);
+  jest.spyOn(Client.prototype, 'query').mockRejectedValueOnce(new Error('Connection terminated'));
+  await expect(database.transaction(async () => {})).rejects.toThrow('begin');
+  expect(released).toHaveBeenCalled();
 });
 
 describe('queries', () => {

@@ -242,6 +242,7 @@ test.each([
   [{ problem: 'notJson' }, '{"nodes": ['],
   [{ problem: 'notCanvas' }, { name: 'a package' }],
   [{ problem: 'notCanvas' }, []],
+  [{ problem: 'notCanvas' }, ''],
   [{ problem: 'node', position: 2, field: 'x' }, { nodes: [node('a'), node('b', { x: 'left' })] }],
   [{ problem: 'repeatedId', position: 2 }, { nodes: [node('a'), node('a')] }],
   [{ problem: 'tooLong' }, { nodes: [node('a', { text: 'x'.repeat(CAPS.textLength + 1) })] }],

@@ -57,10 +57,11 @@ function broken(
 }
 
 function parseDocument(text: string): z.output<typeof documentSchema> {
+  if (!text.trim()) throw broken('notCanvas', 'The file is empty.');
   let json: unknown;
   try {
-    // Trimming also takes off a byte order mark. A canvas that was never opened is an empty file.
-    json = JSON.parse(text.trim() || '{}');
+    // Trimming also takes off a byte order mark.
+    json = JSON.parse(text.trim());
   } catch (error) {
     const { message } = error as SyntaxError;
     throw broken('notJson', `The file is not valid JSON in UTF-8: ${message}`, { reason: message });

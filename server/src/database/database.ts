@@ -4,7 +4,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { AnyPgColumn, PgDatabase, PgInsertBase, PgTable } from 'drizzle-orm/pg-core';
-import { DatabaseError, defaults, Pool } from 'pg';
+import { DatabaseError, defaults, Pool, type PoolClient } from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
 
 export const DATABASE = Symbol('Database');
@@ -12,6 +12,7 @@ export type Database = NodePgDatabase & { $client: Pool };
 /** The database, or a transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
+const CONFIG = { casing: 'snake_case' } as const;
 const MIGRATION_LOCK = 7_201_001;
 const logger = new Logger('Database');
 
@@ -20,7 +21,9 @@ defaults.user ??= userInfo().username;
 
 export async function openDatabase(url: string): Promise<Database> {
   const pool = new Pool({ connectionString: url, max: 20, connectionTimeoutMillis: 10_000 });
-  const report = (error: Error): void => logger.warn(`Lost a connection: ${error.message}`);
+  const report = (error: Error): void => {
+    if (!pool.ending) logger.warn(`Lost a connection: ${error.message}`);
+  };
   pool.on('error', report);
   // A connection that is checked out, such as the socket adapter's, would otherwise end the process.
   pool.on('connect', client => client.on('error', report));
@@ -35,7 +38,18 @@ export async function openDatabase(url: string): Promise<Database> {
   } finally {
     client.release(true);
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, CONFIG), { transaction: transactionsOn(pool) });
+}
+
+/** Drizzle's own never returns a connection whose BEGIN fails, so each outage would shrink the pool. */
+function transactionsOn(pool: Pool): Database['transaction'] {
+  const sessions = new WeakMap<PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle(client, CONFIG);
+    sessions.set(client, session);
+    return session.transaction(work, config).finally(() => client.release());
+  };
 }
 
 /** Like `inArray`, with one parameter however many ids there are. */

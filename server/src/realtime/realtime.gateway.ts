@@ -18,6 +18,9 @@ import { rooms } from './rooms';
 
 type CallerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
 
+/** Hands a commit to the other server processes. */
+const RELAY = 'relay';
+
 const joinSchema = z.object({ projectId: idSchema });
 
 @WebSocketGateway()
@@ -30,6 +33,9 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   ) {}
 
   afterInit(server: Server): void {
+    server.on(RELAY, (audience: string[], event: string, commit: string) => {
+      server.local.to(audience).emit(event, JSON.parse(commit));
+    });
     server.use((socket, next) => {
       this.sessions.identify(socket.handshake.auth.token).then(
         caller => {
@@ -70,8 +76,10 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
     }
   }
 
+  /** A plain broadcast would make local sockets wait for PostgreSQL, and repack every value in JavaScript. */
   announce(audience: string[], event: string, commit: Commit): void {
-    this.server.to(audience).emit(event, commit);
+    this.server.local.to(audience).emit(event, commit);
+    this.server.serverSideEmit(RELAY, audience, event, JSON.stringify(commit));
   }
 
   /** Empties a deleted project's room, since anyone may now make a project with its id. */
