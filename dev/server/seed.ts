@@ -2,6 +2,7 @@ import type { PlanName, Project, SignedIn } from '@corkloom/core';
 import { DATABASE, schema, setPlan, type createServer, type Database } from '@corkloom/server';
 import axios, { type AxiosInstance } from 'axios';
 import { eq } from 'drizzle-orm';
+import { uploadWeddingFiles } from './sampleFiles';
 import { cafeRebrand, orchardWedding } from './samplePlans';
 import type { TerminalMailer } from './TerminalMailer';
 
@@ -68,16 +69,17 @@ export async function seed(
   await signUp(LOGINS.free);
   const collaborator = await signUp(LOGINS.collaborator);
   const { api } = await signUp(LOGINS.pro);
-  const samples = [
-    { name: 'Café rebrand', operations: cafeRebrand(), memberIds: [] },
-    { name: 'Orchard wedding', operations: orchardWedding(), memberIds: [collaborator.id] },
-  ];
-  for (const { name, operations, memberIds } of samples) {
-    const { data: project } = await api.post<Project>('/projects', { name });
-    await api.post(`/projects/${project.id}/batch`, { operations });
-    await database
-      .update(schema.projects)
-      .set({ memberIds })
-      .where(eq(schema.projects.id, project.id));
-  }
+  const createProject = async (name: string): Promise<string> =>
+    (await api.post<Project>('/projects', { name })).data.id;
+
+  const cafeId = await createProject('Café rebrand');
+  await api.post(`/projects/${cafeId}/batch`, { operations: cafeRebrand() });
+
+  const weddingId = await createProject('Orchard wedding');
+  const operations = orchardWedding(await uploadWeddingFiles(api, weddingId));
+  await api.post(`/projects/${weddingId}/batch`, { operations });
+  await database
+    .update(schema.projects)
+    .set({ memberIds: [collaborator.id] })
+    .where(eq(schema.projects.id, weddingId));
 }
