@@ -65,13 +65,13 @@ test('a chosen photo is shrunk, captioned, and seen in another browser, offline 
   const canvas = await CanvasPage.open(page, await newAccount(), [empty]);
   await pick(page, () => button(page, 'Choose a picture').click(), await photo());
   await expectDrawn(picture(page), 2000);
-  expect(await canvas.savedAs(empty)).toMatchObject({ w: 240, h: 320 });
+  expect(await canvas.savedAs(empty)).toMatchObject({ w: 240, h: 319 });
 
   await canvas.click(await canvas.at(empty), { clickCount: 2 });
   await page.getByLabel('Caption').fill('South lawn');
-  await expect.poll(async () => (await canvas.savedAs(empty)).h).toBe(356);
+  await expect.poll(async () => (await canvas.savedAs(empty)).h).toBe(355);
   await page.getByLabel('Caption').fill('');
-  await expect.poll(async () => (await canvas.savedAs(empty)).h).toBe(320);
+  await expect.poll(async () => (await canvas.savedAs(empty)).h).toBe(319);
   await page.keyboard.press('Enter');
 
   await button(page, 'View full screen').click();
@@ -131,6 +131,27 @@ test('a pasted picture is drawn in every frame of a drag', async ({ page, newAcc
   await canvas.drag(from, moved(from, 200, 0));
   expect((await canvas.at(picture(page))).x).toBeGreaterThan(from.x + 150);
   expect(new Set(await frames.jsonValue())).toEqual(new Set([true]));
+});
+
+test('the viewer zooms by wheel and by button, and a click in it edits nothing', async ({
+  page,
+  newAccount,
+}) => {
+  const canvas = await CanvasPage.open(page, await newAccount());
+  await deliver(page, 'drop', [await photo()]);
+  await expect(picture(page)).toBeVisible();
+  await button(page, 'Outline').click();
+  await button(page.getByTestId(/^outline-/), 'View full screen').click();
+  const viewer = page.getByRole('dialog');
+  const width = async () => (await canvas.box(picture(viewer))).width;
+  await button(viewer, 'Zoom in').click();
+  await expect.poll(width).toBeCloseTo(1440 * 1.6);
+  await canvas.click({ x: 720, y: 450 });
+  await page.mouse.wheel(0, 400);
+  await expect.poll(width).toBe(1440);
+  await expect(page.getByLabel('Caption')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await expect(viewer).toBeHidden();
 });
 
 test('a missing file can be attached, and a bad one is refused by name', async ({

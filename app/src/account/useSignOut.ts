@@ -10,7 +10,8 @@ export function useSignOut(): () => Promise<void> {
   const { confirm } = usePrompts();
   const navigation = useNavigation();
   return async () => {
-    const count = workspace.store.getState().queue.length;
+    // A file counts as the write that names it.
+    const count = workspace.store.getState().queue.filter(({ upload }) => !upload).length;
     const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
     if (
       !(await confirm({

@@ -11,7 +11,7 @@ const FRAME = 2;
 
 /** The height of a card that shows a whole picture and no caption. */
 export function pictureHeight(w: number, aspectRatio: number): number {
-  return Math.ceil((w - FRAME) / aspectRatio) + FRAME;
+  return Math.round((w - FRAME) / aspectRatio) + FRAME;
 }
 
 /** Gives tall and wide pictures about the same area. */

@@ -93,7 +93,7 @@ function Caption({
     onChange({ ...content, caption: typed }, { h });
   };
   return (
-    <View style={[styles.caption, !caption && styles.overPicture]}>
+    <View style={styles.caption}>
       {isEditing ? (
         <CardInput
           hasCaret
@@ -127,6 +127,4 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.control,
   },
   caption: { paddingVertical: 9, paddingHorizontal: 11 },
-  // The card has no room for a caption until there is one.
-  overPicture: { position: 'absolute', start: 0, end: 0, bottom: 0, backgroundColor: colors.card },
 }));
