@@ -6,15 +6,24 @@ import type { orchardWedding } from './samplePlans';
 const LAWN = { width: 1750, height: 1000 };
 const TABLES = ['Bramley', 'Cox', 'Discovery', 'Egremont', 'Pippin', 'Worcester'];
 
+/** The colour at a point of the lawn, which is 175 wide and 100 high. */
+function lawnColorAt(x: number, y: number): string {
+  if (y > 78 + 9 * Math.cos((x + 42) / 31)) return '6f8a68';
+  if (y > 59 + 12 * Math.cos((x + 47) / 27)) return 'a9b890';
+  return Math.hypot(x - 129, y - 38) < 14.5 ? 'fff3df' : 'f6d9bd';
+}
+
+/** Pixel by pixel, since the server's process reads no SVG. */
 function drawLawn(): Promise<Uint8Array> {
-  const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" width="${LAWN.width}" height="${LAWN.height}" viewBox="0 0 175 100">
-      <rect width="175" height="100" fill="#f6d9bd"/>
-      <circle cx="129" cy="38" r="14.5" fill="#fff3df"/>
-      <path d="M0 63C22 43 48 42 72 56S136 82 175 55V100H0Z" fill="#a9b890"/>
-      <path d="M0 83C32 66 70 65 104 76S162 93 175 80V100H0Z" fill="#6f8a68"/>
-    </svg>`;
-  return sharp(Buffer.from(svg.trim())).jpeg({ quality: 80 }).toBuffer();
+  const { width, height } = LAWN;
+  const unit = height / 100;
+  const pixels = Array.from({ length: width * height }, (_, at) =>
+    lawnColorAt((at % width) / unit, Math.floor(at / width) / unit),
+  );
+  return sharp(Buffer.from(pixels.join(''), 'hex'), { raw: { ...LAWN, channels: 3 } })
+    .blur(0.8)
+    .jpeg({ quality: 80 })
+    .toBuffer();
 }
 
 async function drawTablePlan(): Promise<Uint8Array> {

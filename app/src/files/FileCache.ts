@@ -29,7 +29,7 @@ export class FileCache {
     return uris.get(keyOf(path, size)) ?? uris.get(path) ?? uris.get(path + THUMBNAIL);
   }
 
-  /** Whatever size is on the device comes first: the full one needs no thumbnail, and a thumbnail stands in offline. */
+  /** A whole picture on the device needs no thumbnail, and a thumbnail stands in for it offline. */
   async loadPicture(path: string, size: PictureSize): Promise<void> {
     const isLoaded = (): boolean => this.uris.has(path) || this.uris.has(keyOf(path, size));
     for (const key of [path, path + THUMBNAIL]) {

@@ -6,7 +6,7 @@ import type { PictureSize } from './FileCache';
 
 const RETRY_MS = 10_000;
 
-export type PictureFault = 'missing' | 'unreachable';
+type PictureFault = 'missing' | 'unreachable';
 
 /** The local address of a stored picture. One that was shown before is there on the first render. */
 export function usePicture(

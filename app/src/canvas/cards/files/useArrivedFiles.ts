@@ -1,12 +1,16 @@
 import { cardText, containsPoint, type Card, type Point } from '@corkloom/core';
 import { useEffect, useEffectEvent } from 'react';
-import { chosenFileOf } from '../../../device/files';
+import { chosenFileOf, type ChosenFile, type Picture } from '../../../device/files';
 import { pictureFrom } from '../../../files/pictures';
 import { useServices } from '../../../services';
 import { useEditor } from '../../context';
 import type { Editor } from '../../editor/Editor';
 import { useCanvasFiles } from '../../exchange/useCanvasFiles';
 import { useFileCards } from './useFileCards';
+
+const MOST_SHRINKING_AT_ONCE = 3;
+
+const isCanvas = ({ name }: File): boolean => /\.canvas$/i.test(name);
 
 /** A card that lacks its file and is under the pointer, or else a new one that is selected. */
 function cardAwaitingFile({ scene, soleNode }: Editor, at?: Point): Card | undefined {
@@ -28,33 +32,44 @@ export function useArrivedFiles(): void {
   const { importFrom } = useCanvasFiles();
   const { fill, place } = useFileCards();
 
-  const takeIn = async (file: File, at?: Point): Promise<string | undefined> => {
-    if (/\.canvas$/i.test(file.name))
-      return void importFrom({ name: file.name, bytes: file.size, readText: () => file.text() });
+  const prepare = async (file: File, into?: Card): Promise<ChosenFile | Picture> => {
     const chosen = chosenFileOf(file);
-    const awaiting = cardAwaitingFile(editor, at);
-    const isPicture = file.type.startsWith('image/') && awaiting?.kind !== 'file';
+    if (!file.type.startsWith('image/') || into?.kind === 'file') return chosen;
     // What the browser cannot draw, such as an SVG or a HEIC, stays a file.
-    const picture = isPicture ? await pictureFrom(device.media, chosen) : null;
-    if (awaiting?.kind !== (picture ? 'image' : 'file')) return place(picture ?? chosen, at);
-    await fill(awaiting.id, picture ?? chosen);
-    return awaiting.id;
+    return (await pictureFrom(device.media, chosen)) ?? chosen;
   };
 
-  const takeInAll = useEffectEvent(async () => {
-    const { files = [], at } = editor.arrivedFiles.get() ?? {};
+  const takeIn = useEffectEvent(async () => {
+    const { files: arrived = [], at } = editor.arrivedFiles.get() ?? {};
+    for (const file of arrived.filter(isCanvas))
+      importFrom({ name: file.name, bytes: file.size, readText: () => file.text() });
+    const files = arrived.filter(file => !isCanvas(file));
+    const awaiting = cardAwaitingFile(editor, at);
+    const prepared: Promise<ChosenFile | Picture>[] = [];
+    for (const [position, file] of files.entries()) {
+      const turn = Promise.resolve(prepared[position - MOST_SHRINKING_AT_ONCE]);
+      prepared.push(turn.then(() => prepare(file, position === 0 ? awaiting : undefined)));
+    }
+
     const ids: string[] = [];
     // A full plan is told once, not for each file that is left.
     let isFull = false;
     const stopWatching = workspace.store.subscribe(() => {
       isFull ||= workspace.store.getState().status.limitHit !== null;
     });
-    for (const file of files) {
-      const id = isFull ? undefined : await takeIn(file, at);
-      if (id) ids.push(id);
+    for (const next of prepared) {
+      const file = await next;
+      if (isFull) break;
+      if (next === prepared[0] && awaiting?.kind === ('aspectRatio' in file ? 'image' : 'file')) {
+        await fill(awaiting.id, file);
+        ids.push(awaiting.id);
+      } else {
+        const id = await place(file, at);
+        if (id) ids.push(id);
+      }
     }
     stopWatching();
     if (ids.length > 0) editor.select(ids);
   });
-  useEffect(() => editor.arrivedFiles.subscribe(() => void takeInAll()), [editor]);
+  useEffect(() => editor.arrivedFiles.subscribe(() => void takeIn()), [editor]);
 }
