@@ -25,12 +25,12 @@ const web = await createServer({
 });
 await web.listen();
 
+Object.assign(process.env, { PORT: String(port + 1), PUBLIC_URL: address });
 nodemon({
   script: 'server/main.ts',
   execMap: { ts: `node ${typeScript.join(' ')}` },
   watch: ['server', '../server/src', '../core/src'],
   ext: 'ts',
   ignore: ['*.test.ts'],
-  env: { PORT: String(port + 1), PUBLIC_URL: address },
   stdin: false,
 }).on('quit', () => process.exit());

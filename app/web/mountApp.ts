@@ -14,9 +14,9 @@ import { createApp } from '../src/createApp';
 import type { AppServices } from '../src/services';
 
 export function mountApp(services: AppServices): void {
-  document.fonts.add(
-    new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`, { display: 'block' }),
-  );
+  // As a style rule, where a captured picture of the canvas finds it too.
+  const textContent = `@font-face { font-family: MaterialDesignIcons; src: url(${iconFontUrl}); font-display: block }`;
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
   const App = createApp(services);
   AppRegistry.registerComponent('Corkloom', () => App);
   AppRegistry.runApplication('Corkloom', { rootTag: document.getElementById('root') });

@@ -20,7 +20,9 @@ export function SyncNotices({ style }: { style?: StyleProp<ViewStyle> }): ReactE
   const navigation = useNavigation();
   const isListShown = useRoute().name === 'NotSaved';
   const waiting = useAppSelector(state =>
-    state.status.connection === 'offline' ? selectUnsent(state).length : null,
+    state.status.connection === 'offline'
+      ? selectUnsent(state).filter(({ upload }) => !upload).length
+      : null,
   );
   const notSaved = useAppSelector(state => (isListShown ? 0 : selectNotSaved(state).length));
   const fault = useAppSelector(state => state.status.storageFault);

@@ -55,8 +55,6 @@ const locale: Locale = {
     const isRtl = direction === 'rtl';
     I18nManager.allowRTL(isRtl);
     I18nManager.forceRTL(isRtl);
-    // Layouts say start and end where they mirror, so left and right must stay as they are.
-    I18nManager.swapLeftAndRightInRTL(false);
     if (I18nManager.isRTL !== isRtl) void beforeRestart().then(() => Restart.restart());
   },
 };
