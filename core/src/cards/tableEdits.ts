@@ -72,17 +72,23 @@ export function cellsTyped(before: string, after: string): string[][] {
 
 const FIGURE = /^[-−+(]?\p{Sc}? ?[-−]?\p{Nd}[\p{Nd}.,٫٬\s]*[\p{Sc}%٪]?\)?$/u;
 
-/** How wide each column would like to be, and whether it holds figures, which line up at its end. */
-export function columnLooks({
-  hasHeader,
-  columns,
-  rows,
-}: Table): { width: number; isFigures: boolean }[] {
+export interface ColumnLook {
+  id: string;
+  /** How wide it would like to be. */
+  width: number;
+  /** Figures line up at the column's end. */
+  isFigures: boolean;
+}
+
+export function columnLooks({ hasHeader, columns, rows }: Table): ColumnLook[] {
   return columns.map(({ id }) => {
     const texts = rows.map(({ cells }) => cells[id]?.trim() ?? '');
     const body = texts.slice(hasHeader ? 1 : 0).filter(Boolean);
+    // In steps of four letters, so that the columns do not shift at every keystroke.
+    const steps = Math.ceil(Math.max(...texts.map(({ length }) => length)) / 4);
     return {
-      width: 20 + 7.5 * clamp(Math.max(...texts.map(({ length }) => length)), 8, 28),
+      id,
+      width: 20 + 30 * clamp(steps, 2, 7),
       isFigures: body.length > 0 && body.every(text => FIGURE.test(text)),
     };
   });

@@ -1,6 +1,7 @@
 import {
   cellsTyped,
   clamp,
+  makeRoomFor,
   ROW_CAPS,
   withCellsPasted,
   withLineAdded,
@@ -28,10 +29,14 @@ export interface TableEditing {
 const NARROWEST_COLUMN = 80;
 
 /** By ids, so that the caret stays with its cell when rows and columns move. */
-export function cellField(table: Table, at: CellPlace): string {
+export function cellField(rowId = '', columnId = ''): string {
+  return `${rowId}.${columnId}`;
+}
+
+function fieldAt(table: Table, at: CellPlace): string {
   const idAlong = (axis: TableAxis): string | undefined =>
     table[axis][clamp(at[axis], 0, table[axis].length - 1)]?.id;
-  return `${idAlong('rows')}.${idAlong('columns')}`;
+  return cellField(idAlong('rows'), idAlong('columns'));
 }
 
 export function useTableEditing({
@@ -65,6 +70,7 @@ export function useTableEditing({
       edit => {
         edit.reshape(node, { ...node.rect, w });
         edit.file(node, node.parentId);
+        makeRoomFor(edit, id);
       },
       { group: editor.typing.session.get()?.group },
     );
@@ -74,14 +80,14 @@ export function useTableEditing({
       return toast(t('table.full', ROW_CAPS));
     if (next.columns.length > columns.length) widen(next.columns.length * NARROWEST_COLUMN);
     onChange(next);
-    if (caret) onEdit(cellField(next, caret));
+    if (caret) onEdit(fieldAt(next, caret));
   };
   const move: TableEditing['move'] = (axis, by) =>
     change(withLineMoved(content, axis, at[axis], at[axis] + by), { ...at, [axis]: at[axis] + by });
 
   /** Past the last row comes a new one, unless the last is blank: that ends the editing. */
   const goTo = (place: CellPlace): void => {
-    if (place.rows < rows.length) onEdit(cellField(content, place));
+    if (place.rows < rows.length) onEdit(fieldAt(content, place));
     else if (Object.keys(rows.at(-1)?.cells ?? {}).length === 0) onDone();
     else change(withLineAdded(content, 'rows', rows.length), place);
   };
