@@ -54,7 +54,7 @@ const KINDS = [
       await card.getByLabel('Date').fill('2099-02-14');
       await card.getByLabel('Time').fill('17:00');
     },
-    shows: /Feb14Depositin \d+ days · 2099 · 17:00/,
+    shows: /Feb14Depositin \d+ days2099 · 17:00/,
     content: { label: 'Deposit', date: '2099-02-14', time: '17:00' },
   },
   {

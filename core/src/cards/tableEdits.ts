@@ -88,7 +88,7 @@ export function columnLooks({ hasHeader, columns, rows }: Table): ColumnLook[] {
     const steps = Math.ceil(Math.max(...texts.map(({ length }) => length)) / 4);
     return {
       id,
-      width: 20 + 30 * clamp(steps, 2, 7),
+      width: 44 + 26 * clamp(steps, 2, 7),
       isFigures: body.length > 0 && body.every(text => FIGURE.test(text)),
     };
   });

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { DateField } from '../../components/DateField';
 import { Icon } from '../../components/Icon';
 import { TimeField } from '../../components/TimeField';
-import { useStartAlignment } from '../../components/useStartAlignment';
 import { useNow } from '../../hooks/useNow';
 import { useMoment } from '../../i18n/useMoment';
 import { makeStyles } from '../../theme/theme';
@@ -19,7 +18,6 @@ import { useCardStyles } from './pieces/cardStyles';
 export function DateCard(props: CardViewProps<'date'>): ReactElement {
   const { t } = useTranslation('cards');
   const [styles, shared] = [useStyles(), useCardStyles()];
-  const start = useStartAlignment();
   const host = useCardHost();
   const toMoment = useMoment();
   const today = moment(useNow(60_000)).startOf('day');
@@ -32,10 +30,10 @@ export function DateCard(props: CardViewProps<'date'>): ReactElement {
     days === 0
       ? t('date.today')
       : t(days > 0 ? 'date.ahead' : 'date.past', { count: Math.abs(days) });
-  const details = [
+  const year = day && day.year() !== today.year() && day.format('YYYY');
+  const lines = [
     day ? distance : t('date.empty'),
-    day && day.year() !== today.year() && day.format('YYYY'),
-    content.time,
+    [year, content.time].filter(Boolean).join(' · '),
   ];
 
   return (
@@ -53,11 +51,11 @@ export function DateCard(props: CardViewProps<'date'>): ReactElement {
         </View>
         <View style={shared.rest}>
           <CardLabel {...partsOf(props, 'label')('label')} view={props} style={shared.title} />
-          <CardWords text="">
-            <CardText style={[shared.caption, start]}>
-              {details.filter(Boolean).join(' · ')}
-            </CardText>
-          </CardWords>
+          {lines.filter(Boolean).map(line => (
+            <CardWords key={line} text="">
+              <CardText style={shared.caption}>{line}</CardText>
+            </CardWords>
+          ))}
         </View>
       </View>
       {isEditing && (
