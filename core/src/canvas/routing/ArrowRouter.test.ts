@@ -77,6 +77,16 @@ describe.each(['curved', 'elbow'])('%s arrows', route => {
     );
   });
 
+  test('a label returns to the middle when the one that it avoided has gone', () => {
+    const nodes = [card('a', 0, 0), card('b', 700, 0)];
+    const label = 'a label of several lines '.repeat(4);
+    const kept = link('b', 'a', { label });
+    const router = new ArrowRouter();
+    const over = link('a', 'b', { label, fromSide: 'top', toSide: 'top', route: 'elbow' });
+    expect(router.update(nodes, [over, kept]).get('ba').labelAt.x).not.toBe(420);
+    expect(router.update(nodes, [kept]).get('ba').labelAt.x).toBe(420);
+  });
+
   test('a label moves off a card beside the line', () => {
     const beside = card('m', 300, 46, 60, 70);
     const [{ labelAt }] = routesOf(

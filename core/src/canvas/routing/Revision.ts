@@ -122,6 +122,9 @@ export class Revision {
       this.routed.set(id, undefined);
     }
     if (before) this.unsettledNodeIds.add(before.link.from).add(before.link.to);
+    // Other labels may have been keeping off the one that it had.
+    if (before?.link.label)
+      for (const twinId of this.labelledBetween(before.link)) this.editable(twinId);
   }
 
   private spreadEnds(nodeId: string): void {
@@ -171,16 +174,20 @@ export class Revision {
     );
   }
 
+  private labelledBetween({ from, to }: RoutingLink): string[] {
+    return [...this.world.linkIdsAt(from)]
+      .filter(id => {
+        const link = this.current(id)?.link;
+        return link?.label && (link.from === from ? link.to : link.from) === to;
+      })
+      .sort();
+  }
+
   /** Labels between one pair of cards are placed one after another, each off the ones before. */
   private drawWithTwins(arrow: Routed, drawnIds: Set<string>): void {
-    const { from, to, label } = arrow.link;
-    if (!label) return this.draw(arrow, []);
-    const isTwin = (id: string): boolean => {
-      const link = this.world.links.get(id) as RoutingLink;
-      return !!link.label && (link.from === from ? link.to : link.from) === to;
-    };
+    if (!arrow.link.label) return this.draw(arrow, []);
     const labels: Rect[] = [];
-    for (const id of [...this.world.linkIdsAt(from)].filter(isTwin).sort()) {
+    for (const id of this.labelledBetween(arrow.link)) {
       const twin = this.editable(id);
       this.draw(twin, labels.slice(-MOST_LABELS_AVOIDED));
       labels.push(

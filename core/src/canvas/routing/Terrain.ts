@@ -6,6 +6,8 @@ import { advanced, boundsOfPoints, entryInto, lengthBetween, passesWithin } from
 /** A long line is looked at in stretches, so that it depends only on the cards along it. */
 const STRETCH = 400;
 const MOST_STRETCHES = 32;
+/** More cards than this that lie on one another, within this reach, are a heap. */
+const HEAP = { cards: 24, reach: 300 };
 
 export interface Manner {
   /** How far a way keeps from cards, and how far it runs straight at each end. */
@@ -77,6 +79,17 @@ export class Terrain {
     if (blocker) this.survey.mind(card => card.id === blocker.id);
     else this.mindLine(points, margin);
     return !blocker;
+  }
+
+  hasEndInHeap(): boolean {
+    return this.ends.some(end => {
+      const near = this.within(inflate(end, HEAP.reach)).filter(card => !this.isOwn(card));
+      let heaped = 0;
+      return near.some(
+        card =>
+          near.some(other => other !== card && overlaps(other, card)) && ++heaped > HEAP.cards,
+      );
+    });
   }
 
   isOwn({ id }: Obstacle): boolean {

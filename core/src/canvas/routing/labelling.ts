@@ -4,7 +4,8 @@ import type { Terrain } from './Terrain';
 import { advanced, headingOf, lengthBetween, toEighths } from './vectors';
 
 const MARGIN = 2;
-/** A label is tried at this many places on each side of the middle, and keeps off the heads. */
+const HEAD = { w: 20, h: 20 };
+/** A label is tried at this many places on each side of the middle. */
 const TRIES = 20;
 const FURTHEST_SHARE = 0.38;
 
@@ -23,7 +24,7 @@ function sharedArea(a: Rect, b: Rect): number {
   return Math.max(0, w) * Math.max(0, h);
 }
 
-/** The place nearest the middle of a line at which a label covers least of the cards and of `taken`. */
+/** The place nearest the middle of a line at which a label covers least of cards, heads and `taken`. */
 export function labelPlace(
   points: readonly Point[],
   label: string | null,
@@ -36,13 +37,14 @@ export function labelPlace(
   if (!label) return best;
 
   const size = labelSize(label);
+  const heads = [points[0], points[points.length - 1]].map(end => centredOn(end as Point, HEAD));
   let leastCovered = Infinity;
   for (let attempt = 0; attempt <= 2 * TRIES && leastCovered > 0; attempt++) {
     const offset = (Math.ceil(attempt / 2) / TRIES) * FURTHEST_SHARE * (attempt % 2 ? -1 : 1);
     const place = pointAlong(points, lengths, whole * (0.5 + offset));
     const box = inflate(centredOn(place, size), MARGIN);
     const covered = taken
-      .concat(terrain.within(box))
+      .concat(heads, terrain.within(box))
       .reduce((sum, rect) => sum + sharedArea(box, rect), 0);
     if (covered >= leastCovered) continue;
     leastCovered = covered;

@@ -10,7 +10,7 @@ import { advanced, entryInto } from './vectors';
 
 const TIGHT: Manner = { clearance: 4, excused: [] };
 /** In units of length. A detour keeps the sides it would have had, unless others are clearly better. */
-const SIDE_COST = { unnatural: 40, cramped: 240 };
+const SIDE_COST = { unnatural: 40, cramped: 200 };
 const TURNING_ROOM = 150;
 
 /** Which gates an arrow takes, and how it would run if it were the only arrow. */

@@ -1,5 +1,5 @@
 import PriorityQueue from 'fastpriorityqueue';
-import { overlaps, type Point } from '../geometry';
+import type { Point } from '../geometry';
 import type { Obstacle } from './Survey';
 import type { Terrain } from './Terrain';
 import { portOf, type Gate } from './gates';
@@ -7,7 +7,9 @@ import type { Both } from './pair';
 import { advanced, dot, headingOf, lengthBetween, lengthOf, reversed } from './vectors';
 
 /** The length that a way would go to save a turn of 60 degrees. */
-const TURN_COST = 70;
+const TURN_COST = 90;
+/** A curve is smoother for each corner that it does not have to touch. */
+const CORNER_COST = 40;
 /** A way that is too short to turn in would be a hook. */
 const HOOK = { length: 56, cost: 300 };
 /**
@@ -15,12 +17,12 @@ const HOOK = { length: 56, cost: 300 };
  * end, which soon shows if that end is shut in. Then the search gives up.
  */
 const EFFORTS: Effort[] = [
-  { haste: 1, doubt: 0, legs: 200, legsAmongFew: 300, isBackward: false },
+  { haste: 1, doubt: 0, legs: 200, legsAmongFew: 400, isBackward: false },
   { haste: 2.5, doubt: 800, legs: 700, legsAmongFew: 2000, isBackward: true },
 ];
 const FEW_CARDS = 40;
-/** Among this many cards that lie on one another, a way is unlikely and would not be seen. */
-const MOST_HEAPED = 24;
+/** In a heap of cards a way is unlikely, and would hardly be seen. */
+const LEGS_IN_HEAP = 32;
 /** Lets a way run exactly along the margin of a card. */
 const GRAZE = 0.01;
 const DIAGONALS = [
@@ -116,8 +118,7 @@ class Search {
   private readonly queue = new PriorityQueue<{ leg: Leg; rank: number }>((a, b) => a.rank < b.rank);
   private readonly corners = new Map<string, Stop[]>();
   private readonly goals: Stop[];
-  private readonly cards: Obstacle[] = [];
-  private heaped = 0;
+  private isInHeap = false;
   private readonly isSquare: boolean;
 
   constructor(
@@ -146,7 +147,7 @@ class Search {
       const leg = this.queue.poll()?.leg as Leg;
       const { before, stop } = leg;
       if (isOutdone(stop, leg.heading, leg.cost)) continue;
-      tried++;
+      if (++tried === LEGS_IN_HEAP) this.isInHeap = this.terrain.hasEndInHeap();
       const card = before && this.cardAcross(before.stop, leg);
       if (card) {
         this.goRound(card, before);
@@ -164,7 +165,7 @@ class Search {
   }
 
   isHopeless(): boolean {
-    return this.queue.isEmpty() || this.heaped > MOST_HEAPED;
+    return this.queue.isEmpty() || this.isInHeap;
   }
 
   private mostLegs(): number {
@@ -200,9 +201,6 @@ class Search {
         return stopAt(advanced(corner, away, this.terrain.clearance), { away, card });
       });
       this.corners.set(id, corners);
-      if (this.terrain.isOwn(card)) return corners;
-      if (this.cards.some(other => overlaps(other, card))) this.heaped++;
-      this.cards.push(card);
     }
     return corners;
   }
@@ -221,9 +219,9 @@ class Search {
     const length = this.lengthOf(stop.x - before.stop.x, stop.y - before.stop.y);
     const turns =
       turnCost(before.heading, setOff) + turnCost(setOff, heading) + turnCost(heading, onward);
+    const toll = stop.terminal?.cost ?? (this.isSquare ? 0 : CORNER_COST);
     const isHook = stop.terminal && !before.before && turns > 0 && length < HOOK.length;
-    const cost =
-      before.cost + length + turns + (stop.terminal?.cost ?? 0) + (isHook ? HOOK.cost : 0);
+    const cost = before.cost + length + turns + toll + (isHook ? HOOK.cost : 0);
     const doublesBack = areOpposed(before.heading, setOff) || areOpposed(heading, onward);
     if (!isOutdone(stop, heading, cost))
       this.offer({ before, bend, stop, heading, cost, doublesBack, met: undefined });

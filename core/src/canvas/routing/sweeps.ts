@@ -7,6 +7,7 @@ import { advanced, aheadBy, asideBy, dot, headingOf, lengthBetween, reversed } f
 /** How much wider than it must a curve takes a corner, where there is room. */
 const SLACK = 16;
 const SLACK_STEP = 2;
+const SWINGING_ROOM = 80;
 
 /** Shares of their natural length for a curve's two handles, best first. */
 type Tensions = readonly (readonly [number, number])[];
@@ -77,6 +78,14 @@ function handleFor({ heading, leastHandle = 0 }: Knot, a: Point, b: Point): numb
   return Math.max(leastHandle, length * Math.min(roundness, restraint));
 }
 
+function handlesBetween(start: Knot, stop: Knot): [number, number] {
+  const [a, b] = [start.at, stop.at];
+  const leanOf = ({ heading }: Knot): number => (b.x - a.x) * heading.y - (b.y - a.y) * heading.x;
+  // An S with long handles would curl back on itself.
+  const longest = leanOf(start) * leanOf(stop) > 0 ? lengthBetween(a, b) * 0.38 : Infinity;
+  return [Math.min(longest, handleFor(start, a, b)), Math.min(longest, handleFor(stop, a, b))];
+}
+
 class Sweep {
   constructor(
     private readonly points: readonly Point[],
@@ -119,7 +128,13 @@ class Sweep {
     const comesFromGap = isNarrow(before, arriving);
     const goesIntoGap = isNarrow(after, leaving);
 
-    if (comesFromGap && goesIntoGap) {
+    const canSwing = (other: Point, isInGap: boolean): boolean =>
+      !isInGap && lengthBetween(at, other) > SWINGING_ROOM;
+    if (
+      (comesFromGap || goesIntoGap) &&
+      !canSwing(before, comesFromGap) &&
+      !canSwing(after, goesIntoGap)
+    ) {
       const radius = Math.min(
         this.terrain.clearance * 2,
         lengthBetween(before, at) * 0.45,
@@ -166,8 +181,9 @@ class Sweep {
     tensions: Tensions,
     plain?: Cubic,
   ): Cubic | undefined {
-    const leaving = plain ? lengthBetween(plain[0], plain[1]) : handleFor(start, start.at, stop.at);
-    const arriving = plain ? lengthBetween(plain[3], plain[2]) : handleFor(stop, start.at, stop.at);
+    const [leaving, arriving] = plain
+      ? [lengthBetween(plain[0], plain[1]), lengthBetween(plain[3], plain[2])]
+      : handlesBetween(start, stop);
     const margin = this.terrain.clearance * (tensions === EASY ? 0.9 : 0.6);
     for (const tension of tensions) {
       const curve = curveBetween(start, stop, leaving * tension[0], arriving * tension[1]);
