@@ -103,6 +103,16 @@ test('a picture is turned upright, capped and stripped', async () => {
   expect(stored.body.bytes).toBe(body.length);
 });
 
+test.each(['png', 'webp', 'avif'])('a small %s picture loses its location too', async format => {
+  const content = await blank(40, 30)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+    .toFormat(format)
+    .toBuffer();
+  const { body } = await read(await robin.upload(content, { picture: true }));
+  const { width, exif } = await sharp(body).metadata();
+  expect([width, exif]).toEqual([40, undefined]);
+});
+
 test('a photo sent as a file is untouched, and has an upright thumbnail', async () => {
   const content = await photo();
   const stored = await robin.upload(content);

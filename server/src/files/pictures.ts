@@ -5,15 +5,7 @@ const PICTURE_SIDE = 2_000;
 const THUMBNAIL_SIDE = 640;
 const QUALITY = 80;
 
-const IMAGE_TYPES: Record<string, string> = {
-  jpeg: 'image/jpeg',
-  png: 'image/png',
-  webp: 'image/webp',
-  gif: 'image/gif',
-  heif: 'image/avif',
-};
-
-// Uploads reach only the decoders of the formats above: none for SVG, which can carry scripts.
+// Uploads reach only these decoders: none for SVG, which can carry scripts.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map(format => `VipsForeignLoad${format}`),
@@ -39,7 +31,8 @@ async function decode(
   tidy: boolean,
 ): Promise<{ format: string; thumbnail: Buffer; tidied?: Buffer }> {
   const metadata = await sharp(file).metadata();
-  const { format } = metadata;
+  // Of the HEIF family, sharp decodes only AVIF.
+  const format = metadata.format === 'heif' ? 'avif' : metadata.format;
   const [thumbnail, tidied] = await Promise.all([
     fitted(file, THUMBNAIL_SIDE).webp({ quality: QUALITY, effort: 1 }).toBuffer(),
     tidy && needsTidying(metadata)
@@ -64,5 +57,5 @@ export async function prepareImage(
   if (!image) return null;
   await writeFile(thumbnailFile, image.thumbnail, { flush: true });
   if (image.tidied) await writeFile(file, image.tidied, { flush: true });
-  return IMAGE_TYPES[image.format] ?? null;
+  return `image/${image.format}`;
 }
