@@ -1,4 +1,11 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Platform,
   Text,
@@ -31,12 +38,27 @@ export function CardText({
   );
 }
 
+// In a browser, drawing a view that sets a direction draws every view and text inside it again.
+// The contents therefore go round it, and a keystroke in a long list draws one row.
+const ContentsContext = createContext<ReactNode>(null);
+const Contents = (): ReactNode => useContext(ContentsContext);
+const CONTENTS = <Contents />;
+const SteadyDirectionView = memo(DirectionView);
+
 /** Lays its children out in the direction of `text`, or of the interface when that has no letters. */
-export function FollowsText({ text, ...props }: ViewProps & { text: string }): ReactElement {
+export function FollowsText({
+  text,
+  children,
+  ...props
+}: ViewProps & { text: string }): ReactElement {
   const direction = directionOfText(text, useDirection());
   return (
     <DirectionContext value={direction}>
-      <DirectionView {...props} direction={direction} />
+      <ContentsContext value={children}>
+        <SteadyDirectionView {...props} direction={direction}>
+          {CONTENTS}
+        </SteadyDirectionView>
+      </ContentsContext>
     </DirectionContext>
   );
 }
