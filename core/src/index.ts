@@ -12,3 +12,7 @@ export * from './jsonCanvas';
 export * from './markdown';
 export * from './search';
 export * from './serverConfig';
+export * from './board';
+export * from './clients';
+export * from './sharing';
+export * from './siteVisits';

@@ -15,6 +15,8 @@ export const REFUSAL_STATUS = {
   deleted: 404,
   no_account: 404,
   already_exists: 409,
+  already_member: 409,
+  sealed: 409,
   email_taken: 409,
   too_large: 413,
   key_reused: 422,

@@ -160,6 +160,32 @@ CREATE TABLE "write_receipts" (
 	CONSTRAINT "write_receipts_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "columns" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "work_cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"replaced" jsonb NOT NULL,
+	"edited_at" jsonb NOT NULL,
+	"column_id" uuid NOT NULL,
+	"order" double precision NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"due_at" timestamp with time zone,
+	"done_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrows" ADD CONSTRAINT "arrows_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -170,6 +196,8 @@ ALTER TABLE "files" ADD CONSTRAINT "files_path_blobs_path_fk" FOREIGN KEY ("path
 ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "columns" ADD CONSTRAINT "columns_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_cards" ADD CONSTRAINT "work_cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "arrows_project_id_updated_at_index" ON "arrows" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "cards_project_id_updated_at_index" ON "cards" USING btree ("project_id","updated_at");--> statement-breakpoint
@@ -180,4 +208,6 @@ CREATE INDEX "files_state_state_since_index" ON "files" USING btree ("state","st
 CREATE INDEX "projects_owner_id_index" ON "projects" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "projects_member_ids_index" ON "projects" USING gin ("member_ids");--> statement-breakpoint
 CREATE INDEX "tombstones_project_id_updated_at_index" ON "tombstones" USING btree ("project_id","updated_at");--> statement-breakpoint
-CREATE INDEX "write_receipts_created_at_index" ON "write_receipts" USING btree ("created_at");
+CREATE INDEX "write_receipts_created_at_index" ON "write_receipts" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "columns_project_id_updated_at_index" ON "columns" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "work_cards_project_id_updated_at_index" ON "work_cards" USING btree ("project_id","updated_at");

@@ -13,6 +13,11 @@ import { UpgradeScreen } from '../screens/UpgradeScreen';
 import { useTheme } from '../theme/theme';
 import { LINKING, type Routes } from './routes';
 import { TopPage } from './TopPage';
+import { ClientScreen } from '../screens/ClientScreen';
+import { FirmScreen } from '../screens/FirmScreen';
+import { FirmsScreen } from '../screens/FirmsScreen';
+import { TodayScreen } from '../screens/TodayScreen';
+import { WorkCardScreen } from '../screens/WorkCardScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -46,7 +51,13 @@ export function RootNavigator(): ReactElement {
         >
           <Stack.Screen name="Projects" component={ProjectsScreen} />
           <Stack.Screen name="Project" component={ProjectScreen} />
+          <Stack.Screen name="Today" component={TodayScreen} />
+          <Stack.Screen name="Firms" component={FirmsScreen} />
         </Stack.Group>
+        <Stack.Screen name="WorkCard" component={WorkCardScreen} />
+        <Stack.Screen name="Firm" component={FirmScreen} />
+        <Stack.Screen name="Client" component={ClientScreen} />
+
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameField } from './fields';
 import type { Stamped } from './stamps';
+import { UNSHARED, type Sharing } from '../sharing';
 
 export const PROJECT_KINDS = ['canvas', 'board'] as const;
 export type ProjectKind = (typeof PROJECT_KINDS)[number];
@@ -12,7 +13,7 @@ export const projectSchema = z.strictObject({
 
 export type ProjectFields = z.output<typeof projectSchema>;
 
-export interface Project extends ProjectFields, Stamped {
+export interface Project extends ProjectFields, Stamped, Sharing {
   ownerId: string;
   memberIds: string[];
   elementCount: number;
@@ -25,5 +26,5 @@ export function projectOwnership(
   ownerId: string,
   elementLimit: number,
 ): Omit<Project, keyof ProjectFields | keyof Stamped> {
-  return { ownerId, memberIds: [], elementCount: 0, elementLimit };
+  return { ownerId, memberIds: [], elementCount: 0, elementLimit, ...UNSHARED };
 }

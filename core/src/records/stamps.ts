@@ -10,6 +10,11 @@ export interface InProject extends Stamped {
   projectId: string;
 }
 
+/** One of an account's client records. */
+export interface InAccount extends Stamped {
+  ownerId: string;
+}
+
 /** A value that was overwritten by someone who had not seen it. */
 export interface ReplacedValue {
   field: string;

@@ -123,6 +123,8 @@ class Write {
     const { resource, id, fields } = operation;
     const { noun, schema, fixed, guarded, appendOnly } = RESOURCES[resource];
     if (appendOnly) throw new Refusal('invalid', `A ${noun} cannot be changed, only deleted.`);
+    if (RESOURCES[resource].isSealed?.(stored))
+      throw new Refusal('sealed', `This ${noun} is signed. It can only be deleted.`);
     const current = fieldsOf(stored);
     const moved = fixed.find(
       field => fields[field] !== undefined && fields[field] !== current[field],

@@ -25,9 +25,9 @@ export type JoinAnswer =
   { ok: true; timestamp: number } | { ok: false; code: string; message: string };
 
 function eventName(resource: ResourceName, action: Operation['action']): string {
-  const { noun, appendOnly } = RESOURCES[resource];
+  const { noun, eventVerb = 'upsert' } = RESOURCES[resource];
   if (action === 'delete') return `${noun}:delete`;
-  return `${noun}:${appendOnly ? 'append' : 'upsert'}`;
+  return `${noun}:${eventVerb}`;
 }
 
 export function eventNameFor(operations: readonly Operation[]): string {

@@ -64,6 +64,7 @@ export class ProjectAccess {
       : query.orderBy(desc(projects.updatedAt)));
     return rows.map(({ project, owner }) => ({
       ...project,
+      people: [],
       elementLimit: this.options.plans[planInForce(owner, Date.now())].elements,
     }));
   }

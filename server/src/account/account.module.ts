@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
+import { AccountEvents } from './accountEvents';
 
 @Module({
   controllers: [AccountController],
-  providers: [AccountService],
-  exports: [AccountService],
+  providers: [AccountEvents, AccountService],
+  exports: [AccountEvents, AccountService],
 })
 export class AccountModule {}

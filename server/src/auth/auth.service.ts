@@ -14,6 +14,7 @@ import { users } from '../database/schema';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { SessionsService } from '../sessions/sessions.service';
 import { CodesService } from './codes.service';
+import { AccountEvents } from '../account/accountEvents';
 
 @Injectable()
 export class AuthService {
@@ -22,6 +23,7 @@ export class AuthService {
     private readonly codes: CodesService,
     private readonly sessions: SessionsService,
     private readonly accounts: AccountService,
+    private readonly events: AccountEvents,
     private readonly realtime: RealtimeGateway,
   ) {}
 
@@ -42,6 +44,7 @@ export class AuthService {
         throw new Refusal('email_taken', 'This address has an account already. Sign in instead.');
       return user.id;
     });
+    await this.events.created({ id: userId, email });
     return this.admit(userId);
   }
 

@@ -1,16 +1,11 @@
 import type { ResourceName } from '@corkloom/core';
+import { toCamelCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { arrows, cards, sections, strokes } from '../database/schema';
+import * as schema from '../database/schema';
 
 export type ContentTable = PgTable & Record<'id' | 'projectId' | 'updatedAt', AnyPgColumn>;
 
-const TABLES: Record<Exclude<ResourceName, 'projects'>, ContentTable> = {
-  sections,
-  cards,
-  arrows,
-  strokes,
-};
-
+/** A resource's table is named after it. */
 export function contentTable(resource: ResourceName): ContentTable {
-  return TABLES[resource as keyof typeof TABLES];
+  return schema[toCamelCase(resource) as keyof typeof schema] as ContentTable;
 }

@@ -18,7 +18,7 @@ export function ReplacedSheet({
   cardId: string;
   onClose: () => void;
 }): ReactElement | null {
-  const { t } = useTranslation('canvas');
+  const { t } = useTranslation(['canvas', 'common']);
   const editor = useEditor();
   const toMoment = useMoment();
   const card = useSignalPart(editor.picture, ({ scene }) => scene.tables.cards[cardId]);
@@ -48,14 +48,14 @@ export function ReplacedSheet({
             <View style={styles.buttons}>
               <Button
                 look="well"
-                label={t('replaced.dismiss')}
+                label={t('common:replaced.dismiss')}
                 onPress={() =>
                   editor.commit([{ ...update('cards', cardId, {}), dismiss: replacedAt }])
                 }
               />
               {content && (
                 <Button
-                  label={t('replaced.restore')}
+                  label={t('common:replaced.restore')}
                   onPress={() => editor.typing.changeContent(cardId, content)}
                 />
               )}

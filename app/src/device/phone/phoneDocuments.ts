@@ -34,7 +34,11 @@ export async function localCopyOf(uri: string): Promise<string> {
 
 export async function offerToSave(folder: string, { name, mimeType }: FileLabel): Promise<void> {
   const sourceUris = [`file://${encodeURI(folder)}/${encodeURIComponent(name)}`];
-  await saveDocuments({ sourceUris, fileName: name, mimeType, copy: true }).catch(nullIfCancelled);
+  const [saved] =
+    (await saveDocuments({ sourceUris, fileName: name, mimeType, copy: true }).catch(
+      nullIfCancelled,
+    )) ?? [];
+  if (saved?.error) throw new Error(saved.error);
 }
 
 async function readText(uri: string): Promise<string> {

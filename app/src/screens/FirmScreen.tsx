@@ -1,0 +1,3 @@
+export function FirmScreen(): null {
+  return null;
+}

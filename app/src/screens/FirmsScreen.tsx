@@ -1,0 +1,3 @@
+export function FirmsScreen(): null {
+  return null;
+}

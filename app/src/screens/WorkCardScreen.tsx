@@ -1,0 +1,3 @@
+export function WorkCardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareButton(_props: { projectId: string }): null {
+  return null;
+}
