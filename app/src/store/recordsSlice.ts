@@ -21,6 +21,7 @@ export interface Scope {
 export type RecordsState = Readonly<Record<string, Scope>>;
 
 export const PROJECT_LIST = 'projects';
+export const CLIENT_RECORDS = 'account';
 
 export const projectsListed = createAction<Project[]>('records/projectsListed');
 export const pagePulled = createAction<ChangePage & { projectId: string }>('records/pagePulled');
