@@ -1,9 +1,6 @@
-import type { Column, WorkCard } from '../records/boardResources';
 import type { Tables } from '../records/tables';
-
-export function columnsInOrder({ columns }: Pick<Tables, 'columns'>): Column[] {
-  return Object.values(columns).sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
-}
+import { lastColumnIdOf } from './order';
+import type { WorkCard } from './records';
 
 export function isLate(
   { dueAt, doneAt, columnId }: WorkCard,
@@ -14,6 +11,6 @@ export function isLate(
 }
 
 export function lateWork(tables: Tables, now: number): WorkCard[] {
-  const lastColumnId = columnsInOrder(tables).at(-1)?.id;
+  const lastColumnId = lastColumnIdOf(tables);
   return Object.values(tables['work-cards']).filter(card => isLate(card, lastColumnId, now));
 }

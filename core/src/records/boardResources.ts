@@ -1,28 +1,21 @@
-import { z } from 'zod';
-import { CAPS } from '../caps';
-import { idSchema } from '../ids';
+import { objectToDeleting, settleColumns, settleLabels, settleWorkCards } from '../board/rules';
 import type { Definitions, ResourceDefinition } from './definition';
-import { nameField, textField } from './fields';
-import type { Guarded, InProject } from './stamps';
-import { instantField } from './time';
-
-export const columnSchema = z.strictObject({ title: nameField, order: z.int32().default(0) });
-
-export const workCardSchema = z.strictObject({
-  columnId: idSchema,
-  order: z.number().default(0),
-  title: nameField,
-  description: textField(CAPS.textLength).default(''),
-  dueAt: instantField.nullable().default(null),
-  doneAt: instantField.nullable().default(null),
-});
-
-export type Column = z.output<typeof columnSchema> & InProject;
-export type WorkCard = z.output<typeof workCardSchema> & InProject & Guarded;
+import {
+  columnSchema,
+  labelSchema,
+  workCardSchema,
+  workUpdateSchema,
+  type BoardLabel,
+  type Column,
+  type WorkCard,
+  type WorkUpdate,
+} from '../board/records';
 
 export interface BoardRecords {
   columns: Column;
+  labels: BoardLabel;
   'work-cards': WorkCard;
+  updates: WorkUpdate;
 }
 
 const onBoard = {
@@ -38,6 +31,17 @@ export const BOARD_RESOURCES: Definitions<BoardRecords> = {
     noun: 'column',
     schema: columnSchema,
     writable: Object.keys(columnSchema.shape),
+    reads: ['columns', 'work-cards'],
+    settle: settleColumns,
+    objectionToDeleting: objectToDeleting,
+  },
+  labels: {
+    ...onBoard,
+    noun: 'label',
+    schema: labelSchema,
+    writable: Object.keys(labelSchema.shape),
+    reads: ['labels'],
+    settle: settleLabels,
   },
   'work-cards': {
     ...onBoard,
@@ -45,8 +49,22 @@ export const BOARD_RESOURCES: Definitions<BoardRecords> = {
     eventVerb: 'update',
     schema: workCardSchema,
     writable: Object.keys(workCardSchema.shape),
-    guarded: ['description'],
-    references: [{ field: 'columnId', to: 'columns', onDelete: 'cascade' }],
+    guarded: ['title', 'description', 'checklist'],
+    references: [{ field: 'columnId', to: 'columns', onDelete: 'clear' }],
     countsToward: 'elements',
+    reads: ['columns', 'work-cards'],
+    settle: settleWorkCards,
+  },
+  updates: {
+    ...onBoard,
+    noun: 'update',
+    eventVerb: 'new',
+    schema: workUpdateSchema,
+    writable: Object.keys(workUpdateSchema.shape),
+    ignored: ['authorId'],
+    references: [{ field: 'workCardId', to: 'work-cards', onDelete: 'cascade' }],
+    appendOnly: true,
+    listedBy: 'workCardId',
+    settle: (written, { userId }) => written.map(({ record }) => ({ ...record, authorId: userId })),
   },
 };

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { LimitName } from '../plans';
 import type { ProjectKind } from './project';
 import type { AnyRecord, RecordTypes, ResourceName } from './resources';
+import type { Tables } from './tables';
 
 export type Fields = Record<string, unknown>;
 export type FindRecord = <R extends ResourceName>(
@@ -16,6 +17,22 @@ export interface Reference {
   onDelete: 'cascade' | 'clear';
 }
 
+/** A record that a write has made or changed. */
+export interface Written<Shape> {
+  record: Shape;
+  previous: Shape | undefined;
+  /** What the writer sent, which tells a default from a choice. */
+  given: Fields;
+}
+
+/** A write whose operations have all been applied. */
+export interface Settling {
+  userId: string;
+  timestamp: number;
+  before: Tables;
+  all<R extends ResourceName>(resource: R): RecordTypes[R][];
+}
+
 /** All that the write rules, the API and sync know of a resource. */
 export interface ResourceDefinition<Shape = AnyRecord> {
   /** Singular, as in the socket event `card:upsert`. */
@@ -25,6 +42,8 @@ export interface ResourceDefinition<Shape = AnyRecord> {
   /** Checks a whole set of writable fields and fills in the defaults. */
   schema: z.ZodType<Fields>;
   writable: string[];
+  /** Fields that a body may hold, but that are never taken from it. */
+  ignored?: string[];
   /** Fields that never change after creation. */
   fixed: string[];
   /** Fields that are merged, and kept on the record when an unseen value is overwritten. */
@@ -41,10 +60,14 @@ export interface ResourceDefinition<Shape = AnyRecord> {
   livesIn?: ProjectKind | 'account';
   /** The field by which the API lists them, where that is not the project. */
   listedBy?: string;
-  /** Resources that `objection` may read beyond the record's own references. */
+  /** Resources that the rules below may read beyond the record's own references. */
   reads?: ResourceName[];
   /** Names a field whose value cannot stand beside the other records. */
   objection?(record: Shape, find: FindRecord): { field: string; message: string } | undefined;
+  /** Says why a record has to stay. */
+  objectionToDeleting?(record: Shape, before: Tables): string | undefined;
+  /** Has the last word on a write: gives records of this resource as they must be stored, or refuses. */
+  settle?(written: Written<Shape>[], write: Settling): Shape[];
 }
 
 export type Definitions<Types> = { [R in keyof Types]: ResourceDefinition<Types[R]> };

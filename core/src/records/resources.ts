@@ -19,6 +19,8 @@ export const RESOURCES: Record<ResourceName, ResourceDefinition> = {
     noun: 'project',
     schema: projectSchema,
     writable: Object.keys(projectSchema.shape),
+    // Tells the server that the creator sends a board's columns itself.
+    ignored: ['blank'],
     fixed: ['kind', 'ownerId'],
     guarded: [],
     references: [],

@@ -35,7 +35,7 @@ export class Draft {
     while (deletedMore) {
       deletedMore = false;
       for (const resource of RESOURCE_NAMES) {
-        for (const record of this.living(resource)) {
+        for (const record of this.all(resource)) {
           const broken = RESOURCES[resource].references.filter(({ field, to }) =>
             this.hasDeleted(to, fieldsOf(record)[field]),
           );
@@ -57,10 +57,10 @@ export class Draft {
     );
   }
 
-  private living(resource: ResourceName): AnyRecord[] {
+  readonly all = <R extends ResourceName>(resource: R): RecordTypes[R][] => {
     const ids = new Set(Object.keys(this.before[resource]));
     for (const change of this.written.values())
       if (change.resource === resource) ids.add(change.id);
-    return [...ids].flatMap(id => this.find(resource, id) ?? []);
-  }
+    return [...ids].map(id => this.find(resource, id)).filter(record => record !== undefined);
+  };
 }

@@ -1,6 +1,7 @@
 import {
   fieldsOf,
   pickFields,
+  RESOURCE_NAMES,
   RESOURCES,
   writableFields,
   type AnyRecord,
@@ -59,9 +60,10 @@ class Write {
   private readonly promised: Set<string>;
   /** Values that met an objection which the rest of the write may lift, as when two sections swap places. */
   private readonly postponed = new Map<string, UpdateOperation>();
+  private readonly given = new Map<string, Fields>();
 
   constructor(
-    before: Tables,
+    private readonly before: Tables,
     private readonly operations: readonly Operation[],
     private readonly context: WriteContext,
   ) {
@@ -80,7 +82,27 @@ class Write {
     );
     this.retryPostponed();
     this.draft.followDeletions(this.stamp);
+    this.settle();
     return { changes: this.draft.changes(), skipped };
+  }
+
+  private settle(): void {
+    const { before, draft } = this;
+    const changes = draft.changes();
+    const write = { ...this.context, before, all: draft.all };
+    for (const resource of RESOURCE_NAMES) {
+      const definition = RESOURCES[resource];
+      if (!definition.settle) continue;
+      const written = changes
+        .filter(change => change.resource === resource)
+        .flatMap(({ id, record }) => {
+          const given = this.given.get(`${resource}/${id}`) ?? {};
+          return record ? { record, previous: before[resource][id], given } : [];
+        });
+      if (written.length === 0) continue;
+      for (const record of definition.settle(written, write))
+        draft.put(resource, record.id, { ...record, ...this.stamp });
+    }
   }
 
   private retryPostponed(): void {
@@ -99,6 +121,8 @@ class Write {
       return false;
     }
     if (operation.action === 'update') return this.update(operation, current);
+    const objection = RESOURCES[resource].objectionToDeleting?.(current, this.before);
+    if (objection) throw new Refusal('invalid', objection);
     this.draft.put(resource, id, null);
     return true;
   }
@@ -107,10 +131,10 @@ class Write {
     const { noun, schema, guarded } = RESOURCES[resource];
     if (this.draft.find(resource, id))
       throw new Refusal('already_exists', `A ${noun} with the id ${id} exists already.`);
-    const record = this.settle(resource, undefined, {
+    const record = this.fit(resource, undefined, {
       id,
       ...this.context.inherited,
-      ...parseOrRefuse(schema, this.withoutServerFields(fields)),
+      ...parseOrRefuse(schema, this.takeGiven(resource, id, fields)),
       ...(guarded.length > 0 && { replaced: [], editedAt: {} }),
       createdAt: this.context.timestamp,
       ...this.stamp,
@@ -131,7 +155,7 @@ class Write {
     );
     if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
 
-    const wanted = this.withoutServerFields(fields);
+    const wanted = this.takeGiven(resource, id, fields);
     const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
     const { values, ...kept } = guarded.length
       ? guardWords(
@@ -153,17 +177,13 @@ class Write {
       ...kept,
       ...this.stamp,
     };
-    const record = this.settle(resource, current, next);
+    const record = this.fit(resource, current, next);
     if (record) this.draft.put(resource, id, record);
     return record !== null;
   }
 
   /** Fits a record to the others, or gives null when something that it cannot do without is gone. */
-  private settle(
-    resource: ResourceName,
-    previous: Fields | undefined,
-    record: Fields,
-  ): Fields | null {
+  private fit(resource: ResourceName, previous: Fields | undefined, record: Fields): Fields | null {
     const definition = RESOURCES[resource];
     for (const { field, to, onDelete } of definition.references) {
       const id = record[field];
@@ -194,13 +214,18 @@ class Write {
       throw new Refusal('deleted', `The ${noun} ${id} has been deleted.`);
   }
 
-  private withoutServerFields(fields: Fields): Fields {
+  /** The fields that are the writer's to set. They are remembered for `settle`. */
+  private takeGiven(resource: ResourceName, id: string, fields: Fields): Fields {
     const sent = Object.entries(fields).filter(
       ([name, value]) =>
         value !== undefined &&
         !SERVER_FIELDS.has(name) &&
+        !RESOURCES[resource].ignored?.includes(name) &&
         !Object.hasOwn(this.context.inherited, name),
     );
-    return Object.fromEntries(sent);
+    const given = Object.fromEntries(sent);
+    const key = `${resource}/${id}`;
+    this.given.set(key, { ...this.given.get(key), ...given });
+    return given;
   }
 }

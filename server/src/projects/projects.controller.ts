@@ -12,10 +12,11 @@ import { z } from 'zod';
 import { ProjectAccess } from '../access/projectAccess.service';
 import { CurrentCaller, type Caller } from '../auth/caller';
 import { asId, parsedBy } from '../http/parse.pipe';
-import { creationFrom, updateFrom } from '../records/operationFrom';
+import { updateFrom } from '../records/operationFrom';
 import { WritePath } from '../writes/writePath.service';
 import { CurrentWriter, type Writer } from '../writes/writer';
 import { ChangeFeed } from './changeFeed.service';
+import { ProjectStarter } from './projectStarter.service';
 
 const feedQuery = z.object({ since: z.coerce.number().int().min(0).default(0) });
 
@@ -25,6 +26,7 @@ export class ProjectsController {
     private readonly access: ProjectAccess,
     private readonly writes: WritePath,
     private readonly feed: ChangeFeed,
+    private readonly starter: ProjectStarter,
   ) {}
 
   @Get()
@@ -38,9 +40,8 @@ export class ProjectsController {
   }
 
   @Post()
-  create(@CurrentWriter() writer: Writer, @Body() body: unknown): Promise<AnyRecord | null> {
-    const operation = creationFrom('projects', body);
-    return this.writes.single(writer, operation.id, operation);
+  create(@CurrentWriter() writer: Writer, @Body() body: unknown): Promise<Project> {
+    return this.starter.create(writer, body);
   }
 
   @Patch(':id')

@@ -4,10 +4,11 @@ import { WritesModule } from '../writes/writes.module';
 import { ChangeFeed } from './changeFeed.service';
 import { JsonCanvasController } from './jsonCanvas.controller';
 import { ProjectsController } from './projects.controller';
+import { ProjectStarter } from './projectStarter.service';
 
 @Module({
   imports: [AccessModule, WritesModule],
   controllers: [ProjectsController, JsonCanvasController],
-  providers: [ChangeFeed],
+  providers: [ChangeFeed, ProjectStarter],
 })
 export class ProjectsModule {}
