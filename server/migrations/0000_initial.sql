@@ -170,6 +170,27 @@ CREATE TABLE "columns" (
 	"order" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "labels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"color" text
+);
+--> statement-breakpoint
+CREATE TABLE "updates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"updated_by" uuid,
+	"project_id" uuid NOT NULL,
+	"work_card_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "work_cards" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -183,7 +204,10 @@ CREATE TABLE "work_cards" (
 	"title" text NOT NULL,
 	"description" text NOT NULL,
 	"due_at" timestamp with time zone,
-	"done_at" timestamp with time zone
+	"done_at" timestamp with time zone,
+	"labels" jsonb NOT NULL,
+	"owner_ids" jsonb NOT NULL,
+	"checklist" jsonb NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -197,6 +221,8 @@ ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "columns" ADD CONSTRAINT "columns_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "labels" ADD CONSTRAINT "labels_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "updates" ADD CONSTRAINT "updates_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_cards" ADD CONSTRAINT "work_cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "arrows_project_id_updated_at_index" ON "arrows" USING btree ("project_id","updated_at");--> statement-breakpoint
@@ -210,4 +236,7 @@ CREATE INDEX "projects_member_ids_index" ON "projects" USING gin ("member_ids");
 CREATE INDEX "tombstones_project_id_updated_at_index" ON "tombstones" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "write_receipts_created_at_index" ON "write_receipts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "columns_project_id_updated_at_index" ON "columns" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "labels_project_id_updated_at_index" ON "labels" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "updates_project_id_updated_at_index" ON "updates" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "updates_work_card_id_index" ON "updates" USING btree ("work_card_id");--> statement-breakpoint
 CREATE INDEX "work_cards_project_id_updated_at_index" ON "work_cards" USING btree ("project_id","updated_at");
