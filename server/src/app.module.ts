@@ -6,12 +6,13 @@ import { DatabaseUpkeep } from './database/upkeep.service';
 import { FilesModule } from './files/files.module';
 import { ConfigController } from './http/config.controller';
 import { HealthController } from './http/health.controller';
+import { MembersModule } from './members/members.module';
 import { ServerOptions } from './options';
 import { ProjectsModule } from './projects/projects.module';
 import { RecordsModule } from './records/records.module';
 
 @Module({
-  imports: [AuthModule, AccountModule, FilesModule, ProjectsModule, RecordsModule],
+  imports: [AuthModule, AccountModule, FilesModule, MembersModule, ProjectsModule, RecordsModule],
   controllers: [ConfigController, HealthController],
   providers: [DatabaseUpkeep],
 })

@@ -1,8 +1,8 @@
-import { planInForce, Refusal, type Project } from '@corkloom/core';
+import { planInForce, Refusal, type Invite, type Person, type Project } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, arrayContains, desc, eq, or, type SQL } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { DATABASE, type Database, type Queries } from '../database/database';
-import { projects, users } from '../database/schema';
+import { invites, projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
 
 export function isOpenTo(userId: string): SQL | undefined {
@@ -12,6 +12,15 @@ export function isOpenTo(userId: string): SQL | undefined {
 export function noSuchProject(projectId: string): Refusal {
   return new Refusal('not_found', `There is no project with the id ${projectId}.`);
 }
+
+// Part of the project's own query, so that a write pays no further round trip for them.
+const collaborators = sql<Person[]>`array(
+  select json_build_object('id', member.id, 'displayName', member.display_name, 'email', member.email)
+  from ${users} member where member.id = any(${projects.memberIds})
+  order by array_position(${projects.memberIds}, member.id))`;
+const waiting = sql<Invite[]>`array(
+  select json_build_object('id', ${invites.id}, 'email', ${invites.email})
+  from ${invites} where ${invites.projectId} = ${projects.id} order by ${invites.createdAt})`;
 
 /** The one gate to a project. Someone else's project gets the same answer as a missing one. */
 @Injectable()
@@ -32,6 +41,12 @@ export class ProjectAccess {
   /** Holds the project's row until the transaction ends, so that its writes commit in timestamp order. */
   lock(userId: string, projectId: string, transaction: Queries): Promise<Project> {
     return this.one(transaction, userId, projectId, true);
+  }
+
+  /** Everyone who may open the project. Nobody, once it is deleted. */
+  async userIdsOf(projectId: string): Promise<string[]> {
+    const [project] = await this.database.select().from(projects).where(eq(projects.id, projectId));
+    return project ? [project.ownerId, ...project.memberIds] : [];
   }
 
   private async one(
@@ -55,17 +70,24 @@ export class ProjectAccess {
     locking: boolean,
   ): Promise<Project[]> {
     const query = queries
-      .select({ project: projects, owner: { plan: users.plan, planEndsAt: users.planEndsAt } })
+      .select({
+        project: projects,
+        owner: { id: users.id, displayName: users.displayName, email: users.email },
+        payer: { plan: users.plan, planEndsAt: users.planEndsAt },
+        collaborators,
+        waiting,
+      })
       .from(projects)
       .innerJoin(users, eq(users.id, projects.ownerId))
       .where(condition);
     const rows = await (locking
       ? query.for('no key update', { of: projects })
       : query.orderBy(desc(projects.updatedAt)));
-    return rows.map(({ project, owner }) => ({
-      ...project,
-      people: [],
-      elementLimit: this.options.plans[planInForce(owner, Date.now())].elements,
+    return rows.map(row => ({
+      ...row.project,
+      people: [row.owner, ...row.collaborators],
+      invites: row.waiting,
+      elementLimit: this.options.plans[planInForce(row.payer, Date.now())].elements,
     }));
   }
 }

@@ -1,4 +1,4 @@
-import { idSchema, parseOrRefuse, type Commit, type JoinAnswer } from '@corkloom/core';
+import { parseOrRefuse, type Commit, type JoinAnswer } from '@corkloom/core';
 import {
   ConnectedSocket,
   MessageBody,
@@ -8,24 +8,20 @@ import {
   type OnGatewayConnection,
   type OnGatewayInit,
 } from '@nestjs/websockets';
-import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import { z } from 'zod';
+import type { Server } from 'socket.io';
 import { ProjectAccess } from '../access/projectAccess.service';
-import type { Caller } from '../auth/caller';
 import { toRefusal } from '../http/refusal.filter';
 import { SessionsService } from '../sessions/sessions.service';
-import { rooms } from './rooms';
-
-type CallerSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, Caller>;
+import { Courier } from './courier';
+import { joinSchema, rooms, type CallerSocket } from './rooms';
 
 /** Hands a commit to the other server processes. */
 const RELAY = 'relay';
 
-const joinSchema = z.object({ projectId: idSchema });
-
 @WebSocketGateway()
 export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   @WebSocketServer() private readonly server!: Server;
+  private courier!: Courier;
 
   constructor(
     private readonly sessions: SessionsService,
@@ -33,8 +29,9 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   ) {}
 
   afterInit(server: Server): void {
+    this.courier = new Courier(server, this.access);
     server.on(RELAY, (audience: string[], event: string, commit: string) => {
-      server.local.to(audience).emit(event, JSON.parse(commit));
+      this.courier.deliver(audience, event, JSON.parse(commit) as Commit);
     });
     server.use((socket, next) => {
       this.sessions.identify(socket.handshake.auth.token).then(
@@ -78,7 +75,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
 
   /** A plain broadcast would make local sockets wait for PostgreSQL, and repack every value in JavaScript. */
   announce(audience: string[], event: string, commit: Commit): void {
-    this.server.local.to(audience).emit(event, commit);
+    this.courier.deliver(audience, event, commit);
     this.server.serverSideEmit(RELAY, audience, event, JSON.stringify(commit));
   }
 
