@@ -210,6 +210,14 @@ CREATE TABLE "work_cards" (
 	"checklist" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"project_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	CONSTRAINT "invites_project_id_email_unique" UNIQUE("project_id","email")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "arrows" ADD CONSTRAINT "arrows_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -224,6 +232,7 @@ ALTER TABLE "columns" ADD CONSTRAINT "columns_project_id_projects_id_fk" FOREIGN
 ALTER TABLE "labels" ADD CONSTRAINT "labels_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "updates" ADD CONSTRAINT "updates_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_cards" ADD CONSTRAINT "work_cards_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "arrows_project_id_updated_at_index" ON "arrows" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "cards_project_id_updated_at_index" ON "cards" USING btree ("project_id","updated_at");--> statement-breakpoint
@@ -239,4 +248,5 @@ CREATE INDEX "columns_project_id_updated_at_index" ON "columns" USING btree ("pr
 CREATE INDEX "labels_project_id_updated_at_index" ON "labels" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "updates_project_id_updated_at_index" ON "updates" USING btree ("project_id","updated_at");--> statement-breakpoint
 CREATE INDEX "updates_work_card_id_index" ON "updates" USING btree ("work_card_id");--> statement-breakpoint
-CREATE INDEX "work_cards_project_id_updated_at_index" ON "work_cards" USING btree ("project_id","updated_at");
+CREATE INDEX "work_cards_project_id_updated_at_index" ON "work_cards" USING btree ("project_id","updated_at");--> statement-breakpoint
+CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");
