@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { iconFont } from './bundler/iconFont.mjs';
+import { installable } from './bundler/installable.mjs';
 import { worklets } from './bundler/worklets.mjs';
 
 const extensions = [
@@ -22,7 +23,7 @@ const here = name => path.join(import.meta.dirname, name);
 export default defineConfig(({ mode }) => ({
   root: here('web'),
   publicDir: here('web/public'),
-  plugins: [worklets(), iconFont(here('src')), react(), compression()],
+  plugins: [worklets(), iconFont(here('src')), react(), installable(), compression()],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, plugins: [worklets()] } },

@@ -7,10 +7,12 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Corkloom</title>
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./keepOffline.ts"></script>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>

@@ -9,16 +9,27 @@ import { useCardLook } from '../parts/useCardLook';
 export function Measurer(): ReactElement | null {
   const { typing, picture } = useEditor();
   const request = useSignal(typing.toMeasure);
-  const card = useSignalPart(picture, ({ scene }) => request && scene.tables.cards[request.id]);
-  return request && card ? <UnseenCard card={card} request={request} /> : null;
+  // The copy stays between keystrokes, since building a long list anew for each is slow.
+  const typedId = useSignalPart(typing.session, session => session?.draft && session.id);
+  const card = useSignalPart(
+    picture,
+    ({ scene }) => scene.tables.cards[request?.id ?? typedId ?? ''],
+  );
+  return card ? <UnseenCard key={card.id} card={card} request={request} /> : null;
 }
 
-function UnseenCard({ card, request }: { card: Card; request: { id: string } }): ReactElement {
+function UnseenCard({
+  card,
+  request,
+}: {
+  card: Card;
+  request: { id: string } | null;
+}): ReactElement {
   const { typing } = useEditor();
   const copy = useRef<View>(null);
 
   useLayoutEffect(() => {
-    copy.current?.measure((_x, _y, _w, h) => typing.reportHeight(request, h));
+    if (request) copy.current?.measure((_x, _y, _w, h) => typing.reportHeight(request, h));
   }, [typing, request]);
 
   return (

@@ -26,6 +26,7 @@ export function Shell({
   const { t } = useTranslation();
   const { workspace, device } = useServices();
   const { hasSidebar } = useLayoutClass();
+  const direction = useDirection();
   const width = Math.min(SIDEBAR_WIDTH, useWindowDimensions().width - LEAST_PAGE_SHOWN);
   const sidebarOpen = useAppSelector(state => state.preferences.sidebarOpen);
   const [drawer, setDrawer] = useState<'open' | 'dragged' | 'closing' | 'closed'>('closed');
@@ -52,7 +53,8 @@ export function Shell({
         onOpen={() => setDrawer('open')}
         onClose={close}
         onGestureStart={() => setDrawer(now => (now === 'open' ? now : 'dragged'))}
-        direction={useDirection()}
+        // A sidebar stands in a row, which mirrors by itself.
+        direction={hasSidebar ? 'ltr' : direction}
         drawerType={hasSidebar ? 'permanent' : 'back'}
         // The edge belongs to a project's own gestures, and on Android to the system's Back.
         swipeEnabled={drawer === 'open' || (Platform.OS === 'ios' && route?.name === 'Projects')}

@@ -20,7 +20,8 @@ export function listenToKeys({ surface, pointers, signal }: WebInput): void {
     if (
       isField(event.target) ||
       CLIPBOARD_CHORDS.includes(chord) ||
-      (isOnControl && (chord === 'enter' || chord === ' '))
+      (isOnControl &&
+        ((isTyping && !chord.startsWith('mod+')) || chord === 'enter' || chord === ' '))
     )
       return;
     if (chord === ' ') {
