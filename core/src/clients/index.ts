@@ -1,1 +1,9 @@
-export {};
+export * from './agenda';
+export * from './amounts';
+export * from './currencies';
+export * from './days';
+export * from './directory';
+export * from './money';
+export * from './payments';
+export * from './phones';
+export * from './promises';

@@ -1,21 +1,30 @@
 import { z } from 'zod';
 import { emailField } from '../account';
 import { CAPS } from '../caps';
-import { idSchema } from '../ids';
+import { LARGEST_AMOUNT } from '../clients/amounts';
+import { currencyField } from '../clients/currencies';
+import { asDialled } from '../clients/dialled';
+import { idSchema, newId } from '../ids';
 import { nameField, textField } from './fields';
 import type { Guarded, InAccount } from './stamps';
 import { dayField, instantField } from './time';
 
 const phoneField = z
   .string()
+  .max(CAPS.nameLength, { abort: true })
+  .overwrite(asDialled)
   .regex(/^(\+[1-9]\d{5,14})?$/, 'Expected a number such as +441632960123')
   .default('');
-const optionalEmail = z.union([z.literal(''), emailField]).default('');
+const optionalEmail = z
+  .string()
+  .trim()
+  .pipe(z.union([z.literal(''), emailField], 'Expected an address such as name@example.com'))
+  .default('');
 
 export const firmSchema = z.strictObject({ name: nameField });
 
 export const contactSchema = z.strictObject({
-  id: z.string().min(1).max(64),
+  id: z.string().min(1).max(64).default(newId),
   name: nameField,
   role: textField(CAPS.nameLength).default(''),
   phone: phoneField,
@@ -42,8 +51,8 @@ export const paymentSchema = z.strictObject({
   clientId: idSchema,
   description: textField(CAPS.lineLength).default(''),
   /** In the currency's minor unit. */
-  amount: z.int().positive(),
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  amount: z.int().positive().max(LARGEST_AMOUNT),
+  currency: currencyField,
   dueAt: dayField,
   paidAt: dayField.nullable().default(null),
 });
