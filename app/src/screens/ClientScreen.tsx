@@ -1,3 +1,3 @@
-export function ClientScreen(): null {
-  return null;
-}
+import { clientScreen } from '../clients/clientScreen';
+
+export const ClientScreen = clientScreen('ClientPage');

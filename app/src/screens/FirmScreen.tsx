@@ -1,3 +1,3 @@
-export function FirmScreen(): null {
-  return null;
-}
+import { clientScreen } from '../clients/clientScreen';
+
+export const FirmScreen = clientScreen('FirmPage');

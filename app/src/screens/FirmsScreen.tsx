@@ -1,3 +1,3 @@
-export function FirmsScreen(): null {
-  return null;
-}
+import { clientScreen } from '../clients/clientScreen';
+
+export const FirmsScreen = clientScreen('FirmsPage');

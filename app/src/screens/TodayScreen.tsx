@@ -1,3 +1,3 @@
-export function TodayScreen(): null {
-  return null;
-}
+import { clientScreen } from '../clients/clientScreen';
+
+export const TodayScreen = clientScreen('TodayPage');

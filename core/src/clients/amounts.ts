@@ -16,8 +16,7 @@ const SIGN_AND_NUMBER = /^([\p{L}\p{Sc}]*) ?(-?[\d.,'’ ]*?) ?([\p{L}\p{Sc}]*)$
 const LOOKS_LIKE_CURRENCY = /\p{Sc}|^[A-Z]{3}$/u;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 /** Groups of three, or in India of two before the last. */
-const GROUPED =
-  /^([1-9]\d{0,2}([,. '’])(?:(?:\d{3}\2)*|(?:\d{2}\2)+)\d{3})(?:(?!\2)[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([,. '’])(?:(?:\d{3}\2)*|(?:\d{2}\2)+)\d{3})(?:(?!\2)[.,](\d*))?$/;
 
 function inMinorUnits(whole: string, fraction: string, currency: string): ParsedAmount {
   const digits = minorDigits(currency);

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LateBadge } from '../../clients/today/LateBadge';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -28,7 +29,7 @@ export const Sidebar = memo(function SidebarContents({
   onLeave,
 }: SidebarProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['projects', 'common', 'account']);
+  const { t } = useTranslation(['projects', 'common', 'account', 'clients']);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const user = useUser();
@@ -58,6 +59,19 @@ export const Sidebar = memo(function SidebarContents({
           label={t('title')}
           isCurrent={route?.name === 'Projects'}
           onPress={() => goTo('Projects')}
+        />
+        <SidebarRow
+          icon="calendar-check-outline"
+          label={t('clients:today.title')}
+          isCurrent={route?.name === 'Today'}
+          trailing={<LateBadge />}
+          onPress={() => goTo('Today')}
+        />
+        <SidebarRow
+          icon="domain"
+          label={t('clients:firms.title')}
+          isCurrent={['Firms', 'Firm', 'Client'].includes(route?.name ?? '')}
+          onPress={() => goTo('Firms')}
         />
         {links.length > 0 && (
           <Text type="tiny" color="greyText" style={styles.label}>

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/Group';
+import { Row } from '../../components/Row';
+
+interface BoundedGroupProps<Item> {
+  label?: string;
+  items: readonly Item[];
+  /** How many rows show at first. */
+  first?: number;
+  renderRow: (item: Item) => ReactElement;
+}
+
+const STEP = 50;
+
+/** A group that draws a long list a part at a time. */
+export function BoundedGroup<Item>({
+  label,
+  items,
+  first = STEP,
+  renderRow,
+}: BoundedGroupProps<Item>): ReactElement | null {
+  const { t } = useTranslation('clients');
+  const [shown, setShown] = useState(first);
+  if (items.length === 0) return null;
+  return (
+    <Group label={label}>
+      {items.slice(0, shown).map(renderRow)}
+      {items.length > shown && (
+        <Row
+          icon="chevron-down"
+          label={t('showMore', { left: items.length - shown })}
+          onPress={() => setShown(shown + STEP)}
+        />
+      )}
+    </Group>
+  );
+}
