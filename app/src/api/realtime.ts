@@ -1,8 +1,9 @@
 import type { Commit, JoinAnswer } from '@corkloom/core';
+import type { Presence } from './Presence';
 
 export interface RealtimeHandlers {
   token(): Promise<string | undefined>;
-  /** The connection opened or dropped. Either way its rooms are gone, and events may have been missed. */
+  /** The connection opened or dropped, or a project's members changed. Rooms and events may be missing. */
   onInterruption(): void;
   onCommit(commit: Commit): void;
 }
@@ -16,5 +17,7 @@ export interface RealtimeConnection {
 }
 
 export interface Realtime {
+  /** Without it, everyone seems to work alone. */
+  presence?: Presence;
   connect(handlers: RealtimeHandlers): RealtimeConnection;
 }

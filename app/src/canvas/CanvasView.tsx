@@ -13,6 +13,7 @@ import { PointersContext, useEditor, useSignal } from './context';
 import { Editor } from './editor/Editor';
 import { Outline } from './outline/Outline';
 import { Panels } from './panels/Panels';
+import { PresenceLayer } from './presence/PresenceLayer';
 import { Measurer } from './stage/Measurer';
 import { World } from './stage/World';
 import { Surface } from './surface/Surface';
@@ -60,9 +61,11 @@ export function CanvasView(props: CanvasViewProps): ReactElement {
 const CanvasArea = memo(function Area({ isWide }: { isWide: boolean }): ReactElement {
   return (
     <View style={useStyles().fill} {...useCamera(useEditor())}>
-      <Surface>
-        <World />
-      </Surface>
+      <PresenceLayer>
+        <Surface>
+          <World />
+        </Surface>
+      </PresenceLayer>
       <Guidance />
       {isWide ? <WideControls /> : <NarrowControls />}
     </View>

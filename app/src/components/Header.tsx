@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +25,8 @@ export interface HeaderProps {
   end?: ReactNode;
 }
 
+const CIRCLE = 48;
+
 /** Floats over the top of a screen, and names the browser's tab. */
 export function Header({ title, leads = 'menu', subtitle, start, end }: HeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +39,7 @@ export function Header({ title, leads = 'menu', subtitle, start, end }: HeaderPr
   return (
     <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
       <Fade />
-      <View style={styles.side}>
+      <Side>
         {leads === 'menu' ? (
           <IconButton look="floating" icon="menu" label={t('menu')} onPress={toggleMenu} />
         ) : (
@@ -43,14 +51,29 @@ export function Header({ title, leads = 'menu', subtitle, start, end }: HeaderPr
           />
         )}
         {start}
-      </View>
+      </Side>
       <View style={styles.middle}>
         <Text type="title" role="heading" numberOfLines={1} centred style={styles.title}>
           {title}
         </Text>
         {subtitle}
       </View>
-      <View style={[styles.side, styles.end]}>{end}</View>
+      <Side isEnd>{end}</Side>
+    </View>
+  );
+}
+
+/** The two sides share the room equally, which centres the title, until one needs more. */
+function Side({ isEnd, children }: PropsWithChildren<{ isEnd?: boolean }>): ReactElement {
+  const [minWidth, setMinWidth] = useState(CIRCLE);
+  return (
+    <View style={[styles.side, isEnd && styles.end, { minWidth }]}>
+      <View
+        style={styles.controls}
+        onLayout={({ nativeEvent }) => setMinWidth(Math.max(CIRCLE, nativeEvent.layout.width))}
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -68,15 +91,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     pointerEvents: 'box-none',
   },
-  side: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minWidth: 48,
-    flexDirection: 'row',
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', pointerEvents: 'box-none' },
+  controls: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
   end: { justifyContent: 'flex-end' },
-  middle: { maxWidth: '50%', alignItems: 'center', pointerEvents: 'box-none' },
+  middle: { flexShrink: 1, maxWidth: '50%', alignItems: 'center', pointerEvents: 'box-none' },
   title: { maxWidth: '100%', pointerEvents: 'none' },
 });

@@ -4,13 +4,14 @@ import { Capsule } from '../../components/Capsule';
 import { Header } from '../../components/Header';
 import type { MenuGroup } from '../../components/Menu';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
+import { ShareButton } from '../../sharing/ShareButton';
 import type { CanvasViewProps } from '../CanvasView';
 import { useCanvasFiles } from '../exchange/useCanvasFiles';
 import { CommandButton, HistoryButton, MenuButton } from './buttons';
 import { Counter } from './Counter';
 import { HAS_KEYBOARD, useCommands } from './useCommands';
 
-export function CanvasHeader({ name, projectItems }: CanvasViewProps): ReactElement {
+export function CanvasHeader({ projectId, name, projectItems }: CanvasViewProps): ReactElement {
   const { t } = useTranslation('canvas');
   const { isWide } = useLayoutClass();
   const { items } = useCommands();
@@ -48,11 +49,14 @@ export function CanvasHeader({ name, projectItems }: CanvasViewProps): ReactElem
         </Capsule>
       }
       end={
-        <Capsule>
-          <CommandButton name="search" tooltipSide="below" />
-          <CommandButton name="outline" tooltipSide="below" />
-          {menu}
-        </Capsule>
+        <>
+          <ShareButton projectId={projectId} />
+          <Capsule>
+            <CommandButton name="search" tooltipSide="below" />
+            <CommandButton name="outline" tooltipSide="below" />
+            {menu}
+          </Capsule>
+        </>
       }
     />
   );
