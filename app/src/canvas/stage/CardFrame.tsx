@@ -12,6 +12,7 @@ import { CardBody } from '../parts/CardBody';
 import { CardControl } from '../parts/CardControl';
 import { CardHostContext } from '../parts/cardHost';
 import { useCardLook } from '../parts/useCardLook';
+import { CLIPPED } from './compositing';
 import { useCanvasHost } from './useCanvasHost';
 
 interface CardFrameProps {
@@ -88,7 +89,7 @@ function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>):
 }
 
 const useStyles = makeStyles(({ shadows }) => ({
-  card: { position: 'absolute', overflow: 'hidden' },
+  card: { position: 'absolute', ...CLIPPED },
   gauge: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
   carried: { boxShadow: shadows.lifted },
   chips: { position: 'absolute', right: 4, bottom: 4, flexDirection: 'row', gap: 4 },

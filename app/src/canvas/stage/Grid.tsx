@@ -3,12 +3,19 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Dots } from '../../components/Dots';
 import type { View } from '../editor/Camera';
+import { OWN_LAYER } from './compositing';
 
 const WORLD_SPACING = 24;
 const DRAWN_SPACING = 18;
 
 /** One sheet of dots, shifted and stretched. Every other dot drops out each time the zoom halves. */
-export const Grid = memo(function DotGrid({ view }: { view: SharedValue<View> }): ReactElement {
+export const Grid = memo(function DotGrid({
+  view,
+  isMoving,
+}: {
+  view: SharedValue<View>;
+  isMoving: boolean;
+}): ReactElement {
   const following = useAnimatedStyle(() => {
     const { x, y, zoom } = view.get();
     const octaves = Math.log2((WORLD_SPACING * zoom) / DRAWN_SPACING);
@@ -25,7 +32,7 @@ export const Grid = memo(function DotGrid({ view }: { view: SharedValue<View> })
     };
   });
   return (
-    <Animated.View style={[styles.grid, following]}>
+    <Animated.View style={[styles.grid, isMoving && OWN_LAYER, following]}>
       <Dots spacing={DRAWN_SPACING} radius={0.75} />
     </Animated.View>
   );

@@ -7,6 +7,7 @@ import { makeStyles } from '../../theme/theme';
 import { useEditor, useSignal, useSignalPart } from '../context';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { CardFrame } from './CardFrame';
+import { OWN_LAYER } from './compositing';
 import { SectionFrame } from './SectionFrame';
 import { titleRoom } from '../editor/headerLayout';
 
@@ -91,7 +92,7 @@ function Carried({ children }: PropsWithChildren): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  carried: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  carried: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', ...OWN_LAYER },
   outline: { position: 'absolute', borderColor: colors.blue },
   cards: { borderRadius: 10 },
   sections: { borderRadius: 16 },

@@ -1,10 +1,19 @@
-import type { CSSProperties, PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { placedAt } from '../../theme/layout';
+import { OWN_LAYER } from './compositing';
 import type { StageProps } from './stageTypes';
 
-const OWN_LAYER = { willChange: 'transform' } as ViewStyle;
+// Contained, so that a change in one layer lays out and paints none of the others.
+const VIEWS_STYLE: CSSProperties = {
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  width: 0,
+  height: 0,
+  contain: 'size layout',
+};
 const SVG_STYLE: CSSProperties = {
   position: 'absolute',
   left: 0,
@@ -34,8 +43,8 @@ export function Stage({ view, extent, isPanning, children }: StageProps): ReactE
   );
 }
 
-export function WorldViews({ children }: PropsWithChildren): ReactNode {
-  return children;
+export function WorldViews({ children }: PropsWithChildren): ReactElement {
+  return <div style={VIEWS_STYLE}>{children}</div>;
 }
 
 export function WorldSvg({ children }: PropsWithChildren): ReactElement {

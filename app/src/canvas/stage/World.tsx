@@ -2,7 +2,7 @@ import type { Rect } from '@corkloom/core';
 import { memo, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectPendingIds } from '../../store/selectors';
-import { useEditor, useSignal, useSignalPart } from '../context';
+import { useEditor, useSignal } from '../context';
 import { Grid } from './Grid';
 import { HintMarks } from './HintMarks';
 import { LiftedArrows, LiftedLabels } from './LiftedArrows';
@@ -47,16 +47,13 @@ export const World = memo(function CanvasWorld(): ReactElement {
 function MovingStage({ children }: PropsWithChildren): ReactElement {
   const { camera, picture } = useEditor();
   const view = useSharedSignal(camera.view);
+  const motion = useSignal(camera.motion);
   const { scene } = useSignal(picture);
   const extent = useMemo(() => roundedOut(scene.bounds() ?? { x: 0, y: 0, w: 0, h: 0 }), [scene]);
   return (
     <>
-      <Grid view={view} />
-      <Stage
-        view={view}
-        extent={extent}
-        isPanning={useSignalPart(camera.motion, motion => motion === 'pan')}
-      >
+      <Grid view={view} isMoving={motion !== 'rest'} />
+      <Stage view={view} extent={extent} isPanning={motion === 'pan'}>
         {children}
       </Stage>
     </>

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DirectionView } from '../../components/DirectionView';
 import { usePointers } from '../context';
+import { coverWhileBusy } from './web/coverWhileBusy';
 import { listenToClipboard } from './web/listenToClipboard';
 import { listenToKeys } from './web/listenToKeys';
 import { listenToPointers } from './web/listenToPointers';
@@ -26,6 +27,14 @@ const STYLE: CSSProperties = {
   WebkitUserSelect: 'none',
   WebkitTouchCallout: 'none',
 };
+const COVER_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
+const LISTENERS = [
+  listenToPointers,
+  listenToWheel,
+  listenToKeys,
+  listenToClipboard,
+  coverWhileBusy,
+];
 
 /** In a browser the tools are fed by pointer events, which also tell of buttons, modifier keys and the wheel. */
 export function Surface({ children }: PropsWithChildren): ReactElement {
@@ -33,13 +42,13 @@ export function Surface({ children }: PropsWithChildren): ReactElement {
   const pointers = usePointers();
   const isFocused = useIsFocused();
   const element = useRef<HTMLDivElement>(null);
+  const cover = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    if (!element.current || !isFocused) return undefined;
+    if (!element.current || !cover.current || !isFocused) return undefined;
     const stop = new AbortController();
-    const input = { surface: element.current, pointers, signal: stop.signal };
-    for (const listen of [listenToPointers, listenToWheel, listenToKeys, listenToClipboard])
-      listen(input);
+    const input = { surface: element.current, cover: cover.current, pointers, signal: stop.signal };
+    for (const listen of LISTENERS) listen(input);
     return () => stop.abort();
   }, [pointers, isFocused]);
 
@@ -55,6 +64,7 @@ export function Surface({ children }: PropsWithChildren): ReactElement {
       <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
         {children}
       </DirectionView>
+      <div ref={cover} hidden style={COVER_STYLE} />
     </div>
   );
 }

@@ -3,6 +3,8 @@ import type { Pointers } from '../../tools/Pointers';
 
 export interface WebInput {
   surface: HTMLElement;
+  /** Lies over the surface's contents, when it is shown. */
+  cover: HTMLElement;
   pointers: Pointers;
   /** Removes the listeners. */
   signal: AbortSignal;

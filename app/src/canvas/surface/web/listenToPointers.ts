@@ -4,11 +4,6 @@ import type { Pointer } from '../../tools/state';
 import { isField, locate, pointOn, type WebInput } from './input';
 
 const BUTTONS = ['main', 'middle', 'secondary'] as const;
-const ACTIVITY_CURSORS: Record<string, string> = {
-  panning: 'grabbing',
-  dragging: 'grabbing',
-  linking: 'crosshair',
-};
 
 function restingCursor({ pointers, hoverAt }: WebInput): string {
   const { editor } = pointers;
@@ -43,9 +38,7 @@ export function listenToPointers(input: WebInput): void {
     time: event.timeStamp,
   });
   const showCursor = (): void => {
-    const activity = pointers.activity.get();
-    const cursor = activity === 'idle' ? restingCursor(input) : ACTIVITY_CURSORS[activity];
-    if (cursor !== undefined && cursor !== surface.style.cursor) surface.style.cursor = cursor;
+    if (pointers.activity.get() === 'idle') surface.style.cursor = restingCursor(input);
   };
 
   const onDown = (event: PointerEvent): void => {
@@ -65,7 +58,7 @@ export function listenToPointers(input: WebInput): void {
       event.pointerType === 'mouse' && surface.contains(event.target as Node)
         ? pointOn(input, event)
         : undefined;
-    if (input.hoverAt && pointers.activity.get() === 'idle') showCursor();
+    if (input.hoverAt) showCursor();
   };
   // A menu that a release has opened must not get the click, or the browser's menu, that follows that release.
   const guardMenu = (event: Event): void => {
