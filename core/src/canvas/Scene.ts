@@ -14,11 +14,21 @@ import {
   type SceneNode,
   type SectionNode,
 } from './nodes';
+import { rewrittenCards } from './rewrittenCards';
 
 const FOLDED_WIDTH = { least: 240, most: 340 };
 const NOTHING_FOLDED: ReadonlySet<string> = new Set();
 
 type IndexEntry = ReturnType<typeof toBox> & { id: string };
+
+/** What follows from where things are, and not from what cards say. Its optional parts are made on first use. */
+interface Layout {
+  hiddenIn: Map<string, string>;
+  ranks: Map<string, number>;
+  index?: RBush<IndexEntry>;
+  arrowsByEnd?: Map<string, Arrow[]>;
+  bounds?: Rect;
+}
 
 function byStacking(a: Card | Section, b: Card | Section): number {
   return a.z - b.z || (a.id < b.id ? -1 : 1);
@@ -41,22 +51,30 @@ export class Scene {
   readonly shown: SceneNode[];
   readonly links: ReadonlyMap<string, Link>;
   private readonly children = new Map<string | null, SceneNode[]>();
-  private readonly hiddenIn = new Map<string, string>();
-  private readonly ranks = new Map<string, number>();
-  private index?: RBush<IndexEntry>;
-  private arrowsByEnd?: Map<string, Arrow[]>;
+  private readonly layout: Layout = { hiddenIn: new Map(), ranks: new Map() };
 
   constructor(
     readonly tables: Tables,
     readonly foldedIds = NOTHING_FOLDED,
     previous?: Scene,
   ) {
+    const rewritten = previous && rewrittenCards(previous, this);
+    if (rewritten) {
+      this.layout = previous.layout;
+      this.links = previous.links;
+      this.nodes = new Map(previous.nodes);
+      this.children = new Map(previous.children);
+      this.shown = previous.shown.slice();
+      for (const node of rewritten) this.replace(node);
+      return;
+    }
+
     const cards = Object.values(tables.cards)
       .sort(byStacking)
       .map(card => this.addCard(card, previous));
     const sections = this.addSections(previous);
-    this.shown = [...sections, ...cards].filter(({ id }) => !this.hiddenIn.has(id));
-    this.shown.forEach(({ id }, rank) => this.ranks.set(id, rank));
+    this.shown = [...sections, ...cards].filter(({ id }) => !this.layout.hiddenIn.has(id));
+    this.shown.forEach(({ id }, rank) => this.layout.ranks.set(id, rank));
     this.links = gatherLinks(
       Object.values(tables.arrows),
       id => this.shownAs(id)?.id,
@@ -65,12 +83,17 @@ export class Scene {
 
     const isUnmoved = ({ id, rect }: SceneNode): boolean => previous?.shownAs(id)?.rect === rect;
     if (previous?.shown.length === this.shown.length && this.shown.every(isUnmoved))
-      this.index = previous.index;
+      this.layout.index = previous.layout.index;
+  }
+
+  /** True if the scenes differ only in what cards say, as they do after a keystroke. */
+  isLaidOutAs(other: Scene): boolean {
+    return this.layout === other.layout;
   }
 
   /** The node itself, or the outermost folded section that hides it. */
   shownAs(id: string): SceneNode | undefined {
-    return this.nodes.get(this.hiddenIn.get(id) ?? id);
+    return this.nodes.get(this.layout.hiddenIn.get(id) ?? id);
   }
 
   section(id: string | null): SectionNode | undefined {
@@ -110,28 +133,32 @@ export class Scene {
   }
 
   arrowsOf(id: string): readonly Arrow[] {
-    if (!this.arrowsByEnd) {
-      this.arrowsByEnd = new Map();
+    if (!this.layout.arrowsByEnd) {
+      this.layout.arrowsByEnd = new Map();
       for (const arrow of Object.values(this.tables.arrows)) {
         for (const end of new Set([arrowEndId(arrow, 'from'), arrowEndId(arrow, 'to')]))
-          append(this.arrowsByEnd, end, arrow);
+          append(this.layout.arrowsByEnd, end, arrow);
       }
     }
-    return this.arrowsByEnd.get(id) ?? [];
+    return this.layout.arrowsByEnd.get(id) ?? [];
   }
 
   /** The shown nodes that touch an area, in painting order. */
   within(area: Rect): SceneNode[] {
-    this.index ??= new RBush<IndexEntry>().load(
+    this.layout.index ??= new RBush<IndexEntry>().load(
       this.shown.map(({ id, rect }) => ({ id, ...toBox(rect) })),
     );
-    const ranks = this.index.search(toBox(area)).map(({ id }) => this.ranks.get(id) as number);
+    const ranks = this.layout.index
+      .search(toBox(area))
+      .map(({ id }) => this.layout.ranks.get(id) as number);
     return ranks.sort((a, b) => a - b).map(rank => this.shown[rank] as SceneNode);
   }
 
   bounds(): Rect | undefined {
-    const ink = Object.values(this.tables.strokes).map(stroke => strokeShape(stroke).bounds);
-    return boundsOf([...this.childrenOf(null).map(({ rect }) => rect), ...ink]);
+    return (this.layout.bounds ??= boundsOf([
+      ...this.childrenOf(null).map(({ rect }) => rect),
+      ...Object.values(this.tables.strokes).map(stroke => strokeShape(stroke).bounds),
+    ]));
   }
 
   /** A reference can dangle for a moment between two pages of a pull. */
@@ -161,7 +188,7 @@ export class Scene {
       painted.push(id);
       for (const inner of nested.get(id) ?? []) visit(inner, id, innerHider);
       if (innerHider)
-        for (const child of this.childrenOf(id)) this.hiddenIn.set(child.id, innerHider);
+        for (const child of this.childrenOf(id)) this.layout.hiddenIn.set(child.id, innerHider);
 
       const extent = this.childrenOf(id).reduce(
         (rect, child) => grownToHold(rect, child.extent),
@@ -187,6 +214,17 @@ export class Scene {
     };
     for (const outermost of nested.get(null) ?? []) visit(outermost, null);
     return this.nodesOf(painted);
+  }
+
+  private replace(node: CardNode): void {
+    const { id, parentId } = node;
+    const rank = this.layout.ranks.get(id);
+    if (rank !== undefined) this.shown[rank] = node;
+    this.nodes.set(id, node);
+    this.children.set(
+      parentId,
+      this.childrenOf(parentId).map(child => (child.id === id ? node : child)),
+    );
   }
 
   private add<Node extends SceneNode>(node: Node): Node {

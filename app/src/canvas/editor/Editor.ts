@@ -185,7 +185,8 @@ export class Editor {
     if (tables === this.scene.tables && foldedIds === this.foldedIds) return;
     this.foldedIds = foldedIds;
     const scene = new Scene(tables, new Set(foldedIds), this.scene);
-    this.picture.set({ scene, routes: routeScene(this.router, scene) });
+    const routes = scene.isLaidOutAs(this.scene) ? this.routes : routeScene(this.router, scene);
+    this.picture.set({ scene, routes });
 
     // The outline also reaches what folding hides.
     const isReachable = (id: string): boolean =>

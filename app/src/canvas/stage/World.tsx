@@ -2,7 +2,7 @@ import type { Rect } from '@corkloom/core';
 import { memo, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectPendingIds } from '../../store/selectors';
-import { useEditor, useSignal } from '../context';
+import { useEditor, useSignal, useSignalPart } from '../context';
 import { Grid } from './Grid';
 import { HintMarks } from './HintMarks';
 import { LiftedArrows, LiftedLabels } from './LiftedArrows';
@@ -48,8 +48,8 @@ function MovingStage({ children }: PropsWithChildren): ReactElement {
   const { camera, picture } = useEditor();
   const view = useSharedSignal(camera.view);
   const motion = useSignal(camera.motion);
-  const { scene } = useSignal(picture);
-  const extent = useMemo(() => roundedOut(scene.bounds() ?? { x: 0, y: 0, w: 0, h: 0 }), [scene]);
+  const bounds = useSignalPart(picture, ({ scene }) => scene.bounds());
+  const extent = useMemo(() => roundedOut(bounds ?? { x: 0, y: 0, w: 0, h: 0 }), [bounds]);
   return (
     <>
       <Grid view={view} isMoving={motion !== 'rest'} />
