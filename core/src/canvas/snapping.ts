@@ -22,21 +22,28 @@ interface Gap {
 
 const SAME = 0.51;
 
-function marksOf(rect: Rect, { at, size }: Axis): number[] {
-  return [rect[at], rect[at] + rect[size] / 2, rect[at] + rect[size]];
-}
+/** Shares of the two sizes that can meet: edges meet edges, and centres meet centres. */
+const MEETINGS = [
+  { own: 0, theirs: 0 },
+  { own: 0, theirs: 1 },
+  { own: 0.5, theirs: 0.5 },
+  { own: 1, theirs: 0 },
+  { own: 1, theirs: 1 },
+];
 
-/** Edges meet edges, and centres meet centres. */
-function* offsetsToMarks(
+function marksWithin(
+  reach: number,
   moving: Rect,
   other: Rect,
-  axis: Axis,
-): Generator<{ mark: number; offset: number }> {
-  for (const [mine, own] of marksOf(moving, axis).entries()) {
-    for (const [theirs, mark] of marksOf(other, axis).entries()) {
-      if ((mine === 1) === (theirs === 1)) yield { mark, offset: mark - own };
-    }
+  { at, size }: Axis,
+): { mark: number; offset: number }[] {
+  const near = [];
+  for (const { own, theirs } of MEETINGS) {
+    const mark = other[at] + other[size] * theirs;
+    const offset = mark - (moving[at] + moving[size] * own);
+    if (Math.abs(offset) <= reach) near.push({ mark, offset });
   }
+  return near;
 }
 
 function inLaneOf(moving: Rect, others: readonly Rect[], { crossAt, crossSize }: Axis): Rect[] {
@@ -79,7 +86,7 @@ function offsetsToEqualGaps(moving: Rect, others: readonly Rect[], axis: Axis): 
 
 function nudgeAlong(moving: Rect, others: readonly Rect[], axis: Axis, reach: number): number {
   const toMarks = others.flatMap(other =>
-    [...offsetsToMarks(moving, other, axis)].map(({ offset }) => offset),
+    marksWithin(reach, moving, other, axis).map(({ offset }) => offset),
   );
   const offsets = [...toMarks, ...offsetsToEqualGaps(moving, others, axis)].filter(
     offset => Math.abs(offset) <= reach,
@@ -94,9 +101,7 @@ function lineGuides(placed: Rect, others: readonly Rect[], axis: Axis): Guide[] 
   const { crossAt, crossSize } = axis;
   const spans = new Map<number, [number, number]>();
   for (const other of others) {
-    const met = [...offsetsToMarks(placed, other, axis)].filter(
-      ({ offset }) => Math.abs(offset) < SAME,
-    );
+    const met = marksWithin(SAME, placed, other, axis);
     // Between two of one size, the line through their centres says it all.
     for (const { mark } of met.length === 3 ? met.slice(1, 2) : met) {
       const [from, to] = spans.get(mark) ?? [placed[crossAt], placed[crossAt] + placed[crossSize]];
