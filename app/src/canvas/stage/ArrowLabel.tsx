@@ -2,13 +2,11 @@ import { centredOn, LABEL_WIDEST, type Link, type Point } from '@corkloom/core';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { placedAt } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
-import { CardHostContext } from '../parts/cardHost';
 import { CardText } from '../parts/CardWords';
-import { WordsInput } from '../parts/WordsInput';
-import { useCanvasHost } from './useCanvasHost';
+import { NameField } from './NameField';
+import { PendingMark } from './PendingMark';
 
 interface ArrowLabelProps {
   link: Link;
@@ -28,30 +26,42 @@ export const ArrowLabel = memo(function Label({
   isPending,
 }: ArrowLabelProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['canvas', 'sync']);
   const slot = centredOn(at, { w: LABEL_WIDEST, h: LABEL_WIDEST });
   const frame = useRef<View>(null);
-  const host = useCanvasHost(frame, slot, false);
   return (
     <View ref={frame} style={[styles.slot, placedAt(slot)]}>
       {isEditing && (
         <View style={[styles.pill, styles.editing]}>
-          <CardHostContext value={host}>
-            <WordsInput label={t('arrow.label')} initial={link.label ?? ''} style={styles.words} />
-          </CardHostContext>
+          <NameField
+            name="arrow.label"
+            frame={frame}
+            at={slot}
+            initial={link.label ?? ''}
+            style={styles.words}
+          />
         </View>
       )}
-      {!isEditing && hasLabel(link) && (
-        <View style={styles.pill}>
-          <CardText style={styles.words}>
-            {link.label ?? t('arrow.gathered', { count: link.arrows.length })}
-          </CardText>
-        </View>
-      )}
-      {isPending && !isEditing && <Badge label={t('sync:pending')} />}
+      {!isEditing && hasLabel(link) && <Pill link={link} />}
+      {isPending && !isEditing && <PendingMark />}
     </View>
   );
 });
+
+/** Apart, so that a label that follows a drag is moved and not drawn again. */
+const Pill = memo(function LabelPill({ link }: { link: Link }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.pill}>
+      <CardText style={styles.words}>
+        {link.label ?? <Gathered count={link.arrows.length} />}
+      </CardText>
+    </View>
+  );
+});
+
+function Gathered({ count }: { count: number }): string {
+  return useTranslation('canvas').t('arrow.gathered', { count });
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   slot: {

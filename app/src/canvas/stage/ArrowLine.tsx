@@ -1,7 +1,7 @@
 import { headsPath, type ArrowRoute, type ArrowStyle } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 import { lineColor, useTheme } from '../../theme/theme';
+import { Path } from './Path';
 
 interface ArrowLineProps {
   route: ArrowRoute;

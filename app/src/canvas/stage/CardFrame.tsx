@@ -13,6 +13,7 @@ import { CardControl } from '../parts/CardControl';
 import { CardHostContext } from '../parts/cardHost';
 import { useCardLook } from '../parts/useCardLook';
 import { CLIPPED } from './compositing';
+import { PendingMark } from './PendingMark';
 import { useCanvasHost } from './useCanvasHost';
 
 interface CardFrameProps {
@@ -70,7 +71,7 @@ function HeightGauge(): ReactElement {
 
 function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['canvas', 'sync']);
+  const { t } = useTranslation('canvas');
   const { panel } = useEditor();
   return (
     <View style={styles.chips}>
@@ -83,7 +84,7 @@ function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>):
           <Badge color="peach" label={t('replaced.chip')} />
         </CardControl>
       )}
-      {isPending && <Badge label={t('sync:pending')} />}
+      {isPending && <PendingMark />}
     </View>
   );
 }

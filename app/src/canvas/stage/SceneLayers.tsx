@@ -1,24 +1,19 @@
-import {
-  overlaps,
-  strokeShape,
-  type Link,
-  type Rect,
-  type Routes,
-  type Scene,
-} from '@corkloom/core';
+import type { Link, Rect, Routes, Scene } from '@corkloom/core';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
+import { titleRoom } from '../editor/headerLayout';
 import type { TypingSession } from '../editor/Typing';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { ArrowLabel, hasLabel } from './ArrowLabel';
 import { ArrowLine, arrowWidth } from './ArrowLine';
 import { CardFrame } from './CardFrame';
 import { Ink } from './Ink';
+import { Path } from './Path';
 import { SectionFrame } from './SectionFrame';
+import { SectionHeader } from './SectionHeader';
 import { Silhouettes } from './Silhouettes';
 import { WorldSvg, WorldViews } from './Stage';
-import { titleRoom } from '../editor/headerLayout';
+import { useMountedParts } from './useMountedParts';
 
 interface SceneLayersProps {
   scene: Scene;
@@ -54,22 +49,7 @@ export function SceneLayers({
   const { colors } = useTheme();
   const summaryOf = useSummaryWording(scene);
 
-  const { sections, cards, lines, strokes } = useMemo(() => {
-    const nodes = scene.within(area).filter(({ id }) => !leftOut.has(id));
-    return {
-      sections: nodes.filter(node => node.resource === 'sections'),
-      cards: nodes.filter(node => node.resource === 'cards'),
-      lines: [...scene.links.values()].flatMap(link => {
-        const route = routes.get(link.id);
-        return route && !leftOut.has(link.id) && overlaps(route.bounds, area)
-          ? { link, route }
-          : [];
-      }),
-      strokes: Object.values(scene.tables.strokes)
-        .filter(stroke => !leftOut.has(stroke.id) && overlaps(strokeShape(stroke).bounds, area))
-        .sort((a, b) => a.createdAt - b.createdAt),
-    };
-  }, [scene, routes, area, leftOut]);
+  const { sections, cards, lines, strokes } = useMountedParts(scene, routes, area, leftOut);
 
   const isFar = detail < UNREADABLE_DETAIL && cards.length > MOST_UNREADABLE_CARDS;
   const farLines = useMemo(
@@ -96,6 +76,7 @@ export function SceneLayers({
             node={node}
             detail={detail}
             titleRoom={titleRoom(scene, node)}
+            hasHeader={!isFar || node.id === typedId}
             summary={isFar ? '' : summaryOf(node.id)}
             isEditing={node.id === typedId}
             isPending={pendingIds.has(node.id)}
@@ -127,6 +108,21 @@ export function SceneLayers({
         {isFar && <Silhouettes nodes={cards} detail={detail} />}
       </WorldSvg>
       <WorldViews>
+        {/* Far out a title is taller than the gap above its section, so it goes over the cards there. */}
+        {isFar &&
+          sections.map(
+            node =>
+              node.id !== typedId && (
+                <SectionHeader
+                  key={node.id}
+                  node={node}
+                  detail={detail}
+                  titleRoom={titleRoom(scene, node)}
+                  summary=""
+                  isPending={pendingIds.has(node.id)}
+                />
+              ),
+          )}
         {mountedCards.map(node => (
           <CardFrame
             key={node.id}
@@ -150,10 +146,12 @@ export function SceneLayers({
             ))}
         {slots?.cards}
       </WorldViews>
-      <WorldSvg>
-        <Ink strokes={strokes} />
-        {slots?.marks}
-      </WorldSvg>
+      {strokes.length > 0 && (
+        <WorldSvg>
+          <Ink strokes={strokes} />
+        </WorldSvg>
+      )}
+      <WorldSvg>{slots?.marks}</WorldSvg>
     </>
   );
 }

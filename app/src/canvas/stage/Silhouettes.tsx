@@ -1,9 +1,9 @@
 import { roundedRectPath, type SceneNode } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 import { withAlpha } from '../../theme/colors';
 import { tintOf, useTheme } from '../../theme/theme';
 import { CARD_VIEWS } from '../cards/views';
+import { Path } from './Path';
 
 /** Nodes as plain shapes, with one path for each colour. `detail` is the scale at which they are seen. */
 export const Silhouettes = memo(function Shapes({

@@ -1,0 +1,1 @@
+export { Path } from 'react-native-svg';
