@@ -175,6 +175,7 @@ export class Camera {
     clearTimeout(this.restTimer);
     this.restTimer = undefined;
     this.motion.set('rest');
+    if (this.mounted.get()) this.remount();
     this.resting.set(this.view.get());
   }
 
@@ -185,12 +186,28 @@ export class Camera {
   };
 
   private remount(): void {
-    const detail = Math.min(1, 2 ** (Math.floor(2 * Math.log2(this.zoom) + 1e-6) / 2));
-    const visible = this.visible();
     const now = this.mounted.get();
-    if (now?.detail === detail && containsRect(now.area, visible)) return;
-    this.mounted.set({ area: inflate(visible, MOUNT_MARGIN / this.zoom), detail });
+    const visible = this.visible();
+    // In motion detail falls half a step late, so that a pinch that wavers at a step mounts nothing.
+    const isKept =
+      now && this.motion.get() !== 'rest' && detailAt(this.zoom * 2 ** 0.25) === now.detail;
+    const detail = isKept ? now.detail : detailAt(this.zoom);
+    if (now && detail !== now.detail) {
+      // A zoom needs only what it will show before the next step, which going in is nothing more.
+      this.mounted.set({ area: detail > now.detail ? visible : widened(visible), detail });
+    } else if (!now || !containsRect(now.area, visible)) {
+      this.mounted.set({ area: inflate(visible, MOUNT_MARGIN / this.zoom), detail });
+    }
   }
+}
+
+function detailAt(zoom: number): number {
+  return Math.min(1, 2 ** (Math.floor(2 * Math.log2(zoom) + 1e-6) / 2));
+}
+
+/** Half as large again, which is a little more than one step of detail. */
+function widened({ x, y, w, h }: Rect): Rect {
+  return { x: x - w / 4, y: y - h / 4, w: w * 1.5, h: h * 1.5 };
 }
 
 function viewPinning(world: Point, screen: Point, zoom: number): View {
