@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Dots } from '../../components/Dots';
+import { makeStyles } from '../../theme/theme';
 import type { View } from '../editor/Camera';
 import { OWN_LAYER } from './compositing';
 
@@ -25,20 +25,20 @@ export const Grid = memo(function DotGrid({
     const top = y - step / 2;
     return {
       transform: [
-        { translateX: left - Math.ceil(left / step) * step },
-        { translateY: top - Math.ceil(top / step) * step },
+        { translateX: Math.round(left - Math.ceil(left / step) * step) },
+        { translateY: Math.round(top - Math.ceil(top / step) * step) },
         { scale },
       ],
     };
   });
   return (
-    <Animated.View style={[styles.grid, isMoving && OWN_LAYER, following]}>
+    <Animated.View style={[useStyles().grid, isMoving && OWN_LAYER, following]}>
       <Dots spacing={DRAWN_SPACING} radius={0.75} />
     </Animated.View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   grid: {
     position: 'absolute',
     top: 0,
@@ -48,5 +48,7 @@ const styles = StyleSheet.create({
     transformOrigin: '0px 0px',
     pointerEvents: 'none',
     backfaceVisibility: 'hidden',
+    // Opaque, so that it need not be blended with what lies beneath.
+    backgroundColor: colors.page,
   },
-});
+}));

@@ -23,22 +23,22 @@ const SVG_STYLE: CSSProperties = {
 };
 
 /**
- * In a browser one element carries the camera. It is as large as its contents, which makes a pan ten
- * times cheaper than with no size, and has a layer of its own only while panning, so text stays sharp.
+ * In a browser the outer element pans, by whole pixels and as a layer of its own, so text stays sharp and
+ * is not painted again. The inner one zooms. It is as large as its contents, which makes a pan ten times
+ * cheaper than with no size.
  */
 export function Stage({ view, extent, isPanning, children }: StageProps): ReactElement {
-  const following = useAnimatedStyle(() => {
-    const { x, y, zoom } = view.get();
-    return {
-      transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }, { scale: zoom }],
-    };
+  const panned = useAnimatedStyle(() => {
+    const { x, y } = view.get();
+    return { transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }] };
   });
+  const zoomed = useAnimatedStyle(() => ({ transform: `scale(${view.get().zoom})` }));
   const origin = { transformOrigin: `${-extent.x}px ${-extent.y}px` };
   return (
-    <Animated.View
-      style={[styles.placed, placedAt(extent), origin, isPanning && OWN_LAYER, following]}
-    >
-      <View style={[styles.placed, { left: -extent.x, top: -extent.y }]}>{children}</View>
+    <Animated.View style={[styles.placed, isPanning && OWN_LAYER, panned]}>
+      <Animated.View style={[styles.placed, placedAt(extent), origin, zoomed]}>
+        <View style={[styles.placed, { left: -extent.x, top: -extent.y }]}>{children}</View>
+      </Animated.View>
     </Animated.View>
   );
 }
