@@ -1,6 +1,6 @@
 import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { placedAt } from '../../theme/layout';
 import { OWN_LAYER } from './compositing';
 import type { StageProps } from './stageTypes';
@@ -23,19 +23,24 @@ const SVG_STYLE: CSSProperties = {
 };
 
 /**
- * In a browser the outer element pans, by whole pixels and as a layer of its own, so text stays sharp and
- * is not painted again. The inner one zooms. It is as large as its contents, which makes a pan ten times
- * cheaper than with no size.
+ * In a browser the inner element sets the scale at which the canvas is painted. It is as large as its
+ * contents, which makes a pan ten times cheaper than with no size. The outer one moves that picture
+ * without painting it again: by whole pixels in a pan, and shrinking it a little between the steps of a zoom.
  */
-export function Stage({ view, extent, isPanning, children }: StageProps): ReactElement {
-  const panned = useAnimatedStyle(() => {
-    const { x, y } = view.get();
-    return { transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }] };
+export function Stage({ view, extent, isPanning, isZooming, children }: StageProps): ReactElement {
+  const painted = useDerivedValue(() => {
+    const { zoom } = view.get();
+    return isZooming ? 2 ** (Math.ceil(2 * Math.log2(zoom)) / 2) : zoom;
   });
-  const zoomed = useAnimatedStyle(() => ({ transform: `scale(${view.get().zoom})` }));
+  const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: painted.get() }] }));
+  const panned = useAnimatedStyle(() => {
+    const { x, y, zoom } = view.get();
+    const scale = zoom / painted.get();
+    return { transform: [{ translateX: Math.round(x) }, { translateY: Math.round(y) }, { scale }] };
+  });
   const origin = { transformOrigin: `${-extent.x}px ${-extent.y}px` };
   return (
-    <Animated.View style={[styles.placed, isPanning && OWN_LAYER, panned]}>
+    <Animated.View style={[styles.placed, (isPanning || isZooming) && OWN_LAYER, panned]}>
       <Animated.View style={[styles.placed, placedAt(extent), origin, zoomed]}>
         <View style={[styles.placed, { left: -extent.x, top: -extent.y }]}>{children}</View>
       </Animated.View>

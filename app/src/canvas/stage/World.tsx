@@ -53,7 +53,7 @@ function MovingStage({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <Grid view={view} isMoving={motion !== 'rest'} />
-      <Stage view={view} extent={extent} isPanning={motion === 'pan'}>
+      <Stage view={view} extent={extent} isPanning={motion === 'pan'} isZooming={motion === 'zoom'}>
         {children}
       </Stage>
     </>

@@ -8,4 +8,5 @@ export interface StageProps extends PropsWithChildren {
   /** Covers everything on the canvas. */
   extent: Rect;
   isPanning: boolean;
+  isZooming?: boolean;
 }
