@@ -1,14 +1,14 @@
 import type { Link, Rect, Routes, Scene } from '@corkloom/core';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '../../theme/theme';
 import { titleRoom } from '../editor/headerLayout';
 import type { TypingSession } from '../editor/Typing';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { ArrowLabel, hasLabel } from './ArrowLabel';
-import { ArrowLine, arrowWidth } from './ArrowLine';
+import { ArrowLine } from './ArrowLine';
 import { CardFrame } from './CardFrame';
+import { FarLines } from './FarLines';
 import { Ink } from './Ink';
-import { Path } from './Path';
 import { SectionFrame } from './SectionFrame';
 import { SectionHeader } from './SectionHeader';
 import { Silhouettes } from './Silhouettes';
@@ -52,10 +52,6 @@ export function SceneLayers({
   const { sections, cards, lines, strokes } = useMountedParts(scene, routes, area, leftOut);
 
   const isFar = detail < UNREADABLE_DETAIL && cards.length > MOST_UNREADABLE_CARDS;
-  const farLines = useMemo(
-    () => (isFar ? lines.map(({ route }) => route.path).join('') : ''),
-    [isFar, lines],
-  );
   const isLit = ({ id, from, to }: Link): boolean =>
     selection.has(id) || (selection.size === 1 && (selection.has(from) || selection.has(to)));
   const typedId = session?.place === 'canvas' ? session.id : undefined;
@@ -85,14 +81,7 @@ export function SceneLayers({
         {slots?.sections}
       </WorldViews>
       <WorldSvg>
-        {farLines !== '' && (
-          <Path
-            d={farLines}
-            fill="none"
-            stroke={colors.arrow}
-            strokeWidth={arrowWidth(detail) * 0.7}
-          />
-        )}
+        {isFar && <FarLines lines={lines} detail={detail} />}
         {lines.map(
           ({ link, route }) =>
             (!isFar || isLit(link)) && (

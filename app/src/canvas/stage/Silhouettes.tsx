@@ -3,9 +3,10 @@ import { memo, type ReactElement } from 'react';
 import { withAlpha } from '../../theme/colors';
 import { tintOf, useTheme } from '../../theme/theme';
 import { CARD_VIEWS } from '../cards/views';
+import { cellOf } from './cellOf';
 import { Path } from './Path';
 
-/** Nodes as plain shapes, with one path for each colour. `detail` is the scale at which they are seen. */
+/** Nodes as plain shapes, with a few paths for each colour. `detail` is the scale at which they are seen. */
 export const Silhouettes = memo(function Shapes({
   nodes,
   detail,
@@ -22,7 +23,7 @@ export const Silhouettes = memo(function Shapes({
       node.resource === 'cards' && CARD_VIEWS[node.record.kind].frame === 'bare'
         ? 'words'
         : node.resource;
-    const key = kind + color;
+    const key = kind + color + cellOf(node.rect, detail);
     let batch = batches.get(key);
     if (!batch) {
       const { fill, strong } = tintOf(theme, color);
