@@ -188,16 +188,18 @@ export class Camera {
   private remount(): void {
     const now = this.mounted.get();
     const visible = this.visible();
+    const margin = MOUNT_MARGIN / this.zoom;
+    const isMoving = now !== null && this.motion.get() !== 'rest';
     // In motion detail falls half a step late, so that a pinch that wavers at a step mounts nothing.
-    const isKept =
-      now && this.motion.get() !== 'rest' && detailAt(this.zoom * 2 ** 0.25) === now.detail;
+    const isKept = isMoving && detailAt(this.zoom * 2 ** 0.25) === now.detail;
     const detail = isKept ? now.detail : detailAt(this.zoom);
-    if (now && detail !== now.detail) {
-      // A zoom needs only what it will show before the next step, which going in is nothing more.
-      this.mounted.set({ area: detail > now.detail ? visible : widened(visible), detail });
-    } else if (!now || !containsRect(now.area, visible)) {
-      this.mounted.set({ area: inflate(visible, MOUNT_MARGIN / this.zoom), detail });
-    }
+    const needed = isMoving ? visible : inflate(visible, margin / 2);
+    if (now?.detail === detail && containsRect(now.area, needed)) return;
+
+    let area = inflate(visible, margin);
+    // A zoom needs only what it will show before the next step, which going in is nothing more.
+    if (isMoving && detail !== now.detail) area = detail > now.detail ? visible : widened(visible);
+    this.mounted.set({ area, detail });
   }
 }
 
