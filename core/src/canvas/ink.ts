@@ -41,7 +41,6 @@ export function smoothPath(points: readonly Point[]): string {
 }
 
 export interface StrokeShape {
-  points: Point[];
   path: string;
   bounds: Rect;
 }
@@ -53,7 +52,6 @@ export function strokeShape({ points: pairs, width }: StrokeFields): StrokeShape
   if (!shape) {
     const points = pairs.map(([x, y]) => ({ x, y, w: 0, h: 0 }));
     shape = {
-      points,
       path: smoothPath(points),
       bounds: inflate(boundsOf(points) as Rect, width / 2),
     };
@@ -63,9 +61,7 @@ export function strokeShape({ points: pairs, width }: StrokeFields): StrokeShape
 }
 
 export function strokeTouches(stroke: StrokeFields, point: Point, reach: number): boolean {
-  const { points, bounds } = strokeShape(stroke);
-  return (
-    containsPoint(inflate(bounds, reach), point) &&
-    distanceToLine(point, points) <= reach + stroke.width / 2
-  );
+  if (!containsPoint(inflate(strokeShape(stroke).bounds, reach), point)) return false;
+  const points = stroke.points.map(([x, y]) => ({ x, y }));
+  return distanceToLine(point, points) <= reach + stroke.width / 2;
 }
