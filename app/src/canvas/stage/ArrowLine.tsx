@@ -1,7 +1,7 @@
 import { headsPath, type ArrowRoute, type ArrowStyle } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
 import { lineColor, useTheme } from '../../theme/theme';
-import { Path } from './Path';
+import { Path } from './svgShapes';
 
 interface ArrowLineProps {
   route: ArrowRoute;

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTheme } from '../../theme/theme';
 import { arrowWidth } from './ArrowLine';
 import { cellOf } from './cellOf';
-import { Path } from './Path';
+import { Path } from './svgShapes';
 
 /** Arrows as thin plain lines, in a few paths. */
 export const FarLines = memo(function Lines({

@@ -1,12 +1,11 @@
 import { roundedRectPath, sideMidpoint, SIDES, smoothPath, type Guide } from '@corkloom/core';
 import type { ReactElement } from 'react';
-import { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
 import { useEditor, useSignal } from '../context';
 import { ArrowLine } from './ArrowLine';
 import { InkLine } from './Ink';
 import { outlinePath } from './SelectionMarks';
-import { Path } from './Path';
+import { Circle, Path } from './svgShapes';
 
 const BOX_RADIUS = { marquee: 0, card: 10, section: 16 };
 

@@ -1,7 +1,7 @@
 import { strokeShape, type Stroke } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
 import { lineColor, useTheme } from '../../theme/theme';
-import { Path } from './Path';
+import { Path } from './svgShapes';
 
 interface InkLineProps extends Pick<Stroke, 'color' | 'width'> {
   path: string;

@@ -1,10 +1,10 @@
 import { roundedRectPath, type SceneNode } from '@corkloom/core';
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
 import { usePointers, useSignal, useSignalPart } from '../context';
 import { handlesOf, type Handle } from '../editor/handles';
 import { reachOf } from '../tools/state';
+import { Circle, Path, Rect } from './svgShapes';
 
 export function outlinePath(nodes: readonly SceneNode[]): string {
   return nodes

@@ -4,7 +4,7 @@ import { withAlpha } from '../../theme/colors';
 import { tintOf, useTheme } from '../../theme/theme';
 import { CARD_VIEWS } from '../cards/views';
 import { cellOf } from './cellOf';
-import { Path } from './Path';
+import { Path } from './svgShapes';
 
 /** Nodes as plain shapes, with a few paths for each colour. `detail` is the scale at which they are seen. */
 export const Silhouettes = memo(function Shapes({

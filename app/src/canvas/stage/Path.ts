@@ -1,1 +1,0 @@
-export { Path } from 'react-native-svg';
