@@ -1,6 +1,5 @@
 import type { Link, Rect, Routes, Scene } from '@corkloom/core';
 import type { ReactElement, ReactNode } from 'react';
-import { useTheme } from '../../theme/theme';
 import { titleRoom } from '../editor/headerLayout';
 import type { TypingSession } from '../editor/Typing';
 import { useSummaryWording } from '../parts/useSummaryWording';
@@ -46,7 +45,6 @@ export function SceneLayers({
   session,
   slots,
 }: SceneLayersProps): ReactElement {
-  const { colors } = useTheme();
   const summaryOf = useSummaryWording(scene);
 
   const { sections, cards, lines, strokes } = useMountedParts(scene, routes, area, leftOut);
