@@ -12,12 +12,18 @@ export interface User {
   id: string;
   email: string;
   displayName: string;
+  /** False for someone who has only ever signed in through a provider. */
+  hasPassword: boolean;
   plan: PlanName;
   planEndsAt: number | null;
   trialUsed: boolean;
   storageBytes: number;
   locale: Language;
+  /** Until it is, each device shows its own language, and `locale` serves only for mail. */
+  localeChosen: boolean;
   theme: ThemeChoice;
+  /** Rises with each change of name, language or theme, so that a late answer can be told. */
+  profileVersion: number;
   limits: Limits;
   usage: { projects: number; storage: number };
 }
@@ -70,11 +76,56 @@ export const signUpSchema = resetSchema.extend({
 });
 export const refreshSchema = z.object({ refreshToken: z.string().max(256) });
 export const profileSchema = z
-  .strictObject({ displayName: nameField, locale: localeField, theme: z.enum(THEME_CHOICES) })
+  .strictObject({
+    displayName: nameField,
+    locale: localeField,
+    localeChosen: z.boolean(),
+    theme: z.enum(THEME_CHOICES),
+  })
   .partial();
+
+export const passwordProofSchema = signInSchema.pick({ password: true });
+export const codeProofSchema = resetSchema.pick({ code: true });
+/** Shows that whoever holds a session is the account's owner. */
+export const proofSchema = z.union(
+  [passwordProofSchema, codeProofSchema],
+  'Expected the password, or a mailed code',
+);
+export const newPasswordSchema = z.object({ newPassword: newPasswordField });
+export const passwordChangeSchema = newPasswordSchema.and(proofSchema);
+
+export const attemptRequestSchema = z.object({
+  provider: z.string().max(64),
+  platform: z.enum(['web', 'phone']),
+});
+export const providerSignInSchema = z.object({
+  ticket: z.string().max(256),
+  providerToken: z.string().min(1).max(8192),
+  codeVerifier: z.string().min(43).max(128),
+  code: codeField.optional(),
+  locale: localeField.default('en'),
+});
+
+/** What a device needs to send someone to a provider. */
+export interface ProviderAttempt {
+  /** Known only to this device, and good for one sign-in. */
+  ticket: string;
+  nonce: string;
+  issuer: string;
+  authorizationEndpoint: string;
+  tokenEndpoint: string;
+  clientId: string;
+  redirectUrl: string;
+  scopes: string[];
+}
 
 export type CodeRequest = z.output<typeof codeRequestSchema>;
 export type SignInRequest = z.output<typeof signInSchema>;
 export type ResetRequest = z.output<typeof resetSchema>;
 export type SignUpRequest = z.output<typeof signUpSchema>;
 export type ProfileChange = z.output<typeof profileSchema>;
+export type Proof = z.output<typeof proofSchema>;
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+export type AttemptRequest = z.output<typeof attemptRequestSchema>;
+export type SignInPlatform = AttemptRequest['platform'];
+export type ProviderSignInRequest = z.output<typeof providerSignInSchema>;

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 export const PLAN_NAMES = ['free', 'pro'] as const;
@@ -30,11 +31,21 @@ export const PLAN_LIMITS: PlanLimits = {
 
 export const TRIAL_DAYS = 14;
 
-export function planInForce(
-  holder: { plan: PlanName; planEndsAt: number | null },
-  now: number,
-): PlanName {
+export const receiptSchema = z.object({ receipt: z.string().min(1).max(200_000) });
+
+export interface PlanHolder {
+  plan: PlanName;
+  planEndsAt: number | null;
+}
+
+export function planInForce(holder: PlanHolder, now: number): PlanName {
   return holder.planEndsAt !== null && holder.planEndsAt <= now ? 'free' : holder.plan;
+}
+
+/** Pro until at least `endsAt`. A plan that runs longer, or has no end, stays as it is. */
+export function withProUntil({ plan, planEndsAt }: PlanHolder, endsAt: number): PlanHolder {
+  if (plan === 'free') return { plan: 'pro', planEndsAt: endsAt };
+  return { plan, planEndsAt: planEndsAt === null ? null : Math.max(planEndsAt, endsAt) };
 }
 
 export interface Growth {

@@ -17,16 +17,18 @@ export function createLocalBilling(storage: KeyValueStorage): Billing {
     };
   }
 
-  async function grant(days: number, receipt: string | null): Promise<Entitlement> {
-    const granted: Entitlement = { plan: 'pro', endsAt: Date.now() + days * DAY, receipt };
+  async function grant(days: number, isPaid: boolean): Promise<Entitlement> {
+    const endsAt = Date.now() + days * DAY;
+    const receipt = isPaid ? `local:${newId()}:${endsAt}` : null;
+    const granted: Entitlement = { plan: 'pro', endsAt, receipt };
     await storage.setMany({ [KEY]: JSON.stringify(granted) });
     return granted;
   }
 
   return {
     getPlans: () => Promise.resolve([PLAN]),
-    startTrial: () => grant(TRIAL_DAYS, null),
-    purchase: () => grant(30, `local:${newId()}`),
+    startTrial: () => grant(TRIAL_DAYS, false),
+    purchase: () => grant(30, true),
     restore: entitlement,
     entitlement,
   };

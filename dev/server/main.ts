@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { PLAN_LIMITS } from '@corkloom/core';
-import { createServer, runCommand } from '@corkloom/server';
+import { createServer, readProviders, runCommand } from '@corkloom/server';
 import { databaseUrl } from './databases';
+import { localVerifier } from './localVerifier';
 import { LOGINS, PASSWORD, seed } from './seed';
 import { TerminalMailer } from './TerminalMailer';
 
@@ -17,7 +18,9 @@ runCommand(async () => {
     publicUrl: PUBLIC_URL,
     filesDir: FILES_DIR,
     mapsKey: process.env.GOOGLE_MAPS_KEY,
+    providers: readProviders(process.env),
     mailer,
+    receiptVerifier: localVerifier,
     plans: PLAN_LIMITS,
   });
   // Only this machine, since the test logins are no secret.

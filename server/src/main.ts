@@ -1,10 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { PLAN_LIMITS } from '@corkloom/core';
+import addressparser from 'nodemailer/lib/addressparser';
 import { runCommand } from './command';
 import { createServer } from './createServer';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { WEB_APP_DIR } from './paths';
-import { readSettings } from './settings';
+import { readProviders, readSettings } from './settings';
 
 runCommand(async () => {
   const settings = readSettings(process.env);
@@ -14,6 +15,8 @@ runCommand(async () => {
     filesDir: settings.FILES_DIR,
     trustedProxies: settings.TRUST_PROXY,
     mapsKey: settings.GOOGLE_MAPS_KEY,
+    providers: readProviders(process.env),
+    contactEmail: addressparser(settings.MAIL_FROM, { flatten: true })[0]?.address,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     plans: PLAN_LIMITS,
     webAppDir: WEB_APP_DIR,

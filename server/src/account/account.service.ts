@@ -1,9 +1,10 @@
-import { planInForce, Refusal, type ProfileChange, type User } from '@corkloom/core';
+import { planInForce, type ProfileChange, type User } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { DATABASE, type Database } from '../database/database';
 import { projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
+import { requireUser } from './requireUser';
 
 @Injectable()
 export class AccountService {
@@ -13,8 +14,7 @@ export class AccountService {
   ) {}
 
   async describe(userId: string): Promise<User> {
-    const [user] = await this.database.select().from(users).where(eq(users.id, userId));
-    if (!user) throw new Refusal('unauthorized', 'This account no longer exists.');
+    const user = await requireUser(this.database, userId);
     const { id, email, displayName, planEndsAt, trialUsed, storageBytes, locale, theme } = user;
     const plan = planInForce(user, Date.now());
     const usage = {
@@ -26,20 +26,29 @@ export class AccountService {
       id,
       email,
       displayName,
+      hasPassword: user.passwordHash !== null,
       plan,
       planEndsAt,
       trialUsed,
       storageBytes,
       locale,
+      localeChosen: user.localeChosen,
       theme,
+      profileVersion: user.profileVersion,
       limits,
       usage,
     };
   }
 
   async change(userId: string, change: ProfileChange): Promise<User> {
-    if (Object.keys(change).length > 0)
-      await this.database.update(users).set(change).where(eq(users.id, userId));
+    await this.database
+      .update(users)
+      .set({
+        ...(change.locale && { localeChosen: true }),
+        ...change,
+        profileVersion: sql`${users.profileVersion} + 1`,
+      })
+      .where(eq(users.id, userId));
     return this.describe(userId);
   }
 }

@@ -1,13 +1,17 @@
 import {
+  attemptRequestSchema,
   codeRequestSchema,
+  parseOrRefuse,
+  providerSignInSchema,
   refreshSchema,
   resetSchema,
   signInSchema,
   signUpSchema,
+  type AttemptRequest,
   type CodeRequest,
+  type ProviderAttempt,
   type ResetRequest,
   type SignedIn,
-  type SignInRequest,
   type SignUpRequest,
 } from '@corkloom/core';
 import { Body, Controller, Delete, HttpCode, Ip, Post } from '@nestjs/common';
@@ -15,6 +19,7 @@ import { parsedBy } from '../http/parse.pipe';
 import { AuthService } from './auth.service';
 import { CurrentCaller, Public, type Caller } from './caller';
 import { CodesService } from './codes.service';
+import { AttemptsService } from './providers/attempts.service';
 import { RateLimitsService } from './rateLimits.service';
 
 @Controller('auth')
@@ -22,6 +27,7 @@ export class AuthController {
   constructor(
     private readonly auth: AuthService,
     private readonly codes: CodesService,
+    private readonly attempts: AttemptsService,
     private readonly rateLimits: RateLimitsService,
   ) {}
 
@@ -50,14 +56,24 @@ export class AuthController {
   @Public()
   @Post('signin')
   @HttpCode(200)
-  async signIn(
-    @Body(parsedBy(signInSchema)) request: SignInRequest,
-    @Ip() address: string,
-  ): Promise<SignedIn> {
+  async signIn(@Body() body: object | undefined, @Ip() address: string): Promise<SignedIn> {
     await this.rateLimits.spend('attemptsByAddress', address);
+    if (body && 'providerToken' in body)
+      return this.auth.signInByProvider(parseOrRefuse(providerSignInSchema, body));
+    const request = parseOrRefuse(signInSchema, body);
     await this.rateLimits.spend('signInsByEmailAndAddress', `${request.email} ${address}`);
     await this.rateLimits.spend('signInsByEmail', request.email);
     return this.forgiven(await this.auth.signIn(request), address);
+  }
+
+  @Public()
+  @Post('attempts')
+  async beginAttempt(
+    @Body(parsedBy(attemptRequestSchema)) request: AttemptRequest,
+    @Ip() address: string,
+  ): Promise<ProviderAttempt> {
+    await this.rateLimits.spend('attemptsByAddress', address);
+    return this.attempts.begin(request);
   }
 
   @Public()

@@ -1,5 +1,6 @@
 import {
   Refusal,
+  type ProviderSignInRequest,
   type ResetRequest,
   type SignedIn,
   type SignInRequest,
@@ -9,18 +10,26 @@ import { Inject, Injectable } from '@nestjs/common';
 import { hash, verify } from 'argon2';
 import { eq } from 'drizzle-orm';
 import { AccountService } from '../account/account.service';
+import { AccountEvents } from '../account/accountEvents';
+import { requireUser } from '../account/requireUser';
 import { DATABASE, type Database } from '../database/database';
 import { users } from '../database/schema';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { SessionsService } from '../sessions/sessions.service';
+import type { Caller } from './caller';
 import { CodesService } from './codes.service';
-import { AccountEvents } from '../account/accountEvents';
+import { IdentitiesService } from './providers/identities.service';
+
+function wrongCredentials(): Refusal {
+  return new Refusal('wrong_credentials', 'The email or password is wrong.');
+}
 
 @Injectable()
 export class AuthService {
   constructor(
     @Inject(DATABASE) private readonly database: Database,
     private readonly codes: CodesService,
+    private readonly identities: IdentitiesService,
     private readonly sessions: SessionsService,
     private readonly accounts: AccountService,
     private readonly events: AccountEvents,
@@ -51,12 +60,15 @@ export class AuthService {
   async signIn({ email, password }: SignInRequest): Promise<SignedIn> {
     const [user] = await this.database.select().from(users).where(eq(users.email, email));
     // An unknown address costs a hash too, so that timing does not tell who has an account.
-    const matches = user
+    const matches = user?.passwordHash
       ? await verify(user.passwordHash, password)
       : await hash(password).then(() => false);
-    if (!user || !matches)
-      throw new Refusal('wrong_credentials', 'The email or password is wrong.');
-    return this.admit(user.id);
+    if (!user?.passwordHash || !matches) throw wrongCredentials();
+    return this.admit(user.id, user.passwordHash);
+  }
+
+  async signInByProvider(request: ProviderSignInRequest): Promise<SignedIn> {
+    return this.admit(await this.identities.accountFor(request));
   }
 
   async refresh(refreshToken: string): Promise<SignedIn> {
@@ -79,12 +91,27 @@ export class AuthService {
     return this.admit(userId);
   }
 
+  async changePassword({ userId, sessionId }: Caller, password: string): Promise<void> {
+    const passwordHash = await hash(password);
+    const ended = await this.database.transaction(async transaction => {
+      await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
+      return this.sessions.endAll(transaction, userId, sessionId);
+    });
+    for (const endedId of ended) this.realtime.disconnectSession(endedId);
+  }
+
   async signOut(sessionId: string): Promise<void> {
     await this.sessions.end(sessionId);
     this.realtime.disconnectSession(sessionId);
   }
 
-  private async admit(userId: string): Promise<SignedIn> {
-    return { ...(await this.sessions.begin(userId)), user: await this.accounts.describe(userId) };
+  private async admit(userId: string, checkedHash?: string): Promise<SignedIn> {
+    const tokens = await this.database.transaction(async transaction => {
+      // A password that was changed while it was being checked must not leave a session behind.
+      const { passwordHash } = await requireUser(transaction, userId, 'share');
+      if (checkedHash && checkedHash !== passwordHash) throw wrongCredentials();
+      return this.sessions.begin(transaction, userId);
+    });
+    return { ...tokens, user: await this.accounts.describe(userId) };
   }
 }

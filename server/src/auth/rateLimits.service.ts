@@ -11,6 +11,8 @@ type Budget =
   | 'attemptsByAddress'
   | 'signInsByEmailAndAddress'
   | 'signInsByEmail'
+  | 'passwordsByUser'
+  | 'receiptsByUser'
   | 'requestsByUser';
 
 @Injectable()
@@ -34,6 +36,8 @@ export class RateLimitsService {
       attemptsByAddress: shared('attemptsByAddress', 600),
       signInsByEmailAndAddress: shared('signInsByEmailAndAddress', 10),
       signInsByEmail: shared('signInsByEmail', 100),
+      passwordsByUser: shared('passwordsByUser', 10),
+      receiptsByUser: shared('receiptsByUser', 60),
       // Counted per process, which spares every request a write.
       requestsByUser: new RateLimiterMemory({ points: 10_000, duration: 10 }),
     };

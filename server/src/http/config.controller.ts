@@ -10,6 +10,7 @@ export class ConfigController {
   @Public()
   @Get()
   describe(): ServerConfig {
-    return { mapsKey: this.options.mapsKey ?? null };
+    const { mapsKey = null, contactEmail = null, providers = [] } = this.options;
+    return { mapsKey, contactEmail, providers: providers.map(({ id, name }) => ({ id, name })) };
   }
 }

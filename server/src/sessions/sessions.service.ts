@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal, type Tokens } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, gt, or } from 'drizzle-orm';
+import { and, eq, gt, ne, or } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { DATABASE, type Database, type Queries } from '../database/database';
 import { sessions } from '../database/schema';
@@ -33,9 +33,9 @@ function signInAgain(): Refusal {
 export class SessionsService {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
-  async begin(userId: string): Promise<Tokens> {
+  async begin(transaction: Queries, userId: string): Promise<Tokens> {
     const { tokens, stored } = mint();
-    await this.database.insert(sessions).values({ userId, ...stored });
+    await transaction.insert(sessions).values({ userId, ...stored });
     return tokens;
   }
 
@@ -75,8 +75,11 @@ export class SessionsService {
   }
 
   /** Gives the ids of the sessions that it ended. */
-  async endAll(transaction: Queries, userId: string): Promise<string[]> {
-    const ended = await transaction.delete(sessions).where(eq(sessions.userId, userId)).returning();
+  async endAll(transaction: Queries, userId: string, sparedId?: string): Promise<string[]> {
+    const ended = await transaction
+      .delete(sessions)
+      .where(and(eq(sessions.userId, userId), sparedId ? ne(sessions.id, sparedId) : undefined))
+      .returning();
     return ended.map(session => session.id);
   }
 }

@@ -1,27 +1,44 @@
-import type { Language, PlanName, ThemeChoice } from '@corkloom/core';
-import { bigint, boolean, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import type { Language, PlanName, SignInPlatform, ThemeChoice } from '@corkloom/core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  varchar,
+} from 'drizzle-orm/pg-core';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
-  passwordHash: text().notNull(),
+  passwordHash: text(),
   displayName: text().notNull(),
   plan: text().$type<PlanName>().notNull().default('free'),
   planEndsAt: bigint({ mode: 'number' }),
   trialUsed: boolean().notNull().default(false),
   storageBytes: bigint({ mode: 'number' }).notNull().default(0),
   locale: text().$type<Language>().notNull().default('en'),
+  localeChosen: boolean().notNull().default(false),
   theme: text().$type<ThemeChoice>().notNull().default('system'),
+  profileVersion: integer().notNull().default(0),
   createdAt: bigint({ mode: 'number' }).notNull(),
 });
+
+const ofUserColumns = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
 
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...ofUserColumns,
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     tokenExpiresAt: bigint({ mode: 'number' }).notNull(),
     refreshHash: text().notNull().unique('sessions_refresh_hash_unique'),
@@ -31,6 +48,40 @@ export const sessions = pgTable(
   },
   table => [index().on(table.userId)],
 );
+
+/** Which account each of a store's subscriptions pays for. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  { id: text().primaryKey(), ...ofUserColumns },
+  table => [index().on(table.userId)],
+);
+
+/** Which account each of a provider's people signs in to. */
+export const identities = pgTable(
+  'identities',
+  { issuer: text().notNull(), subject: text().notNull(), ...ofUserColumns },
+  table => [primaryKey({ columns: [table.issuer, table.subject] }), index().on(table.userId)],
+);
+
+/** Someone as a provider describes them. */
+export interface Visitor {
+  issuer: string;
+  subject: string;
+  email?: string;
+  name?: string;
+  /** The provider is known to speak for this address. */
+  isAddressProven: boolean;
+}
+
+export const providerAttempts = pgTable('provider_attempts', {
+  /** The digest of the device's ticket. */
+  nonce: text().primaryKey(),
+  provider: text().notNull(),
+  platform: text().$type<SignInPlatform>().notNull(),
+  /** Kept while a mailed code is awaited, since a provider answers only once. */
+  visitor: jsonb().$type<Visitor>(),
+  expiresAt: bigint({ mode: 'number' }).notNull(),
+});
 
 export const emailCodes = pgTable('email_codes', {
   email: text().primaryKey(),
