@@ -26,8 +26,11 @@ export class MemoryFileServer extends MemoryServer {
     return { contents: this.files.get(path) };
   }
 
-  private store(userId, { projectId, id, contents }) {
-    const payer = this.users.get(this.require(userId, projectId).ownerId);
+  private store(userId, { projectId, clientId, id, contents }) {
+    const owner = clientId
+      ? this.find(userId, 'clients', clientId)
+      : this.require(userId, projectId);
+    const payer = this.users.get(owner.ownerId);
     if (!this.files.has(id)) {
       const growth = { added: contents.length, removed: 0 };
       requireRoom('storage', this.limitsOf(payer.id).storage, payer.storageBytes, growth);

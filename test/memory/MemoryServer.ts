@@ -1,21 +1,25 @@
 import {
   applyOperations,
   batchSchema,
+  CLIENT_RECORDS,
   countToward,
   EMPTY_TABLES,
   eventNameFor,
+  growthOfFirms,
   growthToward,
   newId,
   parseOrRefuse,
   PLAN_LIMITS,
-  PROJECT_CONTENTS,
   projectOwnership,
   Refusal,
   requireRoom,
+  RESOURCES,
   withChanges,
 } from '@corkloom/core';
 
 export const PASSWORD = 'a long test password';
+
+const holding = record => ({ record, tables: EMPTY_TABLES, log: new Map() });
 
 /** The API's routes over plain maps. It shares the write rules with the real server, through `core`. */
 export class MemoryServer {
@@ -27,6 +31,8 @@ export class MemoryServer {
   readonly codes = new Map();
   /** Each holds the project's record, its tables, and the last change of every record that it ever had. */
   readonly projects = new Map();
+  /** The same for each user's client records, whose project is null. */
+  readonly accounts = new Map();
   readonly sockets = [];
   private readonly receipts = new Map();
 
@@ -50,6 +56,7 @@ export class MemoryServer {
       storageBytes: 0,
     };
     this.users.set(user.id, user);
+    this.accounts.set(user.id, holding({ kind: 'account', updatedAt: 0 }));
     return user;
   }
 
@@ -76,67 +83,85 @@ export class MemoryServer {
     userId,
     projectId,
     operations,
-    { key = null, forgiving = operations[0].resource !== 'projects' } = {},
+    { key = null, fingerprint = '', forgiving = operations[0].resource !== 'projects' } = {},
   ) {
-    const [{ resource, action }] = operations;
-    const isOfList = resource === 'projects' && !forgiving;
-    if (!isOfList) this.require(userId, projectId);
-    if (this.receipts.has(userId + key)) return this.receipts.get(userId + key);
-
-    const project =
-      isOfList && action === 'create'
-        ? this.projects.get(projectId)?.record
-        : this.require(userId, projectId);
-    if (isOfList && action !== 'create' && project.ownerId !== userId)
-      throw new Refusal('owner_only', 'Only its owner can.');
-    const held = this.projects.get(projectId) ?? { tables: EMPTY_TABLES, log: new Map() };
-    const before = isOfList
-      ? { ...EMPTY_TABLES, projects: project ? { [projectId]: project } : {} }
-      : held.tables;
-    const previous = project?.updatedAt ?? 0;
-    const timestamp = Math.max(Date.now(), previous + 1);
-    const inherited = isOfList
-      ? projectOwnership(userId, this.limitsOf(userId).elements)
-      : { projectId };
-    const outcome = applyOperations(before, operations, {
-      userId,
-      timestamp,
-      inherited,
-      forgiving,
-      wasDeleted: (_, id) => held.log.has(id),
-    });
-
-    if (isOfList) {
-      requireRoom(
-        'projects',
-        this.limitsOf(userId).projects,
-        this.describe(userId).usage.projects,
-        growthToward('projects', before, outcome.changes),
-      );
-      const [{ record }] = outcome.changes;
-      if (record) this.projects.set(projectId, { ...held, record });
-      else this.projects.delete(projectId);
-    } else {
-      requireRoom(
-        'elements',
-        project.elementLimit,
-        project.elementCount,
-        growthToward('elements', before, outcome.changes),
-      );
-      held.tables = withChanges(before, outcome.changes);
-      held.record = {
-        ...project,
-        updatedAt: timestamp,
-        elementCount: countToward('elements', held.tables),
-      };
-      for (const change of outcome.changes) held.log.set(change.id, { change, timestamp });
+    const isOfList = operations[0].resource === 'projects' && !forgiving;
+    const scope = isOfList
+      ? this.listScope(userId, projectId, operations[0].action)
+      : this.contentsScope(userId, projectId, operations);
+    const receipt = this.receipts.get(userId + key);
+    if (receipt && receipt.fingerprint !== fingerprint)
+      throw new Refusal('key_reused', 'This key was used for a different request.');
+    if (receipt) {
+      const changes = receipt.commit.changes.map(({ resource, id }) => ({
+        resource,
+        id,
+        record: scope.before[resource][id] ?? null,
+      }));
+      return { ...receipt.commit, changes };
     }
 
-    const commit = { projectId, previous, timestamp, ...outcome, key };
-    if (key) this.receipts.set(userId + key, commit);
-    const audience = isOfList ? [userId, ...(project?.memberIds ?? [])] : [projectId];
+    const { before, previous, audience, save, ...known } = scope;
+    const timestamp = Math.max(Date.now(), previous + 1);
+    const outcome = applyOperations(before, operations, { ...known, userId, timestamp, forgiving });
+    save(outcome.changes, timestamp);
+
+    const commit = { projectId: projectId ?? CLIENT_RECORDS, previous, timestamp, ...outcome, key };
+    if (key) this.receipts.set(userId + key, { commit, fingerprint });
     for (const socket of this.sockets) socket.announce(audience, eventNameFor(operations), commit);
     return commit;
+  }
+
+  private listScope(userId, projectId, action) {
+    const held = this.projects.get(projectId);
+    const project = action === 'create' ? held?.record : this.require(userId, projectId);
+    if (action !== 'create' && project.ownerId !== userId)
+      throw new Refusal('owner_only', 'Only its owner can.');
+    const { limits, usage } = this.describe(userId);
+    const before = { ...EMPTY_TABLES, projects: project ? { [projectId]: project } : {} };
+    return {
+      before,
+      previous: project?.updatedAt ?? 0,
+      audience: [userId, ...(project?.memberIds ?? [])],
+      inherited: projectOwnership(userId, limits.elements),
+      wasDeleted: () => false,
+      save: changes => {
+        const growth = growthToward('projects', before, changes);
+        requireRoom('projects', limits.projects, usage.projects, growth);
+        const [{ record }] = changes;
+        if (record) this.projects.set(projectId, { ...(held ?? holding(record)), record });
+        else this.projects.delete(projectId);
+      },
+    };
+  }
+
+  private contentsScope(userId, projectId, operations) {
+    const held = this.holderOf(userId, projectId);
+    const { record, tables: before, log } = held;
+    if (operations.some(({ resource }) => RESOURCES[resource].livesIn !== record.kind))
+      throw new Refusal('invalid', 'That record belongs elsewhere.');
+    const limits = this.limitsOf(record.ownerId ?? userId);
+    return {
+      before,
+      previous: record.updatedAt,
+      audience: [projectId ?? userId],
+      inherited: projectId ? { projectId } : { ownerId: userId },
+      wasDeleted: (resource, id) => log.get(id)?.change.resource === resource,
+      save: (changes, timestamp) => {
+        for (const limit of ['elements', 'firms']) {
+          const growth = growthToward(limit, before, changes);
+          requireRoom(limit, limits[limit], countToward(limit, before), growth);
+        }
+        for (const [id, growth] of growthOfFirms(before, changes)) {
+          const inFirm = Object.values(before.clients).filter(({ firmId }) => firmId === id);
+          requireRoom('clients', limits.clients, inFirm.length, growth);
+        }
+        held.tables = withChanges(before, changes);
+        const elementCount = countToward('elements', held.tables);
+        held.record = { ...record, updatedAt: timestamp, elementCount };
+        for (const change of changes) log.set(change.id, { change, timestamp });
+      },
+    };
   }
 
   private route({ method, path, query, body, token, key }) {
@@ -148,45 +173,56 @@ export class MemoryServer {
 
     if (resource === 'auth') return void this.tokens.delete(token);
     if (resource === 'me') return this.describe(Object.assign(this.users.get(userId), body).id);
-    if (part === 'batch')
-      return this.commit(userId, id, parseOrRefuse(batchSchema, body).operations, {
-        key,
-        forgiving: true,
-      });
-    if (part === 'changes') return this.feed(userId, id, Number(query.since ?? 0));
-    if (resource !== 'projects' && !PROJECT_CONTENTS.includes(resource))
-      throw new Refusal('not_found', 'There is no such route.');
-    return method === 'GET'
-      ? this.read(userId, resource, id, query)
-      : this.writeOne(userId, method, resource, id, body, key);
-  }
-
-  private read(userId, resource, id, query) {
+    const write = { key, fingerprint: JSON.stringify([method, path, body]) };
+    if ((part ?? resource) === 'batch') {
+      const { operations } = parseOrRefuse(batchSchema, body);
+      return this.commit(userId, id ?? null, operations, { ...write, forgiving: true });
+    }
+    if ((part ?? resource) === 'changes') return this.feed(userId, id, Number(query.since ?? 0));
+    if (part || !RESOURCES[resource]) throw new Refusal('not_found', 'There is no such route.');
+    if (method !== 'GET') return this.writeOne(userId, method, resource, id, body, write);
     if (resource === 'projects') return id ? this.require(userId, id) : this.projectsOf(userId);
-    const table = this.projects.get(this.require(userId, id ? this.locate(id) : query.projectId).id)
-      .tables[resource];
-    if (id && !table[id]) throw new Refusal('deleted', 'It has been deleted.');
-    return id ? table[id] : Object.values(table);
+    return id ? this.find(userId, resource, id) : this.list(userId, resource, query);
   }
 
-  private writeOne(userId, method, resource, pathId, body, key) {
-    const { id = pathId ?? newId(), base, basedOn, dismiss, ...fields } = body ?? {};
-    const action = { POST: 'create', PATCH: 'update', DELETE: 'delete' }[method];
-    const projectId = resource === 'projects' ? id : pathId ? this.locate(id) : fields.projectId;
-    const operation = { action, resource, id, fields, base, basedOn, dismiss };
-    return (
-      this.commit(userId, projectId, [operation], { key, forgiving: false }).changes[0].record ??
-      undefined
+  private find(userId, resource, id) {
+    const { tables, log } = this.holderOf(userId, this.locate(resource, id));
+    if (tables[resource][id]) return tables[resource][id];
+    const wasHere = log.get(id)?.change.resource === resource;
+    throw new Refusal(wasHere ? 'deleted' : 'not_found', 'There is no such record.');
+  }
+
+  private list(userId, resource, query) {
+    const { references, listedBy } = RESOURCES[resource];
+    const by = references.filter(({ field }) => field === listedBy && query[field]);
+    const { tables } = this.holderOf(userId, this.projectNamedIn(resource, query, by));
+    const parent = by[0] && this.find(userId, by[0].to, query[listedBy]);
+    return Object.values(tables[resource]).filter(
+      record => !parent || record[listedBy] === parent.id,
     );
   }
 
+  private writeOne(userId, method, resource, pathId, body, write) {
+    const { id = pathId ?? newId(), base, basedOn, dismiss, ...fields } = body ?? {};
+    const action = { POST: 'create', PATCH: 'update', DELETE: 'delete' }[method];
+    const place = () =>
+      pathId ? this.locate(resource, id) : this.projectNamedIn(resource, fields);
+    const operation = { action, resource, id, fields, base, basedOn, dismiss };
+    const [{ record }] = this.commit(userId, resource === 'projects' ? id : place(), [operation], {
+      ...write,
+      forgiving: false,
+    }).changes;
+    if (action === 'delete') return undefined;
+    if (!record) throw new Refusal('deleted', 'The record has since been deleted.');
+    return record;
+  }
+
   private feed(userId, projectId, since) {
-    const { updatedAt } = this.require(userId, projectId);
-    const entries = [...this.projects.get(projectId).log.values()];
-    const changes = entries
+    const { record, log } = this.holderOf(userId, projectId);
+    const changes = [...log.values()]
       .filter(({ change, timestamp }) => timestamp > since && (since > 0 || change.record))
       .map(({ change }) => change);
-    return { changes, timestamp: updatedAt, more: false };
+    return { changes, timestamp: record.updatedAt, more: false };
   }
 
   private authenticate(route, body) {
@@ -229,8 +265,24 @@ export class MemoryServer {
     return this.plans[this.users.get(userId).plan];
   }
 
-  private locate(id) {
-    return [...this.projects.values()].find(({ log }) => log.has(id))?.record.id;
+  private projectNamedIn(resource, fields, references = RESOURCES[resource].references) {
+    if (RESOURCES[resource].livesIn === 'account') return null;
+    const given = references.find(({ field }) => fields[field]);
+    if (!fields.projectId && !given) throw new Refusal('invalid', 'projectId is missing.');
+    return fields.projectId ?? this.locate(given.to, fields[given.field]);
+  }
+
+  private locate(resource, id) {
+    if (RESOURCES[resource].livesIn === 'account') return null;
+    const held = [...this.projects.values()].find(({ log }) => log.has(id));
+    if (!held) throw new Refusal('not_found', 'There is no such record.');
+    return held.record.id;
+  }
+
+  private holderOf(userId, projectId) {
+    return projectId
+      ? this.projects.get(this.require(userId, projectId).id)
+      : this.accounts.get(userId);
   }
 
   private require(userId, projectId) {

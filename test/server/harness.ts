@@ -54,7 +54,8 @@ export async function personAt(server, options = {}) {
     storage: async () => (await api('GET', '/me')).storageBytes,
     upload(content, { name = 'notes.txt', ...fields } = {}) {
       const form = new FormData();
-      for (const [field, value] of Object.entries({ projectId, ...fields })) form.set(field, value);
+      const owner = fields.clientId ? {} : { projectId };
+      for (const [field, value] of Object.entries({ ...owner, ...fields })) form.set(field, value);
       form.set('file', new Blob([content]), name);
       return call('POST', '/files', form);
     },

@@ -99,7 +99,7 @@ describe('offline', () => {
     await phone.setOnline(true);
     expect(selectProjects(phone.state)).toEqual([]);
     expect(selectNotSaved(phone.state)).toMatchObject([
-      [{ projectName: 'Plan', refusal: { code: 'not_found' } }],
+      [{ title: 'Plan', refusal: { code: 'not_found' } }],
     ]);
   });
 

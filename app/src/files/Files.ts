@@ -6,21 +6,24 @@ import {
   Refusal,
   requireRoom,
   RESOURCE_NAMES,
+  RESOURCES,
   type AnyRecord,
 } from '@corkloom/core';
 import type { ChosenFile, Picture } from '../device/files';
 import type { AppState } from '../store/createStore';
-import { nextOrder, ownerIdOf, type FileOwner, type QueuedUpload } from '../store/queueSlice';
-import { selectProject, selectTables } from '../store/selectors';
+import { nextOrder, type FileOwner, type QueuedUpload } from '../store/queueSlice';
+import { CLIENT_RECORDS } from '../store/recordsSlice';
+import { selectTables } from '../store/selectors';
 import { limitHitChanged } from '../store/statusSlice';
 import { filesNamedBy } from '../sync/dependencies';
+import { subjectOf } from '../sync/subject';
 import { FileCache } from './FileCache';
 import { isPaidForByUser, refreshUsage, selectStorageUsed } from './quota';
 import type { UploaderParts } from './Uploader';
 
 function pathsInUse(state: AppState): Set<string> {
   const inRecords = Object.keys(state.records).flatMap(scopeId =>
-    RESOURCE_NAMES.flatMap(resource =>
+    RESOURCE_NAMES.filter(name => RESOURCES[name].filePaths).flatMap(resource =>
       Object.values<AnyRecord>(selectTables(state, scopeId)[resource]).flatMap(record =>
         filesNamedIn(resource, fieldsOf(record)),
       ),
@@ -78,13 +81,15 @@ export class Files {
 
   private uploadOf(path: string, owner: FileOwner, file: ChosenFile | Picture): QueuedUpload {
     const state = this.parts.store.getState();
-    const projectId = ownerIdOf(owner);
+    const placeId = 'projectId' in owner ? owner.projectId : CLIENT_RECORDS;
+    const client =
+      'clientId' in owner ? [{ resource: 'clients', id: owner.clientId } as const] : [];
     const { name, mimeType, bytes } = file;
     return {
       id: path,
       order: nextOrder(state.queue),
-      projectId,
-      projectName: selectProject(state, projectId)?.name ?? '',
+      placeId,
+      ...subjectOf(state, placeId, client),
       operations: [],
       surroundings: {},
       attempted: false,

@@ -41,9 +41,9 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   };
 
   return (
-    <View role="group" aria-label={first.projectName} style={styles.entry}>
+    <View role="group" aria-label={first.title} style={styles.entry}>
       <View>
-        <Text type="heading">{first.projectName}</Text>
+        <Text type="heading">{first.title}</Text>
         <Text
           type="caption"
           color="greyText"

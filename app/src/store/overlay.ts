@@ -3,24 +3,27 @@ import {
   projectOwnership,
   Refusal,
   withChanges,
+  type Fields,
   type Outcome,
   type Tables,
   type User,
 } from '@corkloom/core';
 import { scopeIdOf, type QueuedWrite } from './queueSlice';
-import { PROJECT_LIST } from './recordsSlice';
+import { CLIENT_RECORDS, PROJECT_LIST } from './recordsSlice';
 
-type Tentative = Pick<QueuedWrite, 'projectId' | 'operations' | 'order'>;
+type Tentative = Pick<QueuedWrite, 'placeId' | 'operations' | 'order'>;
+
+function inheritedIn(scopeId: string, user: User): Fields {
+  if (scopeId === PROJECT_LIST) return projectOwnership(user.id, user.limits.elements);
+  return scopeId === CLIENT_RECORDS ? { ownerId: user.id } : { projectId: scopeId };
+}
 
 /** What the server is expected to make of a write. Throws the Refusal that it would give. */
 export function predict(tables: Tables, write: Tentative, user: User): Outcome {
   return applyOperations(tables, write.operations, {
     userId: user.id,
     timestamp: write.order,
-    inherited:
-      scopeIdOf(write) === PROJECT_LIST
-        ? projectOwnership(user.id, user.limits.elements)
-        : { projectId: write.projectId },
+    inherited: inheritedIn(scopeIdOf(write), user),
     wasDeleted: () => true,
     forgiving: true,
   });

@@ -1,6 +1,6 @@
 import type { Fields, Operation, RefusalBody } from '@corkloom/core';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { commitApplied, PROJECT_LIST } from './recordsSlice';
+import { CLIENT_RECORDS, commitApplied, PROJECT_LIST } from './recordsSlice';
 import { accountForgotten } from './sessionSlice';
 
 export type FileOwner = { projectId: string } | { clientId: string };
@@ -18,9 +18,12 @@ export interface QueuedWrite {
   id: string;
   /** Near the device's time when it was made, and always after the write before it. */
   order: number;
-  projectId: string;
-  /** Names the write in Not saved when its project is gone. */
-  projectName: string;
+  /** The project's id, or CLIENT_RECORDS. */
+  placeId: string;
+  /** Names the write in Not saved, when its project or client may be gone. */
+  title: string;
+  /** The project, or the clients and firms, that hold what it changes. */
+  parentIds: string[];
   operations: Operation[];
   /** The other fields of records whose words it changes, to make them again if they were deleted. */
   surroundings: Record<string, Fields>;
@@ -53,11 +56,15 @@ export function nextOrder(queue: readonly QueuedWrite[]): number {
   return Math.max(Date.now(), (queue.at(-1)?.order ?? 0) + 1);
 }
 
+export function projectIdOf(placeId: string): string | undefined {
+  return placeId === CLIENT_RECORDS ? undefined : placeId;
+}
+
 export function scopeIdOf({
-  projectId,
+  placeId,
   operations,
-}: Pick<QueuedWrite, 'projectId' | 'operations'>): string {
-  return operations[0]?.resource === 'projects' ? PROJECT_LIST : projectId;
+}: Pick<QueuedWrite, 'placeId' | 'operations'>): string {
+  return operations[0]?.resource === 'projects' ? PROJECT_LIST : placeId;
 }
 
 export function queueReducer(

@@ -1,4 +1,5 @@
 import {
+  CLIENT_RECORDS,
   EMPTY_TABLES,
   isEqual,
   withChanges,
@@ -17,15 +18,15 @@ export interface Scope {
   tables: Tables;
 }
 
-/** One scope for each project's contents, by its id, and one for the list of projects. */
+/** One scope for each project's contents, by its id, one for the list of projects and one for client records. */
 export type RecordsState = Readonly<Record<string, Scope>>;
 
 export const PROJECT_LIST = 'projects';
-export const CLIENT_RECORDS = 'account';
+export { CLIENT_RECORDS };
 
 export const projectsListed = createAction<Project[]>('records/projectsListed');
-export const pagePulled = createAction<ChangePage & { projectId: string }>('records/pagePulled');
-/** A commit that directly follows the project's cursor. */
+export const pagePulled = createAction<ChangePage & { scopeId: string }>('records/pagePulled');
+/** A commit that directly follows its scope's cursor. */
 export const commitApplied = createAction<Commit>('records/commitApplied');
 
 function advanced(scope: Scope | undefined, changes: Change[], cursor: number): Scope {
@@ -44,6 +45,8 @@ function withList(state: RecordsState, list: Project[]): RecordsState {
 }
 
 function withCommit(state: RecordsState, { projectId, timestamp, changes }: Commit): RecordsState {
+  if (projectId === CLIENT_RECORDS)
+    return { ...state, [projectId]: advanced(state[projectId], changes, timestamp) };
   const { [projectId]: contents, ...others } = state;
   const project = state[PROJECT_LIST]?.tables.projects[projectId];
   const listChange: Change = changes.find(({ resource }) => resource === 'projects') ?? {
@@ -57,18 +60,19 @@ function withCommit(state: RecordsState, { projectId, timestamp, changes }: Comm
   return { ...others, [PROJECT_LIST]: list, [projectId]: advanced(contents, inside, timestamp) };
 }
 
+function withPage(state: RecordsState, scopeId: string, page: ChangePage): RecordsState {
+  const scope = state[scopeId];
+  const exists = scopeId === CLIENT_RECORDS || state[PROJECT_LIST]?.tables.projects[scopeId];
+  if (!exists || (scope && page.timestamp <= scope.cursor)) return state;
+  // A page from zero is the whole scope.
+  const kept = scope?.cursor ? scope : undefined;
+  return { ...state, [scopeId]: advanced(kept, page.changes, page.timestamp) };
+}
+
 // A plain reducer: Immer would walk and freeze thousands of records on every commit.
 export function recordsReducer(state: RecordsState = {}, action: UnknownAction): RecordsState {
   if (commitApplied.match(action)) return withCommit(state, action.payload);
   if (projectsListed.match(action)) return withList(state, action.payload);
-  if (pagePulled.match(action)) {
-    const { projectId, changes, timestamp } = action.payload;
-    const isWanted =
-      timestamp > (state[projectId]?.cursor ?? 0) &&
-      state[PROJECT_LIST]?.tables.projects[projectId];
-    return isWanted
-      ? { ...state, [projectId]: advanced(state[projectId], changes, timestamp) }
-      : state;
-  }
+  if (pagePulled.match(action)) return withPage(state, action.payload.scopeId, action.payload);
   return accountForgotten.match(action) ? {} : state;
 }

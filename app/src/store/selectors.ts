@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from './createStore';
 import { overlay } from './overlay';
 import { scopeIdOf, type QueuedWrite } from './queueSlice';
-import { PROJECT_LIST } from './recordsSlice';
+import { CLIENT_RECORDS, PROJECT_LIST } from './recordsSlice';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -35,7 +35,7 @@ const selectConfirmed = createSelector(
   (tables): Tables => ({ ...EMPTY_TABLES, ...tables }),
 );
 
-/** What the screen shows of a project's contents, or of the project list. */
+/** What the screen shows of a project's contents, of the project list or of the client records. */
 export const selectTables = createSelector(
   selectConfirmed,
   selectUnsentIn,
@@ -59,10 +59,8 @@ export function selectOwnedProjectCount(state: AppState): number {
 
 /** False until this device has fetched the scope once. A project made here has nothing to fetch. */
 export function selectIsLoaded({ records }: AppState, scopeId: string): boolean {
-  return (
-    scopeId in records ||
-    (scopeId !== PROJECT_LIST && !records[PROJECT_LIST]?.tables.projects[scopeId])
-  );
+  const isProject = scopeId !== PROJECT_LIST && scopeId !== CLIENT_RECORDS;
+  return scopeId in records || (isProject && !records[PROJECT_LIST]?.tables.projects[scopeId]);
 }
 
 const selectCountedElements = createSelector(selectTables, tables =>
@@ -79,15 +77,15 @@ export function selectElementCount(state: AppState, projectId: string): number {
 const selectQueuedIds = createSelector(selectUnsent, (writes): ReadonlySet<string> =>
   writes.length
     ? new Set(
-        writes.flatMap(({ projectId, operations }) => [
-          projectId,
+        writes.flatMap(({ parentIds, operations }) => [
+          ...parentIds,
           ...operations.map(({ id }) => id),
         ]),
       )
     : NO_IDS,
 );
 
-/** Records, and their projects, that wear the Pending chip. A write on a good link is gone too soon to show. */
+/** What wears the Pending chip: records and their parents. A write on a good link is gone too soon to show. */
 export function selectPendingIds(state: AppState): ReadonlySet<string> {
   return state.status.connection === 'online' ? NO_IDS : selectQueuedIds(state);
 }

@@ -1,29 +1,14 @@
-import {
-  fieldsOf,
-  growthToward,
-  newId,
-  pickFields,
-  Refusal,
-  requireRoom,
-  RESOURCES,
-  type Change,
-  type Fields,
-  type Operation,
-  type Tables,
-} from '@corkloom/core';
+import { newId, Refusal, type Change, type Operation, type Tables } from '@corkloom/core';
 import type { FileFolder } from '../device/files';
-import type { AppState, AppStore } from '../store/createStore';
+import type { AppStore } from '../store/createStore';
 import { predict } from '../store/overlay';
-import { isUpload, nextOrder, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
-import {
-  selectElementCount,
-  selectOwnedProjectCount,
-  selectProject,
-  selectTables,
-} from '../store/selectors';
+import { isUpload, nextOrder, projectIdOf, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
+import { selectTables } from '../store/selectors';
 import { limitHitChanged } from '../store/statusSlice';
 import type { Journal } from './Journal';
-import { guardedFieldsIn } from './refusals';
+import { requireRoomFor } from './limits';
+import { withProvenance } from './provenance';
+import { subjectOf } from './subject';
 
 export type WriteResult =
   { ok: true; before: Tables; changes: Change[] } | { ok: false; refusal: Refusal };
@@ -35,50 +20,6 @@ export interface WriteOptions {
   quiet?: boolean;
 }
 
-function requireRoomFor(
-  state: AppState,
-  projectId: string,
-  before: Tables,
-  changes: Change[],
-): void {
-  const projectLimit = state.session.user?.limits.projects ?? 0;
-  const elementLimit = selectProject(state, projectId)?.elementLimit ?? Infinity;
-  requireRoom(
-    'projects',
-    projectLimit,
-    selectOwnedProjectCount(state),
-    growthToward('projects', before, changes),
-  );
-  requireRoom(
-    'elements',
-    elementLimit,
-    selectElementCount(state, projectId),
-    growthToward('elements', before, changes),
-  );
-}
-
-/** Adds to each change of words what the writer saw, so that it can be merged or made again. */
-function withProvenance(
-  operations: Operation[],
-  shown: Tables,
-  cursor: number,
-): Pick<QueuedWrite, 'operations' | 'surroundings'> {
-  const surroundings: Record<string, Fields> = {};
-  const described = operations.map(operation => {
-    const record = shown[operation.resource][operation.id];
-    const words = guardedFieldsIn(operation);
-    if (operation.action !== 'update' || !record || words.length === 0) return operation;
-    const others = RESOURCES[operation.resource].writable.filter(field => !words.includes(field));
-    surroundings[operation.id] = pickFields(fieldsOf(record), others);
-    return {
-      ...operation,
-      basedOn: cursor,
-      base: { ...pickFields(fieldsOf(record), words), ...operation.base },
-    };
-  });
-  return { operations: described, surroundings };
-}
-
 /** The way into the queue: every edit in the app is accepted or refused here. */
 export class Outbox {
   constructor(
@@ -88,14 +29,16 @@ export class Outbox {
     private readonly onQueued: (options: WriteOptions) => void,
   ) {}
 
-  write(projectId: string, operations: Operation[], options: WriteOptions = {}): WriteResult {
+  write(placeId: string, operations: Operation[], options: WriteOptions = {}): WriteResult {
     try {
-      return { ok: true, ...this.accept(projectId, operations, options) };
+      return { ok: true, ...this.accept(placeId, operations, options) };
     } catch (refusal) {
       if (!(refusal instanceof Refusal)) throw refusal;
       const { limit, details } = refusal.body;
       if (limit && !options.quiet)
-        this.store.dispatch(limitHitChanged({ limit, details, projectId, by: 'device' }));
+        this.store.dispatch(
+          limitHitChanged({ limit, details, projectId: projectIdOf(placeId), by: 'device' }),
+        );
       return { ok: false, refusal };
     }
   }
@@ -133,7 +76,7 @@ export class Outbox {
   }
 
   private accept(
-    projectId: string,
+    placeId: string,
     wanted: Operation[],
     options: WriteOptions,
   ): { before: Tables; changes: Change[] } {
@@ -141,21 +84,18 @@ export class Outbox {
     const { user } = state.session;
     if (!user) throw new Refusal('unauthorized', 'Nobody is signed in.');
     const order = nextOrder(state.queue);
-    const before = selectTables(state, scopeIdOf({ projectId, operations: wanted }));
-    const { changes, skipped } = predict(before, { projectId, operations: wanted, order }, user);
-    requireRoomFor(state, projectId, before, changes);
+    const before = selectTables(state, scopeIdOf({ placeId, operations: wanted }));
+    const { changes, skipped } = predict(before, { placeId, operations: wanted, order }, user);
+    requireRoomFor(state, user.limits, placeId, before, changes);
 
     const operations = wanted.filter((_, position) => !skipped.includes(position));
     if (changes.length > 0) {
-      const project =
-        changes.find(({ resource }) => resource === 'projects')?.record ??
-        selectProject(state, projectId);
       const write: QueuedWrite = {
         id: newId(),
         order,
-        projectId,
-        projectName: project && 'name' in project ? project.name : '',
-        ...withProvenance(operations, before, state.records[projectId]?.cursor ?? 0),
+        placeId,
+        ...subjectOf(state, placeId, changes),
+        ...withProvenance(operations, before, changes, state.records[placeId]?.cursor ?? 0),
         attempted: false,
       };
       void this.journal.change({ put: [write] });

@@ -3,7 +3,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { isRefusal, type ApiClient } from '../api/ApiClient';
 import type { RealtimeConnection } from '../api/realtime';
 import type { AppStore } from '../store/createStore';
-import { commitApplied, pagePulled, projectsListed } from '../store/recordsSlice';
+import { CLIENT_RECORDS, commitApplied, pagePulled, projectsListed } from '../store/recordsSlice';
 import { userFetched } from '../store/sessionSlice';
 import { configFetched } from '../store/configSlice';
 
@@ -48,9 +48,10 @@ export class Receiver {
     this.dispatch(userFetched(user));
     const open = projects.find(({ id }) => id === this.openProjectId);
     if (open) await this.follow(open);
-    await Promise.all(
-      projects.filter(project => project !== open).map(project => this.follow(project)),
-    );
+    await Promise.all([
+      this.pull(CLIENT_RECORDS, '/changes'),
+      ...projects.filter(project => project !== open).map(project => this.follow(project)),
+    ]);
   }
 
   private async listProjects(): Promise<Project[]> {
@@ -64,27 +65,28 @@ export class Receiver {
   private async follow({ id, updatedAt }: Project): Promise<void> {
     // Join first: whatever the pull does not hold then comes as an event.
     const joined = await this.parts.connection.join(id);
-    let isBehind = (joined?.ok ? joined.timestamp : updatedAt) > this.cursorOf(id);
+    if ((joined?.ok ? joined.timestamp : updatedAt) <= this.cursorOf(id)) return;
     try {
-      while (isBehind && !this.parts.stopped.aborted) {
-        const since = this.cursorOf(id);
-        const page = await this.parts.api.request<ChangePage>({
-          url: `/projects/${id}/changes`,
-          params: { since },
-        });
-        // A first page names no deletions, so it cannot go over records that events brought meanwhile.
-        const isOvertaken = since === 0 && this.cursorOf(id) > 0;
-        if (!isOvertaken) this.dispatch(pagePulled({ ...page, projectId: id }));
-        isBehind = page.more || isOvertaken;
-      }
+      await this.pull(id, `/projects/${id}/changes`);
     } catch (error) {
       if (!isRefusal(error, 'not_found')) throw error;
       await this.listProjects();
     }
   }
 
-  private cursorOf(projectId: string): number {
-    return this.parts.store.getState().records[projectId]?.cursor ?? 0;
+  private async pull(scopeId: string, url: string): Promise<void> {
+    for (let isBehind = true; isBehind && !this.parts.stopped.aborted;) {
+      const since = this.cursorOf(scopeId);
+      const page = await this.parts.api.request<ChangePage>({ url, params: { since } });
+      // A first page names no deletions, so it cannot go over records that events brought meanwhile.
+      const isOvertaken = since === 0 && this.cursorOf(scopeId) > 0;
+      if (!isOvertaken) this.dispatch(pagePulled({ ...page, scopeId }));
+      isBehind = page.more || isOvertaken;
+    }
+  }
+
+  private cursorOf(scopeId: string): number {
+    return this.parts.store.getState().records[scopeId]?.cursor ?? 0;
   }
 
   /** An answer that arrives after a sign-out must not refill the device. */

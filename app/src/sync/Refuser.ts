@@ -1,6 +1,6 @@
 import { Refusal, type RefusalBody } from '@corkloom/core';
 import type { AppStore } from '../store/createStore';
-import type { QueuedWrite } from '../store/queueSlice';
+import { projectIdOf, type QueuedWrite } from '../store/queueSlice';
 import { selectUnsent } from '../store/selectors';
 import { limitHitChanged } from '../store/statusSlice';
 import type { Journal } from './Journal';
@@ -38,6 +38,8 @@ export class Refuser {
     const later = unsent.slice(unsent.findIndex(({ id }) => id === write.id) + 1);
     await journal.change({ put: refusedGroup(write, later, reason) });
     if (isNews && !stopped.aborted)
-      store.dispatch(limitHitChanged({ limit, details, projectId: write.projectId, by: 'server' }));
+      store.dispatch(
+        limitHitChanged({ limit, details, projectId: projectIdOf(write.placeId), by: 'server' }),
+      );
   }
 }

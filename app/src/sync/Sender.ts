@@ -108,7 +108,7 @@ function planMerges(
     const isOpen = !write.attempted && !write.upload && isFresh(write.id);
     const operations =
       isOpen &&
-      last?.projectId === write.projectId &&
+      last?.placeId === write.placeId &&
       !addsUpload(last, write) &&
       composeWrites(last.operations, write.operations);
     if (last && operations) {

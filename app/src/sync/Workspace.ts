@@ -51,10 +51,10 @@ export class Workspace {
     return this.sync?.files;
   }
 
-  /** Accepts an edit into the queue and shows it at once, or refuses it and changes nothing. */
-  write(projectId: string, operations: Operation[], options?: WriteOptions): WriteResult {
+  /** Queues an edit to a project or to CLIENT_RECORDS and shows it at once, or refuses it and changes nothing. */
+  write(placeId: string, operations: Operation[], options?: WriteOptions): WriteResult {
     return (
-      this.sync?.outbox.write(projectId, operations, options) ?? {
+      this.sync?.outbox.write(placeId, operations, options) ?? {
         ok: false,
         refusal: new Refusal('unauthorized', 'Nobody is signed in.'),
       }

@@ -1,5 +1,5 @@
 import { filesNamedIn, RESOURCES } from '@corkloom/core';
-import { isUpload, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
+import { isUpload, ownerIdOf, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
 
 export function filesNamedBy({ operations }: QueuedWrite): string[] {
   return operations.flatMap(operation =>
@@ -17,7 +17,11 @@ export function idsNeededBy(write: QueuedWrite): unknown[] {
           ...RESOURCES[operation.resource].references.map(({ field }) => operation.fields[field]),
         ],
   );
-  return [write.projectId, ...named, ...filesNamedBy(write)];
+  return [
+    write.upload ? ownerIdOf(write.upload.owner) : write.placeId,
+    ...named,
+    ...filesNamedBy(write),
+  ];
 }
 
 export function idsMadeBy({ id, upload, operations }: QueuedWrite): string[] {
@@ -34,7 +38,7 @@ class Waiting {
 
   add(write: QueuedWrite): void {
     for (const id of idsMadeBy(write)) this.made.add(id);
-    for (const id of idsNeededBy(write)) this.needed.add(id);
+    for (const id of [...idsNeededBy(write), ...write.parentIds]) this.needed.add(id);
     for (const { action, id } of write.operations) {
       this.changed.add(id);
       if (action === 'delete') this.freeing.add(scopeIdOf(write));
@@ -61,7 +65,7 @@ export function readyAmong(unsent: QueuedWrite[]): QueuedWrite[] {
   for (const upload of unsent.filter(isUpload)) waiting.add(upload);
   const unborn = new Set(unsent.flatMap(idsMadeBy));
   return unsent.filter(write => {
-    if (write.upload) return !unborn.has(write.projectId);
+    if (write.upload) return !unborn.has(ownerIdOf(write.upload.owner));
     const isHeld = waiting.holdsUp(write);
     if (isHeld) waiting.add(write);
     return !isHeld;

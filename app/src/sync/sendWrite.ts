@@ -1,16 +1,17 @@
 import type { Commit, Project } from '@corkloom/core';
 import { isRefusal, type ApiClient } from '../api/ApiClient';
 import type { QueuedWrite } from '../store/queueSlice';
+import { CLIENT_RECORDS } from '../store/recordsSlice';
 
 /** Stands for a timestamp that a bare record does not tell, and so makes the device fetch. */
 const UNKNOWN = -1;
 
 export async function sendWrite(
   api: ApiClient,
-  { id: key, projectId, operations }: QueuedWrite,
+  { id: key, placeId, operations }: QueuedWrite,
 ): Promise<Commit> {
   const headers = { 'Idempotency-Key': key };
-  const url = `/projects/${projectId}`;
+  const url = placeId === CLIENT_RECORDS ? '' : `/projects/${placeId}`;
   const [operation] = operations;
   if (operation?.resource !== 'projects') {
     return api.request<Commit>({
@@ -27,7 +28,7 @@ export async function sendWrite(
       method: 'POST',
       url: '/projects',
       headers,
-      data: { id: projectId, ...operation.fields },
+      data: { id: placeId, ...operation.fields },
     });
   } else if (operation.action === 'update') {
     record = await api.request<Project>({ method: 'PATCH', url, headers, data: operation.fields });
@@ -37,10 +38,10 @@ export async function sendWrite(
     });
   }
   return {
-    projectId,
+    projectId: placeId,
     previous: record && record.createdAt === record.updatedAt ? 0 : UNKNOWN,
     timestamp: record?.updatedAt ?? UNKNOWN,
-    changes: [{ resource: 'projects', id: projectId, record }],
+    changes: [{ resource: 'projects', id: placeId, record }],
     skipped: [],
     key,
   };

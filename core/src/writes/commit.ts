@@ -2,10 +2,14 @@ import { RESOURCE_NAMES, RESOURCES, type ResourceName } from '../records/resourc
 import type { Change } from '../records/tables';
 import type { Operation } from './operation';
 
+/** Stands where a project's id would, for the client records of one's own account. */
+export const CLIENT_RECORDS = 'account';
+
 /** One accepted write: the answer to a batch, and the payload of every socket event. */
 export interface Commit {
+  /** The project's id, or CLIENT_RECORDS. */
   projectId: string;
-  /** The project's timestamp before this write. A device that is elsewhere has missed something. */
+  /** The timestamp there before this write. A device that is elsewhere has missed something. */
   previous: number;
   timestamp: number;
   changes: Change[];

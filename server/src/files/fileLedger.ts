@@ -1,9 +1,9 @@
-import { requireRoom } from '@corkloom/core';
+import { Refusal, requireRoom } from '@corkloom/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { insertion, isOneOf, type Queries } from '../database/database';
 import { blobs, files, users, type FileState } from '../database/schema';
-import type { FileOwner, FileOwners, Quota } from './fileOwners.service';
-import type { NamingChange } from './naming';
+import type { FileOwners, Quota } from './fileOwners.service';
+import type { FileOwner, NamingChange } from './naming';
 
 export interface StoredFile {
   path: string;
@@ -17,9 +17,13 @@ const entryColumns = { path: files.path, bytes: files.bytes, state: files.state 
 const bytesOf = (list: StoredFile[]): number => list.reduce((sum, { bytes }) => sum + bytes, 0);
 const isCounted = ({ state }: Entry): boolean => state !== 'released';
 
+export function noSuchFile(path: string): Refusal {
+  return new Refusal('not_found', `There is no file with the path ${path}.`);
+}
+
 /** One owner's files and the bytes that they cost, which change together under the payer's lock. */
 export class FileLedger {
-  private constructor(
+  constructor(
     private readonly transaction: Queries,
     private readonly owners: FileOwners,
     private readonly owner: FileOwner,
@@ -34,6 +38,10 @@ export class FileLedger {
     return new FileLedger(transaction, owners, owner, await owners.lockQuota(transaction, owner));
   }
 
+  admit(userId: string): Promise<void> {
+    return this.owners.admit(this.transaction, userId, this.owner, this.quota);
+  }
+
   async find(path: string): Promise<StoredFile | undefined> {
     const [entry] = await this.entries([path]);
     return entry && { path, bytes: entry.bytes };
@@ -45,7 +53,7 @@ export class FileLedger {
 
   async add(file: StoredFile): Promise<void> {
     await this.charge(file.bytes, 0);
-    const inUse = await this.owners.pathsInUse(this.transaction, this.owner);
+    const inUse = await this.owners.pathsInUse(this.transaction, this.owner, this.quota);
     await this.put([file], inUse.has(file.path) ? 'named' : 'awaited');
   }
 
@@ -53,7 +61,7 @@ export class FileLedger {
   async follow(writerId: string, { gained, lost }: NamingChange): Promise<void> {
     const inUse =
       lost.length > 0
-        ? await this.owners.pathsInUse(this.transaction, this.owner)
+        ? await this.owners.pathsInUse(this.transaction, this.owner, this.quota)
         : new Set(gained);
     const own = await this.entries([...gained, ...lost]);
     const ownPaths = new Set(own.map(({ path }) => path));
@@ -61,6 +69,11 @@ export class FileLedger {
       writerId,
       gained.filter(path => !ownPaths.has(path)),
     );
+    // A card may outlive its file, as in an imported canvas. A signature or a photo has to exist.
+    const missing =
+      'clientId' in this.owner &&
+      gained.find(path => !ownPaths.has(path) && !copied.some(file => file.path === path));
+    if (missing) throw noSuchFile(missing);
     const named = own.filter(({ path, state }) => inUse.has(path) && state !== 'named');
     const released = own.filter(({ path, state }) => !inUse.has(path) && state === 'named');
 
@@ -106,7 +119,7 @@ export class FileLedger {
     const stateSince = Date.now();
     const rows = list.map(file => ({ ...this.owner, ...file, state, stateSince }));
     await insertion(this.transaction, files, rows).onConflictDoUpdate({
-      target: [...Object.values(this.owners.columns), files.path],
+      target: [this.owners.columnOf(this.owner), files.path],
       set: { state, stateSince },
     });
   }

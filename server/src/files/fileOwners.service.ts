@@ -1,16 +1,26 @@
-import { idSchema, planInForce, PROJECT_CONTENTS, RESOURCES } from '@corkloom/core';
+import { idSchema, planInForce, Refusal, RESOURCES } from '@corkloom/core';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { isOpenTo, noSuchProject, ProjectAccess } from '../access/projectAccess.service';
 import type { Queries } from '../database/database';
-import { files, projects, users } from '../database/schema';
+import { clients, files, projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
-import { ProjectRows } from '../records/projectRows';
-import { filesNamedBy } from './naming';
+import { resourcesAt, type Place } from '../records/place';
+import { Rows } from '../records/rows';
+import { filesNamedBy, type FileOwner } from './naming';
 
-export const fileOwnerSchema = z.object({ projectId: idSchema });
-export type FileOwner = z.output<typeof fileOwnerSchema>;
+export const fileOwnerSchema = z.xor([
+  z.object({ projectId: idSchema }),
+  z.object({ clientId: idSchema }),
+]);
+
+function noSuchOwner(owner: FileOwner): Refusal {
+  return 'projectId' in owner
+    ? noSuchProject(owner.projectId)
+    : new Refusal('not_found', `There is no client with the id ${owner.clientId}.`);
+}
 
 /** The storage of the account that pays for an owner's files. */
 export interface Quota {
@@ -22,44 +32,56 @@ export interface Quota {
 /** All that files know of what owns them: who pays, who may read, and which records can name them. */
 @Injectable()
 export class FileOwners {
-  readonly columns = { projectId: files.projectId };
-
   constructor(
     private readonly access: ProjectAccess,
     private readonly options: ServerOptions,
   ) {}
 
-  isOwnedBy({ projectId }: FileOwner): SQL {
-    return eq(files.projectId, projectId);
+  columnOf(owner: FileOwner): AnyPgColumn {
+    return 'projectId' in owner ? files.projectId : files.clientId;
+  }
+
+  isOwnedBy(owner: FileOwner): SQL {
+    return eq(this.columnOf(owner), 'projectId' in owner ? owner.projectId : owner.clientId);
   }
 
   isReadableBy(userId: string): SQL {
-    return sql`exists (select from ${projects} where ${and(eq(projects.id, files.projectId), isOpenTo(userId))})`;
+    const ofOpenProject = and(eq(projects.id, files.projectId), isOpenTo(userId));
+    const ofOwnClient = and(eq(clients.id, files.clientId), eq(clients.ownerId, userId));
+    return sql`(exists (select from ${projects} where ${ofOpenProject}) or exists (select from ${clients} where ${ofOwnClient}))`;
   }
 
-  /** Refuses someone who may not add files here. In a transaction, the owner then stays in being. */
-  async admit(queries: Queries, userId: string, { projectId }: FileOwner): Promise<void> {
-    await this.access.lock(userId, projectId, queries);
+  /** Refuses someone who may not add files here. The owner then stays in being until the transaction ends. */
+  async admit(queries: Queries, userId: string, owner: FileOwner, quota: Quota): Promise<void> {
+    if ('projectId' in owner) await this.access.lock(userId, owner.projectId, queries);
+    else if (quota.payerId !== userId) throw noSuchOwner(owner);
   }
 
   /** Every change to an owner's files happens under this lock, which comes before the project's. */
-  async lockQuota(queries: Queries, { projectId }: FileOwner): Promise<Quota> {
-    const [found] = await queries
-      .select({ payer: users })
+  async lockQuota(queries: Queries, owner: FileOwner): Promise<Quota> {
+    const [table, id] =
+      'projectId' in owner ? [projects, owner.projectId] : [clients, owner.clientId];
+    const payerIds = queries.select({ id: table.ownerId }).from(table).where(eq(table.id, id));
+    const [payer] = await queries
+      .select()
       .from(users)
-      .innerJoin(projects, eq(projects.ownerId, users.id))
-      .where(eq(projects.id, projectId))
-      .for('no key update', { of: users });
-    if (!found) throw noSuchProject(projectId);
-    const { storage } = this.options.plans[planInForce(found.payer, Date.now())];
-    return { payerId: found.payer.id, allowed: storage, used: found.payer.storageBytes };
+      .where(inArray(users.id, payerIds))
+      .for('no key update');
+    // Asked again, since the owner may have been deleted during the wait for the lock.
+    if (!payer || (await payerIds)[0]?.id !== payer.id) throw noSuchOwner(owner);
+    const { storage } = this.options.plans[planInForce(payer, Date.now())];
+    return { payerId: payer.id, allowed: storage, used: payer.storageBytes };
   }
 
-  async pathsInUse(queries: Queries, { projectId }: FileOwner): Promise<Set<string>> {
-    const rows = new ProjectRows(queries, projectId);
+  async pathsInUse(queries: Queries, owner: FileOwner, { payerId }: Quota): Promise<Set<string>> {
+    const place: Place = 'projectId' in owner ? owner : { ownerId: payerId };
+    const rows = new Rows(queries, place);
     const paths = new Set<string>();
-    for (const resource of PROJECT_CONTENTS.filter(name => RESOURCES[name].filePaths)) {
-      for (const { record } of await rows.all(resource))
+    for (const resource of resourcesAt(place).filter(name => RESOURCES[name].filePaths)) {
+      const found = await ('clientId' in owner
+        ? rows.matching(resource, { clientId: [owner.clientId] })
+        : rows.all(resource));
+      for (const { record } of found)
         for (const path of filesNamedBy(resource, record)) paths.add(path);
     }
     return paths;

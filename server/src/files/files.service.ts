@@ -9,7 +9,7 @@ import { DATABASE, isUniqueViolation, type Database, type Queries } from '../dat
 import { blobs, files, type FileState } from '../database/schema';
 import { DAY } from '../time';
 import { BlobStore, type BlobSize } from './blobStore.service';
-import { FileLedger, type StoredFile } from './fileLedger';
+import { FileLedger, noSuchFile, type StoredFile } from './fileLedger';
 import { FileOwners } from './fileOwners.service';
 import { prepareImage } from './pictures';
 import type { Upload } from './uploadForm';
@@ -67,7 +67,7 @@ export class FilesService {
       .innerJoin(blobs, eq(blobs.path, files.path))
       .where(and(eq(files.path, path), this.owners.isReadableBy(userId)))
       .limit(1);
-    if (!found) throw new Refusal('not_found', `There is no file with the path ${path}.`);
+    if (!found) throw noSuchFile(path);
     return { ...found, folder: this.store.folderOf(found.id) };
   }
 
@@ -79,10 +79,11 @@ export class FilesService {
       outlived('awaited', AWAITED_LIFETIME),
     );
     const owners = await this.database
-      .selectDistinct(this.owners.columns)
+      .selectDistinct({ projectId: files.projectId, clientId: files.clientId })
       .from(files)
       .where(isStale);
-    for (const owner of owners) {
+    for (const { projectId, clientId } of owners) {
+      const owner = projectId ? { projectId } : { clientId: clientId as string };
       await this.database.transaction(async transaction => {
         await (await FileLedger.lock(transaction, this.owners, owner)).remove(isStale);
       });
@@ -98,7 +99,7 @@ export class FilesService {
   ): Promise<StoredFile | undefined> {
     return this.database.transaction(async transaction => {
       const ledger = await FileLedger.lock(transaction, this.owners, owner);
-      await this.owners.admit(transaction, userId, owner);
+      await ledger.admit(userId);
       const stored = await ledger.find(path);
       if (!stored) await action(ledger, transaction);
       return stored;

@@ -3,7 +3,8 @@ import { CAPS, idSchema, newId, parseOrRefuse, Refusal, textField } from '@corkl
 import busboy from 'busboy';
 import type { Request } from 'express';
 import { z } from 'zod';
-import { fileOwnerSchema, type FileOwner } from './fileOwners.service';
+import { fileOwnerSchema } from './fileOwners.service';
+import type { FileOwner } from './naming';
 
 /** Room for a form's fields and boundaries, beside its file. */
 const FORM_BYTES = 64 * 1024;
@@ -34,7 +35,7 @@ interface FilePart {
 function malformed({ message }: Error): Refusal {
   return new Refusal(
     'invalid',
-    `Send multipart/form-data with "projectId" and then "file". ${message}.`,
+    `Send multipart/form-data with "projectId" or "clientId", and then "file". ${message}.`,
   );
 }
 
@@ -86,7 +87,8 @@ export async function readUpload(request: Request): Promise<Upload> {
   });
   const { id, picture } = parseOrRefuse(optionsSchema, fields);
   const owner = fileOwnerSchema.safeParse(fields).data;
-  if (!owner) throw malformed(new Error('No project’s id came before the file'));
+  if (!owner)
+    throw malformed(new Error('The id of one project or one client must come before the file'));
   return {
     owner,
     path: id,

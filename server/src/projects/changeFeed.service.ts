@@ -1,13 +1,17 @@
-import { PROJECT_CONTENTS, type Change, type ChangePage } from '@corkloom/core';
+import type { Change, ChangePage } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { between, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import { ProjectAccess } from '../access/projectAccess.service';
 import { DATABASE, type Database, type Queries } from '../database/database';
 import { tombstones } from '../database/schema';
 import { contentTable } from '../records/contentTables';
-import { ProjectRows } from '../records/projectRows';
+import { accountTimestamp, isAt, placeOf, resourcesAt, type Place } from '../records/place';
+import { Rows } from '../records/rows';
 
 const PAGE_SIZE = 1_000;
+
+export const feedQuery = z.object({ since: z.coerce.number().int().min(0).default(0) });
 
 @Injectable()
 export class ChangeFeed {
@@ -16,21 +20,27 @@ export class ChangeFeed {
     private readonly access: ProjectAccess,
   ) {}
 
-  /** What changed after `since`. Zero gives every living record, in one page. */
-  read(userId: string, projectId: string, since: number): Promise<ChangePage> {
+  /**
+   * What changed after `since`, in a project or else among the user's client records. Zero gives
+   * every living record, in one page.
+   */
+  read(userId: string, projectId: string | null, since: number): Promise<ChangePage> {
+    const place = placeOf(userId, projectId);
     // One snapshot, so that the timestamp and the rows describe the same moment.
     return this.database.transaction(
       async transaction => {
-        const { updatedAt } = await this.access.require(userId, projectId, transaction);
+        const updatedAt = projectId
+          ? (await this.access.require(userId, projectId, transaction)).updatedAt
+          : await accountTimestamp(transaction, userId);
         const timestamp =
-          (since > 0 && (await this.endOfFullPage(transaction, projectId, since))) || updatedAt;
-        const rows = new ProjectRows(transaction, projectId);
+          (since > 0 && (await this.endOfFullPage(transaction, place, since))) || updatedAt;
+        const rows = new Rows(transaction, place);
         const deleted =
           since > 0
             ? await rows.tombstones(between(tombstones.updatedAt, since + 1, timestamp))
             : [];
         let changes: Change[] = deleted.map(key => ({ ...key, record: null }));
-        for (const resource of PROJECT_CONTENTS) {
+        for (const resource of resourcesAt(place)) {
           changes = changes.concat(
             await rows.all(
               resource,
@@ -47,12 +57,12 @@ export class ChangeFeed {
   /** The timestamp of the page's last row. The page takes every row with it, so no write is split. */
   private async endOfFullPage(
     transaction: Queries,
-    projectId: string,
+    place: Place,
     since: number,
   ): Promise<number | undefined> {
-    const stamps = [...PROJECT_CONTENTS.map(contentTable), tombstones].map(
+    const stamps = [...resourcesAt(place).map(contentTable), tombstones].map(
       table =>
-        sql`select ${table.updatedAt} as stamp from ${table} where ${table.projectId} = ${projectId} and ${table.updatedAt} > ${since}`,
+        sql`select ${table.updatedAt} as stamp from ${table} where ${isAt(place, table)} and ${table.updatedAt} > ${since}`,
     );
     const { rows } = await transaction.execute<{ stamp: string }>(
       sql`${sql.join(stamps, sql` union all `)} order by stamp offset ${PAGE_SIZE - 1} limit 1`,

@@ -3,7 +3,9 @@ import { toCamelCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import * as schema from '../database/schema';
 
-export type ContentTable = PgTable & Record<'id' | 'projectId' | 'updatedAt', AnyPgColumn>;
+/** It has only one of `projectId` and `ownerId`, by where its resource lives. */
+export type ContentTable = PgTable &
+  Record<'id' | 'projectId' | 'ownerId' | 'updatedAt', AnyPgColumn>;
 
 /** A resource's table is named after it. */
 export function contentTable(resource: ResourceName): ContentTable {

@@ -3,6 +3,7 @@ import {
   newId,
   operationSchema,
   parseOrRefuse,
+  type CreateOperation,
   type Operation,
   type ResourceName,
 } from '@corkloom/core';
@@ -11,7 +12,7 @@ import { z } from 'zod';
 const creationBody = z.looseObject({ id: idSchema.default(newId) });
 const updateBody = z.looseObject({});
 
-export function creationFrom(resource: ResourceName, body: unknown): Operation {
+export function creationFrom(resource: ResourceName, body: unknown): CreateOperation {
   const { id, ...fields } = parseOrRefuse(creationBody, body);
   return { action: 'create', resource, id, fields };
 }

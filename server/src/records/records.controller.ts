@@ -1,10 +1,4 @@
-import {
-  deletion,
-  idSchema,
-  parseOrRefuse,
-  type AnyRecord,
-  type ResourceName,
-} from '@corkloom/core';
+import { deletion, type AnyRecord, type Fields, type ResourceName } from '@corkloom/core';
 import {
   Body,
   Controller,
@@ -17,17 +11,14 @@ import {
   Query,
   type Type,
 } from '@nestjs/common';
-import { z } from 'zod';
 import { CurrentCaller, type Caller } from '../auth/caller';
-import { asId, parsedBy } from '../http/parse.pipe';
+import { asId } from '../http/parse.pipe';
 import { WritePath } from '../writes/writePath.service';
 import { CurrentWriter, type Writer } from '../writes/writer';
 import { creationFrom, updateFrom } from './operationFrom';
 import { RecordsService } from './records.service';
 
-const namesProject = z.object({ projectId: idSchema });
-
-/** The five REST routes of a resource that lives inside a project. */
+/** The five REST routes of a resource that lives in a project or among client records. */
 export function recordsControllerFor(resource: ResourceName): Type {
   @Controller(resource)
   class RecordsController {
@@ -37,11 +28,8 @@ export function recordsControllerFor(resource: ResourceName): Type {
     ) {}
 
     @Get()
-    list(
-      @CurrentCaller() caller: Caller,
-      @Query(parsedBy(namesProject)) query: { projectId: string },
-    ): Promise<AnyRecord[]> {
-      return this.records.list(caller.userId, resource, query.projectId);
+    list(@CurrentCaller() caller: Caller, @Query() query: Fields): Promise<AnyRecord[]> {
+      return this.records.list(caller.userId, resource, query);
     }
 
     @Get(':id')
@@ -50,12 +38,17 @@ export function recordsControllerFor(resource: ResourceName): Type {
     }
 
     @Post()
-    create(@CurrentWriter() writer: Writer, @Body() body: unknown): Promise<AnyRecord | null> {
-      return this.writes.single(
-        writer,
-        parseOrRefuse(namesProject, body).projectId,
-        creationFrom(resource, body),
+    async create(
+      @CurrentWriter() writer: Writer,
+      @Body() body: unknown,
+    ): Promise<AnyRecord | null> {
+      const operation = creationFrom(resource, body);
+      const projectId = await this.records.projectNamedIn(
+        writer.userId,
+        resource,
+        operation.fields,
       );
+      return this.writes.single(writer, projectId, operation);
     }
 
     @Patch(':id')

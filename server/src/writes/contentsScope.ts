@@ -1,23 +1,18 @@
 import {
   EMPTY_TABLES,
-  growthToward,
   idSchema,
-  PROJECT_CONTENTS,
   Refusal,
-  requireRoom,
   RESOURCES,
+  resourcesIn,
   withChanges,
   type Change,
   type Operation,
-  type Project,
   type ResourceName,
   type Tables,
 } from '@corkloom/core';
-import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { projects } from '../database/schema';
-import { rooms } from '../realtime/rooms';
-import { ProjectRows } from '../records/projectRows';
+import { Rows } from '../records/rows';
+import type { Holder } from './holders';
 import type { RecordKey, Scope, WorkingSet } from './scope';
 
 /** The record that an operation is about, and those that it refers to. */
@@ -31,24 +26,27 @@ function keysNamedBy(operation: Operation): RecordKey[] {
   return [operation, ...referred];
 }
 
-/** What is inside one project, under the lock of the project's row. */
+/** What a project holds, or an account's client records, under the lock of the holder's row. */
 export class ContentsScope implements Scope {
-  private readonly rows: ProjectRows;
+  private readonly rows: Rows;
+  private readonly resources: ResourceName[];
   private buried: RecordKey[] = [];
 
   constructor(
-    private readonly transaction: Queries,
-    private readonly project: Project,
+    transaction: Queries,
+    private readonly holder: Holder,
   ) {
-    this.rows = new ProjectRows(transaction, project.id);
+    this.rows = new Rows(transaction, holder.place);
+    this.resources = resourcesIn(holder.kind);
   }
 
   async load(operations: readonly Operation[]): Promise<WorkingSet> {
-    const misplaced = operations.find(
-      ({ resource }) => RESOURCES[resource].livesIn !== this.project.kind,
-    );
-    if (misplaced)
-      throw new Refusal('invalid', `A ${this.project.kind} cannot hold ${misplaced.resource}.`);
+    const { kind, place, timestamp, room } = this.holder;
+    const misplaced = operations.find(({ resource }) => !this.resources.includes(resource));
+    if (misplaced) {
+      const subject = kind === 'account' ? 'Client records' : `A ${kind}`;
+      throw new Refusal('invalid', `${subject} cannot hold ${misplaced.resource}.`);
+    }
 
     const named = operations.flatMap(keysNamedBy);
     const found = await this.current(
@@ -65,18 +63,16 @@ export class ContentsScope implements Scope {
     const buried = new Set(this.buried.map(({ resource, id }) => resource + id));
     return {
       tables,
-      timestamp: this.project.updatedAt,
-      inherited: { projectId: this.project.id },
+      timestamp,
+      inherited: place,
       wasDeleted: (resource, id) => buried.has(resource + id),
-      audience: [rooms.project(this.project.id)],
+      audience: [room],
     };
   }
 
   async save(before: Tables, changes: Change[], timestamp: number): Promise<void> {
-    const growth = growthToward('elements', before, changes);
-    requireRoom('elements', this.project.elementLimit, this.project.elementCount, growth);
-
-    for (const resource of PROJECT_CONTENTS) {
+    await this.holder.advance(before, changes, timestamp);
+    for (const resource of this.resources) {
       const own = changes.filter(change => change.resource === resource);
       const records = own.flatMap(({ record }) => record ?? []);
       await this.rows.insert(
@@ -95,18 +91,11 @@ export class ContentsScope implements Scope {
     }
     const after = withChanges(before, changes);
     await this.rows.removeTombstones(this.buried.filter(({ resource, id }) => after[resource][id]));
-    await this.transaction
-      .update(projects)
-      .set({
-        updatedAt: timestamp,
-        elementCount: this.project.elementCount + growth.added - growth.removed,
-      })
-      .where(eq(projects.id, this.project.id));
   }
 
   async current(keys: RecordKey[], whole: ResourceName[] = []): Promise<Tables> {
     const found: Change[] = [];
-    for (const resource of PROJECT_CONTENTS) {
+    for (const resource of this.resources) {
       const ids = keys.filter(key => key.resource === resource).map(({ id }) => id);
       found.push(
         ...(await (whole.includes(resource)
@@ -123,7 +112,7 @@ export class ContentsScope implements Scope {
       keys.filter(key => key.resource === resource).map(({ id }) => id);
     const found: Change[] = [];
     // A resource is listed after those that it refers to, so one pass follows a chain of deletions.
-    for (const resource of PROJECT_CONTENTS) {
+    for (const resource of this.resources) {
       const targets = [...doomed, ...found];
       const wanted = RESOURCES[resource].references.map(
         ({ field, to }) => [field, idsOf(targets, to)] as const,

@@ -1,21 +1,19 @@
 import {
   EMPTY_TABLES,
   growthToward,
-  planInForce,
   projectOwnership,
   Refusal,
   requireRoom,
   type Change,
   type Limits,
   type Operation,
-  type PlanLimits,
   type Project,
   type Tables,
 } from '@corkloom/core';
 import { eq } from 'drizzle-orm';
 import type { ProjectAccess } from '../access/projectAccess.service';
 import type { Queries } from '../database/database';
-import { projects, users } from '../database/schema';
+import { projects } from '../database/schema';
 import { rooms } from '../realtime/rooms';
 import type { Scope, WorkingSet } from './scope';
 
@@ -28,27 +26,12 @@ function tablesOf(list: Project[]): Tables {
 
 /** One person's projects themselves, under the lock of that person's row. */
 export class ProjectListScope implements Scope {
-  private constructor(
+  constructor(
     private readonly transaction: Queries,
     private readonly userId: string,
     private readonly access: ProjectAccess,
     private readonly limits: Limits,
   ) {}
-
-  static async lock(
-    transaction: Queries,
-    userId: string,
-    access: ProjectAccess,
-    plans: PlanLimits,
-  ): Promise<Scope> {
-    const [user] = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
-    if (!user) throw new Refusal('unauthorized', 'This account no longer exists.');
-    return new ProjectListScope(transaction, userId, access, plans[planInForce(user, Date.now())]);
-  }
 
   async load([operation]: readonly Operation[]): Promise<WorkingSet> {
     const project =

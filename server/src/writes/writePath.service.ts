@@ -1,5 +1,6 @@
 import {
   applyOperations,
+  CLIENT_RECORDS,
   eventNameFor,
   PROJECT_CONTENTS,
   Refusal,
@@ -21,11 +22,12 @@ import {
 import { blobs } from '../database/schema';
 import { BlobStore } from '../files/blobStore.service';
 import { FileLedger } from '../files/fileLedger';
-import { FileOwners } from '../files/fileOwners.service';
-import { namingChange } from '../files/naming';
+import { FileOwners, type Quota } from '../files/fileOwners.service';
+import { fileEffects, type FileOwner } from '../files/naming';
 import { ServerOptions } from '../options';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { ContentsScope } from './contentsScope';
+import { accountHolder, lockAccount, projectHolder } from './holders';
 import { ProjectListScope } from './projectListScope';
 import { keepReceipt, replay } from './receipts';
 import type { Scope } from './scope';
@@ -36,7 +38,8 @@ type Plan = (project: Project, tables: Tables) => Operation[];
 
 interface Write {
   writer: Writer;
-  projectId: string;
+  /** Null for the writer's client records. */
+  projectId: string | null;
   operations: Operation[];
   plan?: Plan;
   forgiving: boolean;
@@ -48,7 +51,11 @@ interface Written {
 }
 
 /** Ends a write that turns out to touch files, whose lock it had to take before the project's. */
-class NeedsFileLedger extends Error {}
+class NeedsQuota extends Error {
+  constructor(readonly owner: FileOwner) {
+    super();
+  }
+}
 
 /** Every write goes this way: access, replay, rules, limits, stamp, commit, broadcast. */
 @Injectable()
@@ -62,7 +69,7 @@ export class WritePath {
     private readonly blobStore: BlobStore,
   ) {}
 
-  batch(writer: Writer, projectId: string, operations: Operation[]): Promise<Commit> {
+  batch(writer: Writer, projectId: string | null, operations: Operation[]): Promise<Commit> {
     return this.commit({ writer, projectId, operations, forgiving: true });
   }
 
@@ -71,7 +78,11 @@ export class WritePath {
   }
 
   /** One operation. Gives the record after it, or null after a deletion. */
-  async single(writer: Writer, projectId: string, operation: Operation): Promise<AnyRecord | null> {
+  async single(
+    writer: Writer,
+    projectId: string | null,
+    operation: Operation,
+  ): Promise<AnyRecord | null> {
     const { changes } = await this.commit({
       writer,
       projectId,
@@ -84,27 +95,26 @@ export class WritePath {
     return record;
   }
 
-  private async commit(write: Write, touchesFiles = false): Promise<Commit> {
-    const owner = { projectId: write.projectId };
+  private async commit(write: Write, fileOwner?: FileOwner): Promise<Commit> {
     try {
       const { commit, afterCommit } = await this.database.transaction(async transaction =>
         this.run(
           transaction,
           write,
-          touchesFiles ? await FileLedger.lock(transaction, this.fileOwners, owner) : undefined,
+          fileOwner && (await this.fileOwners.lockQuota(transaction, fileOwner)),
         ),
       );
       await afterCommit?.();
       return commit;
     } catch (error) {
-      if (error instanceof NeedsFileLedger) return this.commit(write, true);
+      if (error instanceof NeedsQuota) return this.commit(write, error.owner);
       throw isUniqueViolation(error)
         ? new Refusal('already_exists', 'A record with this id exists already.')
         : error;
     }
   }
 
-  private async run(transaction: Queries, write: Write, ledger?: FileLedger): Promise<Written> {
+  private async run(transaction: Queries, write: Write, quota?: Quota): Promise<Written> {
     const { writer, projectId, forgiving } = write;
     const { scope, project } = await this.lock(transaction, write);
     const earlier = await replay(transaction, writer, scope);
@@ -124,15 +134,23 @@ export class WritePath {
       forgiving,
     });
 
-    const naming = namingChange(tables, changes);
-    const endsProject = changes.some(({ resource, record }) => resource === 'projects' && !record);
-    if ((naming || endsProject) && !ledger) throw new NeedsFileLedger();
-    const freedPaths = endsProject ? await ledger?.remove() : undefined;
+    const effects = fileEffects(tables, changes);
+    const ledgerOf = async (owner: FileOwner): Promise<FileLedger> => {
+      if (projectId && !quota) throw new NeedsQuota(owner);
+      // Client records are written under the payer's lock anyway.
+      quota ??= await this.fileOwners.lockQuota(transaction, owner);
+      return new FileLedger(transaction, this.fileOwners, owner, quota);
+    };
+    const freedPaths: string[] = [];
+    for (const { owner } of effects.filter(({ endsOwner }) => endsOwner))
+      freedPaths.push(...(await (await ledgerOf(owner)).remove()));
     await scope.save(tables, changes, timestamp);
-    if (naming) await ledger?.follow(userId, naming);
+    for (const effect of effects.filter(({ endsOwner }) => !endsOwner))
+      await (await ledgerOf(effect.owner)).follow(userId, effect);
 
+    const endsProject = changes.some(({ resource, record }) => resource === 'projects' && !record);
     const commit = {
-      projectId,
+      projectId: projectId ?? CLIENT_RECORDS,
       previous,
       timestamp,
       changes,
@@ -144,8 +162,8 @@ export class WritePath {
       commit,
       afterCommit: async () => {
         this.realtime.announce(audience, eventNameFor(operations), commit);
-        if (endsProject) this.realtime.closeProject(projectId);
-        if (freedPaths?.length)
+        if (projectId && endsProject) this.realtime.closeProject(projectId);
+        if (freedPaths.length > 0)
           await this.blobStore.discardUnowned(isOneOf(blobs.path, freedPaths));
       },
     };
@@ -155,11 +173,14 @@ export class WritePath {
     transaction: Queries,
     { writer: { userId }, projectId, operations, forgiving }: Write,
   ): Promise<{ scope: Scope; project?: Project }> {
-    if (!forgiving && operations[0]?.resource === 'projects') {
-      const { plans } = this.options;
-      return { scope: await ProjectListScope.lock(transaction, userId, this.access, plans) };
+    if (!projectId || (!forgiving && operations[0]?.resource === 'projects')) {
+      const limits = await lockAccount(transaction, userId, this.options.plans);
+      const scope = projectId
+        ? new ProjectListScope(transaction, userId, this.access, limits)
+        : new ContentsScope(transaction, await accountHolder(transaction, userId, limits));
+      return { scope };
     }
     const project = await this.access.lock(userId, projectId, transaction);
-    return { scope: new ContentsScope(transaction, project), project };
+    return { scope: new ContentsScope(transaction, projectHolder(transaction, project)), project };
   }
 }

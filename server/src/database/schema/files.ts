@@ -1,4 +1,6 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { clients } from './clients';
 import { projects } from './projects';
 
 /** Bytes on disk. The row is made before them and removed after them, so none are ever untracked. */
@@ -15,13 +17,12 @@ export const blobs = pgTable('blobs', {
 /** `awaited` has yet to be named by a record, and `released` no longer is. Only the last is free. */
 export type FileState = 'awaited' | 'named' | 'released';
 
-/** One owner's copy of a blob. */
+/** A project's or a client's copy of a blob. */
 export const files = pgTable(
   'files',
   {
-    projectId: uuid()
-      .notNull()
-      .references(() => projects.id, { onDelete: 'cascade' }),
+    projectId: uuid().references(() => projects.id, { onDelete: 'cascade' }),
+    clientId: uuid().references(() => clients.id, { onDelete: 'cascade' }),
     path: uuid()
       .notNull()
       .references(() => blobs.path),
@@ -30,7 +31,9 @@ export const files = pgTable(
     stateSince: bigint({ mode: 'number' }).notNull(),
   },
   table => [
-    primaryKey({ columns: [table.projectId, table.path] }),
+    uniqueIndex().on(table.projectId, table.path),
+    uniqueIndex().on(table.clientId, table.path),
+    check('files_one_owner', sql`num_nonnulls(${table.projectId}, ${table.clientId}) = 1`),
     index().on(table.path),
     index().on(table.state, table.stateSince),
   ],

@@ -17,16 +17,17 @@ import { projects } from './projects';
 export const tombstones = pgTable(
   'tombstones',
   {
-    projectId: uuid()
-      .notNull()
-      .references(() => projects.id, { onDelete: 'cascade' }),
+    projectId: uuid().references(() => projects.id, { onDelete: 'cascade' }),
+    /** In place of the project, for a client record. */
+    ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
     resource: text().$type<ResourceName>().notNull(),
     updatedAt: bigint({ mode: 'number' }).notNull(),
   },
   table => [
-    primaryKey({ columns: [table.projectId, table.id, table.resource] }),
+    index().on(table.id),
     index().on(table.projectId, table.updatedAt),
+    index().on(table.ownerId, table.updatedAt),
   ],
 );
 

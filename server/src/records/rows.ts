@@ -6,12 +6,13 @@ import { insertion, isOneOf, type Queries } from '../database/database';
 import { tombstones } from '../database/schema';
 import type { RecordKey } from '../writes/scope';
 import { contentTable } from './contentTables';
+import { isAt, type Place } from './place';
 
-/** The rows of one project, for any resource. The caller has checked access. */
-export class ProjectRows {
+/** The rows of one place, for any resource. The caller has checked access. */
+export class Rows {
   constructor(
     private readonly queries: Queries,
-    private readonly projectId: string,
+    private readonly place: Place,
   ) {}
 
   async all(resource: ResourceName, condition?: SQL): Promise<Change[]> {
@@ -19,7 +20,7 @@ export class ProjectRows {
     const rows = await this.queries
       .select()
       .from(table)
-      .where(and(eq(table.projectId, this.projectId), condition))
+      .where(and(isAt(this.place, table), condition))
       .orderBy(table.updatedAt);
     return (rows as unknown as AnyRecord[]).map(record => ({ resource, id: record.id, record }));
   }
@@ -37,7 +38,7 @@ export class ProjectRows {
     if (records.length > 0) await insertion(this.queries, contentTable(resource), records);
   }
 
-  /** Rewrites rows that were read from this project. An upsert does many in one statement. */
+  /** Rewrites rows that were read from this place. An upsert does many in one statement. */
   async replace(resource: ResourceName, records: AnyRecord[]): Promise<void> {
     if (records.length === 0) return;
     const table = contentTable(resource);
@@ -54,10 +55,8 @@ export class ProjectRows {
   async bury(resource: ResourceName, ids: string[], timestamp: number): Promise<void> {
     if (ids.length === 0) return;
     const table = contentTable(resource);
-    await this.queries
-      .delete(table)
-      .where(and(eq(table.projectId, this.projectId), isOneOf(table.id, ids)));
-    const rows = ids.map(id => ({ projectId: this.projectId, resource, id, updatedAt: timestamp }));
+    await this.queries.delete(table).where(and(isAt(this.place, table), isOneOf(table.id, ids)));
+    const rows = ids.map(id => ({ ...this.place, resource, id, updatedAt: timestamp }));
     await insertion(this.queries, tombstones, rows);
   }
 
@@ -65,7 +64,7 @@ export class ProjectRows {
     return this.queries
       .select({ resource: tombstones.resource, id: tombstones.id })
       .from(tombstones)
-      .where(and(eq(tombstones.projectId, this.projectId), condition));
+      .where(and(isAt(this.place, tombstones), condition));
   }
 
   async tombstonesAmong(keys: RecordKey[]): Promise<RecordKey[]> {
@@ -74,9 +73,7 @@ export class ProjectRows {
 
   async removeTombstones(keys: RecordKey[]): Promise<void> {
     if (keys.length === 0) return;
-    await this.queries
-      .delete(tombstones)
-      .where(and(eq(tombstones.projectId, this.projectId), isAmong(keys)));
+    await this.queries.delete(tombstones).where(and(isAt(this.place, tombstones), isAmong(keys)));
   }
 }
 
