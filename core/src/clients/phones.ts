@@ -1,7 +1,7 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { asDialled } from './dialled';
 
-export type PhoneProblem = 'notPhone' | 'needsCountryCode';
+type PhoneProblem = 'notPhone' | 'needsCountryCode';
 
 /** Gives E.164, or no text for none. A number without a country code is taken to be in `region`. */
 export function parsePhone(
@@ -11,13 +11,17 @@ export function parsePhone(
   const dialled = asDialled(typed);
   if (!dialled) return { value: '' };
   if (!/^\+?\d{4,20}$/.test(dialled)) return { problem: 'notPhone' };
-  const phone = parsePhoneNumberFromString(
-    dialled,
-    isSupportedCountry(region) ? region : undefined,
+
+  // A typed "00" may begin a longer prefix for calls abroad, such as Australia's 0011.
+  const spellings = /[+＋]/.test(typed) ? [dialled] : [dialled, dialled.replace('+', '00')];
+  const readings = spellings.flatMap(
+    text => parsePhoneNumberFromString(text, isSupportedCountry(region) ? region : undefined) ?? [],
   );
-  // The right length is enough, since new ranges open all the time. A zero left over is a foreign trunk prefix.
-  if (phone?.isValid() || (phone?.isPossible() && !phone.nationalNumber.startsWith('0')))
-    return { value: phone.number };
+  // New ranges open all the time, so the right length will do. A zero left over is another country's.
+  const phone =
+    readings.find(reading => reading.isValid()) ??
+    readings.find(reading => reading.isPossible() && !reading.nationalNumber.startsWith('0'));
+  if (phone) return { value: phone.number };
   return { problem: dialled.startsWith('+') ? 'notPhone' : 'needsCountryCode' };
 }
 

@@ -1,0 +1,90 @@
+import { CLIENT_RECORDS } from '@corkloom/app/src/store/recordsSlice';
+import { LIGHT_COLORS } from '@corkloom/app/src/theme/colors';
+import { creation, DAY_MS, localDay, newId } from '@corkloom/core';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Client } from '../memory/Client';
+import { MemoryServer } from '../memory/MemoryServer';
+import { renderApp, settle } from './renderApp';
+
+const [firmId, clientId] = [newId(), newId()];
+const payment = (description, amount, days) =>
+  creation('payments', newId(), {
+    clientId,
+    description,
+    amount,
+    currency: 'GBP',
+    dueAt: localDay(Date.now() + days * DAY_MS),
+  });
+const total = () => within(screen.getByLabelText('Total owed'));
+
+async function tap(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle(500);
+}
+
+async function fill(fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settle();
+  }
+}
+
+async function openClient(tab, ...operations) {
+  const owner = await Client.signIn(new MemoryServer());
+  owner.write(
+    CLIENT_RECORDS,
+    creation('firms', firmId, { name: 'Studio' }),
+    creation('clients', clientId, { firmId, name: 'Harbour Café' }),
+    ...operations,
+  );
+  await owner.sync();
+  await renderApp(owner, `clients/${clientId}?tab=${tab}`);
+  return owner;
+}
+
+test('acceptance 4: a payment due last week is red, and is in the total owed', async () => {
+  await openClient('payments', payment('Menu design', 65000, -7), payment('Shop sign', 150000, 21));
+  expect(screen.getByText('£650.00')).toHaveStyle({ color: LIGHT_COLORS.red });
+  expect(screen.getByText(/^Overdue by \d days$/)).toBeOnTheScreen();
+  expect(screen.getByText('£1,500.00')).toHaveStyle({ color: LIGHT_COLORS.text });
+  expect(total().getByText('£2,150.00')).toBeOnTheScreen();
+
+  await tap('checkbox', 'Paid: Menu design');
+  expect(total().getByText('£1,500.00')).toBeOnTheScreen();
+  await tap('button', 'Undo');
+  expect(total().getByText('£2,150.00')).toBeOnTheScreen();
+});
+
+test('an unclear amount is not saved until its question is answered', async () => {
+  const owner = await openClient('payments', payment('Shop sign', 100, 21));
+  const amounts = () =>
+    Object.values(owner.tables(CLIENT_RECORDS).payments).map(({ amount }) => amount);
+  await tap('button', 'Add a payment');
+  await fill({ Amount: '1.500' });
+  await tap('button', 'Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/thousands or decimals/);
+  expect(amounts()).toEqual([100]);
+
+  await tap('button', '£1,500.00');
+  await tap('button', 'Save');
+  expect(amounts()).toEqual([100, 150000]);
+});
+
+test('a promise is missed by itself when its time passes', async () => {
+  const dueAt = new Date(Date.now() + 5 * 60_000).toISOString();
+  await openClient('promises', creation('promises', newId(), { clientId, text: 'Proof', dueAt }));
+  expect(screen.getByText(/^Due ·/)).toBeOnTheScreen();
+  await settle(6 * 60_000);
+  expect(screen.getByText(/^Missed ·/)).toHaveStyle({ color: LIGHT_COLORS.red });
+});
+
+test('a local number in Arabic digits is stored with its country, and can be called', async () => {
+  await openClient('contacts');
+  Linking.openURL.mockResolvedValue();
+  await tap('button', 'Add a contact');
+  await fill({ Name: 'Priya', Phone: '(٢٠٢) ٥٥٥-٠١٤٧' });
+  await tap('button', 'Save');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Call Priya' })[0]);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550147');
+});
