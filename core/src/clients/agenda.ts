@@ -1,5 +1,5 @@
 import { lateWork } from '../board/lateness';
-import type { WorkCard } from '../records/.ts';
+import type { WorkCard } from '../board/records';
 import type { ClientPromise, Payment } from '../records/client';
 import type { Visit } from '../records/siteVisit';
 import type { Tables } from '../records/tables';
