@@ -21,9 +21,11 @@ import { useProjectActions } from './useProjectActions';
 export function ProjectTile({
   project,
   preview,
+  badge,
 }: {
   project: Project;
   preview: ReactNode;
+  badge?: ReactNode;
 }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('projects');
@@ -36,7 +38,7 @@ export function ProjectTile({
   const changed = useMoment()(Math.min(project.updatedAt, now)).from(now);
   const caption = [
     t(`kinds.${project.kind}`),
-    t('elements', { used, allowed: project.elementLimit }),
+    t(project.kind === 'board' ? 'cards' : 'elements', { used, allowed: project.elementLimit }),
     changed,
   ].join(' · ');
   const menuLabel = t('actionsFor', { name: project.name });
@@ -59,6 +61,7 @@ export function ProjectTile({
             {project.memberIds.length > 0 && (
               <Icon name="account-multiple-outline" size={18} color="greyText" />
             )}
+            {badge}
             <PendingChip id={project.id} />
           </View>
           <Text type="caption" color="greyText">

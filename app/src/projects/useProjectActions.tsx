@@ -7,7 +7,9 @@ import { NameSheet } from '../components/NameSheet';
 import { usePrompts } from '../components/Prompts';
 import { isolate } from '../i18n/direction';
 import { useServices } from '../services';
+import { useSharingActions } from '../sharing/useSharingActions';
 import { useUser } from '../store/hooks';
+import { useDuplicateProject } from './useDuplicateProject';
 
 /** The menu items of a project itself, and the sheet that they may open. */
 export function useProjectActions({
@@ -21,6 +23,8 @@ export function useProjectActions({
   const navigation = useNavigation();
   const isOwner = useUser().id === ownerId;
   const [isRenaming, setRenaming] = useState(false);
+  const sharing = useSharingActions(id);
+  const duplicate = useDuplicateProject(id);
 
   const remove = async (): Promise<void> => {
     const question = {
@@ -41,6 +45,8 @@ export function useProjectActions({
         label: t('common:rename'),
         onPress: () => setRenaming(true),
       },
+      { icon: 'content-copy', label: t('duplicate.action'), onPress: () => void duplicate() },
+      ...sharing.items,
       isOwner && {
         icon: 'trash-can-outline',
         label: t('delete.action'),
@@ -48,14 +54,19 @@ export function useProjectActions({
         onPress: () => void remove(),
       },
     ],
-    sheet: isRenaming && (
-      <NameSheet
-        title={t('rename')}
-        action={t('common:save')}
-        initialName={name}
-        onSubmit={newName => workspace.write(id, [update('projects', id, { name: newName })])}
-        onClose={() => setRenaming(false)}
-      />
+    sheet: (
+      <>
+        {sharing.sheet}
+        {isRenaming && (
+          <NameSheet
+            title={t('rename')}
+            action={t('common:save')}
+            initialName={name}
+            onSubmit={newName => workspace.write(id, [update('projects', id, { name: newName })])}
+            onClose={() => setRenaming(false)}
+          />
+        )}
+      </>
     ),
   };
 }

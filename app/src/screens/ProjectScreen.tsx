@@ -1,21 +1,15 @@
-import type { Project } from '@corkloom/core';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
+import { BoardView } from '../board/BoardView';
 import { CanvasView } from '../canvas/CanvasView';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { NotFetched } from '../components/NotFetched';
 import { Page } from '../components/Page';
 import type { Routes } from '../navigation/routes';
+import { useFetchedProject, type OpenProject } from '../projects/useFetchedProject';
 import { useProjectActions } from '../projects/useProjectActions';
-import { useServices } from '../services';
-import { useAppSelector } from '../store/hooks';
-import { PROJECT_LIST } from '../store/recordsSlice';
-import { selectIsLoaded, selectProject } from '../store/selectors';
-
-type OpenProject = Pick<Project, 'id' | 'name' | 'ownerId'>;
 
 export function ProjectScreen({
   route,
@@ -23,25 +17,12 @@ export function ProjectScreen({
 }: NativeStackScreenProps<Routes, 'Project'>): ReactElement {
   const { projectId } = route.params;
   const { t } = useTranslation('projects');
-  const { workspace } = useServices();
-  // Only the fields that the screen shows, since the project's timestamp moves with every edit.
-  const project = useAppSelector((state): OpenProject | undefined => {
-    const found = selectProject(state, projectId);
-    return found && { id: found.id, name: found.name, ownerId: found.ownerId };
-  }, shallowEqual);
-  const isLoaded = useAppSelector(
-    state =>
-      selectIsLoaded(state, projectId) &&
-      (!!project ||
-        (selectIsLoaded(state, PROJECT_LIST) && state.status.connection !== 'connecting')),
-  );
+  const { project, isKnown } = useFetchedProject(projectId);
 
-  useEffect(() => workspace.attendTo(projectId), [workspace, projectId]);
-
-  if (project && isLoaded) return <ProjectContents key={projectId} project={project} />;
+  if (project && isKnown) return <ProjectContents key={projectId} project={project} />;
   return (
     <Page title={project?.name ?? t('title')}>
-      {isLoaded ? (
+      {isKnown ? (
         <EmptyState
           icon="file-search-outline"
           title={t('missing.title')}
@@ -58,9 +39,10 @@ export function ProjectScreen({
 
 function ProjectContents({ project }: { project: OpenProject }): ReactElement {
   const actions = useProjectActions(project);
+  const Contents = project.kind === 'board' ? BoardView : CanvasView;
   return (
     <>
-      <CanvasView projectId={project.id} name={project.name} projectItems={actions.items} />
+      <Contents projectId={project.id} name={project.name} projectItems={actions.items} />
       {actions.sheet}
     </>
   );

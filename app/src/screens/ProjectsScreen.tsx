@@ -1,13 +1,17 @@
+import { matchesQuery } from '@corkloom/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BoardPreview } from '../board/BoardPreview';
+import { LateCount } from '../board/LateCount';
 import { CanvasPreview } from '../canvas/CanvasPreview';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { NotFetched } from '../components/NotFetched';
 import { Page } from '../components/Page';
+import { SearchField } from '../components/SearchField';
 import { TileGrid } from '../components/TileGrid';
 import { useLayoutClass } from '../hooks/useLayoutClass';
 import { ProjectsMeter } from '../projects/ProjectsMeter';
@@ -18,7 +22,7 @@ import { PROJECT_LIST } from '../store/recordsSlice';
 import { selectIsLoaded, selectProjects } from '../store/selectors';
 
 export function ProjectsScreen(): ReactElement {
-  const { t } = useTranslation(['projects', 'account']);
+  const { t } = useTranslation(['projects', 'account', 'common']);
   const navigation = useNavigation();
   const { plan } = useUser();
   const projects = useAppSelector(selectProjects);
@@ -26,6 +30,9 @@ export function ProjectsScreen(): ReactElement {
   const { hasSidebar } = useLayoutClass();
   const isSidebarShown = useAppSelector(state => hasSidebar && state.preferences.sidebarOpen);
   const newProject = useNewProject();
+  const [query, setQuery] = useState<string>();
+  const isSearching = query !== undefined && projects.length > 0;
+  const matches = projects.filter(({ name }) => matchesQuery(name, query ?? ''));
 
   const upgrade = plan === 'free' && (
     <Button
@@ -46,24 +53,49 @@ export function ProjectsScreen(): ReactElement {
       onPress={newProject.start}
     />
   );
+  const search = projects.length > 0 && (
+    <IconButton
+      look="floating"
+      icon={isSearching ? 'close' : 'magnify'}
+      label={t(isSearching ? 'closeSearch' : 'search')}
+      onPress={() => setQuery(isSearching ? undefined : '')}
+    />
+  );
 
   return (
-    <Page title={t('title')} maxWidth={1240} floating={!isSidebarShown && add}>
-      {!isSidebarShown && (
+    <Page title={t('title')} end={search} maxWidth={1240} floating={!isSidebarShown && add}>
+      {isSearching && (
+        <SearchField autoFocus label={t('search')} value={query} onChangeText={setQuery} />
+      )}
+      {!isSidebarShown && !isSearching && (
         <View style={styles.meter}>
           <ProjectsMeter trailing={upgrade} />
         </View>
       )}
-      {projects.length > 0 && (
+      {matches.length > 0 && (
         <TileGrid leastTileWidth={330}>
-          {projects.map(project => (
+          {matches.map(project => (
             <ProjectTile
               key={project.id}
               project={project}
-              preview={<CanvasPreview projectId={project.id} />}
+              preview={
+                project.kind === 'board' ? (
+                  <BoardPreview projectId={project.id} />
+                ) : (
+                  <CanvasPreview projectId={project.id} />
+                )
+              }
+              badge={project.kind === 'board' && <LateCount projectId={project.id} />}
             />
           ))}
         </TileGrid>
+      )}
+      {isSearching && matches.length === 0 && (
+        <EmptyState
+          icon="magnify"
+          title={t('common:noMatches.title')}
+          description={t('common:noMatches.description')}
+        />
       )}
       {projects.length === 0 && !isLoaded && <NotFetched />}
       {projects.length === 0 && isLoaded && (

@@ -10,7 +10,7 @@ import type { Operation } from './operation';
 export function copyContents(tables: Tables, userId: string): Operation[] {
   const originals = PROJECT_CONTENTS.filter(resource => resource !== 'updates').flatMap(resource =>
     Object.values<AnyRecord>(tables[resource])
-      // Ink is layered by age and then by id, and all else breaks a tie by id alone.
+      // Ink is layered by age, and all else breaks a tie by id.
       .sort(
         (a, b) => (resource === 'strokes' && a.createdAt - b.createdAt) || (a.id < b.id ? -1 : 1),
       )

@@ -1,0 +1,14 @@
+import { update, type Patch, type WorkCard } from '@corkloom/core';
+import { useBoardWrite } from '../useBoardWrite';
+
+type CardPatch = Patch<'work-cards'>;
+
+/** Typing passes `base`, the words as the typist last saw them. */
+export function useSaveCard({
+  id,
+  projectId,
+}: WorkCard): (fields: CardPatch, base?: CardPatch) => boolean {
+  const write = useBoardWrite(projectId);
+  return (fields, base) =>
+    write(() => [{ ...update('work-cards', id, fields), base }], { unhurried: !!base });
+}
