@@ -25,14 +25,12 @@ export function WorkCardScreen({
 
   // Opened by its address, the card has only Projects under it, and Back should lead to its board.
   useEffect(() => {
-    const { routes } = navigation.getState();
-    const [first, second] = routes;
-    if (first?.name !== 'Projects' || second?.key !== route.key || routes.length > 2) return;
+    const state = navigation.getState();
+    const [first, second, third] = state.routes;
+    if (first?.name !== 'Projects' || second?.key !== route.key || third) return;
+    const board = { key: `${route.key}/board`, name: 'Project', params: { projectId } };
     navigation.dispatch(
-      CommonActions.reset({
-        index: 2,
-        routes: [first, { name: 'Project', params: { projectId } }, second],
-      }),
+      CommonActions.reset({ ...state, index: 2, routes: [first, board, second] }),
     );
   }, [navigation, route.key, projectId]);
 

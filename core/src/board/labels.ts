@@ -7,7 +7,7 @@ import { labelKey, type LabelFields } from './records';
 type Labelled = Pick<Tables, 'labels' | 'work-cards'>;
 
 /** The same colour for the same text, on every device. */
-export function paletteNameFor(text: string): PaletteName {
+function paletteNameFor(text: string): PaletteName {
   const sum = [...text].reduce((total, letter) => total + letter.charCodeAt(0), 0);
   return PALETTE_NAMES[sum % PALETTE_NAMES.length] as PaletteName;
 }

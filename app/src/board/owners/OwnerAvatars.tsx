@@ -1,10 +1,10 @@
-import { paletteNameFor } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { usePeople } from '../../sharing/usePeople';
-import { makeStyles, useTheme } from '../../theme/theme';
+import { usePersonColor } from '../../sharing/usePersonColor';
+import { makeStyles } from '../../theme/theme';
 import { usePersonName } from './usePersonName';
 
 const MOST_SHOWN = 4;
@@ -19,12 +19,9 @@ export function MemberAvatar({
   size: number;
 }): ReactElement {
   const styles = useStyles();
-  const { palette } = useTheme();
+  const colorOf = usePersonColor(projectId);
   const person = usePeople(projectId).find(member => member.id === id);
-  if (person)
-    return (
-      <Avatar name={person.displayName} size={size} fill={palette[paletteNameFor(id)].strong} />
-    );
+  if (person) return <Avatar name={person.displayName} size={size} fill={colorOf(id)} />;
   return (
     <View style={[styles.former, { width: size, height: size }]}>
       <Icon name="account-outline" size={size * 0.64} color="greyText" />
