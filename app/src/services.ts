@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { Backend } from './api/backend';
+import type { ProviderSignIn } from './auth/providers/providerSignIn';
 import type { Billing } from './billing/billing';
 import type { Device } from './device/device';
 import type { Workspace } from './sync/Workspace';
@@ -8,6 +9,7 @@ import type { Workspace } from './sync/Workspace';
 export interface AppServices {
   backend: Backend;
   device: Device;
+  providerSignIn?: ProviderSignIn;
   /** Absent where no store sells the plan. */
   billing?: Billing;
 }

@@ -22,22 +22,21 @@ export function LimitWatcher(): null {
     const { limit, details, projectId = '', by } = hit;
     const { ownerId = state.session.user?.id } = selectProject(state, projectId) ?? {};
     const title = t('limit.title');
-    const counts = t('limit.counts', {
-      allowed: details?.allowed,
-      used: details?.used,
-      added: details?.added,
-    });
+    const counts = { allowed: details?.allowed, used: details?.used, added: details?.added };
     const openUpgrade = (): void => navigation.navigate('Upgrade', { limit });
 
     if (ownerId !== state.session.user?.id)
-      void confirm({ title, message: `${counts} ${t('limit.ownersPlan')}` });
+      void confirm({
+        title,
+        message: limit === 'storage' ? t('limit.ownersStorage') : t('limit.ownersPlan', counts),
+      });
     else if (by === 'server' || limit !== 'elements') openUpgrade();
     else if (state.session.user?.plan === 'pro')
-      void confirm({ title, message: `${counts} ${t('limit.makeRoom')}` });
+      void confirm({ title, message: t('limit.makeRoom', counts) });
     else {
       const prompt = {
         title,
-        message: `${counts} ${t('limit.upgradeForMore')}`,
+        message: t('limit.upgradeForMore', counts),
         action: t('upgrade.title'),
         cancel: t('limit.notNow'),
       };

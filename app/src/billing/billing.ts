@@ -15,7 +15,10 @@ export interface Entitlement {
   receipt: string | null;
 }
 
-/** An app store's subscriptions. An entry point hands one in. */
+/**
+ * An app store's subscriptions. An entry point hands one in. Someone who backs out of a trial or a
+ * purchase gets the entitlement that they had, and no error.
+ */
 export interface Billing {
   getPlans(): Promise<BillingPlan[]>;
   startTrial(): Promise<Entitlement>;

@@ -1,15 +1,20 @@
-import { LANGUAGES, THEME_CHOICES, type ThemeChoice } from '@corkloom/core';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { THEME_CHOICES, type Language, type ThemeChoice } from '@corkloom/core';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
+import { DisplayNameSheet } from '../account/DisplayNameSheet';
+import { IdentityCard } from '../account/IdentityCard';
+import { LanguageSheet } from '../account/LanguageSheet';
+import { LeadingRow } from '../account/LeadingRow';
+import { PasswordSheet } from '../account/PasswordSheet';
+import { PlanGroup } from '../account/PlanGroup';
 import { useSignOut } from '../account/useSignOut';
-import { Button } from '../components/Button';
 import { Group } from '../components/Group';
-import { Icon, type IconName } from '../components/Icon';
+import type { IconName } from '../components/Icon';
 import { Page } from '../components/Page';
 import { Row } from '../components/Row';
 import { LANGUAGE_NAMES } from '../i18n/i18n';
+import { useServices } from '../services';
 import { useAppSelector, useUser } from '../store/hooks';
 import { preferred } from '../store/preferencesSlice';
 
@@ -19,24 +24,35 @@ const THEME_ICONS: Record<ThemeChoice, IconName> = {
   dark: 'weather-night',
 };
 
+const SHEETS = {
+  language: LanguageSheet,
+  name: DisplayNameSheet,
+  password: PasswordSheet,
+  deletion: DeleteAccountSheet,
+};
+
 export function SettingsScreen(): ReactElement {
   const { t, i18n } = useTranslation('account');
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const user = useUser();
+  const { workspace } = useServices();
+  const { hasPassword } = useUser();
   const chosenTheme = useAppSelector(state => state.preferences.theme);
   const signOut = useSignOut();
+  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const OpenSheet = sheet && SHEETS[sheet];
+
+  // No event tells of storage that collaborators have used, or of a changed plan.
+  useEffect(() => void workspace.refresh(), [workspace]);
 
   return (
-    <Page leads="back" title={t('settings.title')}>
-      <Group label={t('settings.account')}>
-        <Row icon="account-outline" label={user.displayName} caption={user.email} />
-        <Row
-          icon="star-outline"
-          label={t('settings.plan')}
-          caption={t(`plans.${user.plan}`)}
-          trailing={<Icon name="chevron-right" color="greyText" />}
-          onPress={() => navigation.navigate('Upgrade')}
+    <Page leads="back" title={t('settings.title')} maxWidth={560}>
+      <IdentityCard />
+      <PlanGroup />
+      <Group>
+        <LeadingRow
+          icon="translate"
+          label={t('settings.language')}
+          caption={LANGUAGE_NAMES[i18n.language as Language]}
+          onPress={() => setSheet('language')}
         />
       </Group>
       <Group label={t('settings.theme')}>
@@ -46,26 +62,32 @@ export function SettingsScreen(): ReactElement {
             icon={THEME_ICONS[theme]}
             label={t(`themes.${theme}`)}
             checked={theme === chosenTheme}
-            onPress={() => dispatch(preferred({ theme }))}
+            onPress={() => workspace.store.dispatch(preferred({ theme }))}
           />
         ))}
       </Group>
-      <Group label={t('settings.language')}>
-        {LANGUAGES.map(language => (
-          <Row
-            key={language}
-            label={LANGUAGE_NAMES[language]}
-            checked={language === i18n.language}
-            onPress={() => dispatch(preferred({ language }))}
-          />
-        ))}
+      <Group label={t('settings.account')}>
+        <LeadingRow
+          icon="account-outline"
+          label={t('name.title')}
+          onPress={() => setSheet('name')}
+        />
+        <LeadingRow
+          icon="lock-outline"
+          label={hasPassword ? t('password.change') : t('password.set')}
+          onPress={() => setSheet('password')}
+        />
+        <Row icon="logout" label={t('signOut.action')} onPress={() => void signOut()} />
       </Group>
-      <Button
-        look="danger"
-        icon="logout"
-        label={t('signOut.action')}
-        onPress={() => void signOut()}
-      />
+      <Group>
+        <Row
+          destructive
+          icon="trash-can-outline"
+          label={t('deletion.action')}
+          onPress={() => setSheet('deletion')}
+        />
+      </Group>
+      {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </Page>
   );
 }

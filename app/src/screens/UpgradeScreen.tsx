@@ -1,7 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlanComparison } from '../account/PlanComparison';
+import { StyleSheet, View } from 'react-native';
+import { Offer } from '../billing/Offer';
+import { LIMIT_NAMES, PlanComparison } from '../billing/PlanComparison';
+import { useFreshPlan } from '../billing/useFreshPlan';
+import { usePlanWording } from '../billing/usePlanWording';
 import { Page } from '../components/Page';
 import { Text } from '../components/Text';
 import type { Routes } from '../navigation/routes';
@@ -9,16 +13,34 @@ import { useUser } from '../store/hooks';
 
 export function UpgradeScreen({ route }: NativeStackScreenProps<Routes, 'Upgrade'>): ReactElement {
   const { t } = useTranslation('account');
-  const { plan } = useUser();
+  const { plan, planEndsAt } = useUser();
+  const planWording = usePlanWording();
+  const [wasFree, setWasFree] = useState(false);
+  if (plan === 'free' && !wasFree) setWasFree(true);
+  useFreshPlan(true);
+
+  const hasRisen = wasFree && plan === 'pro';
+  // The parameter can come from a typed address.
+  const reached = hasRisen ? undefined : LIMIT_NAMES.find(name => name === route.params?.limit);
+  const standing = planEndsAt === null ? t(`upgrade.pitch.${plan}`) : planWording;
+
   return (
     <Page leads="back" title={t('upgrade.title')} maxWidth={560}>
-      <Text type="display" centred>
-        {t('upgrade.headline')}
-      </Text>
-      <PlanComparison current={plan} reached={route.params?.limit} />
+      <View style={styles.lead}>
+        <Text type="display" centred>
+          {t(`upgrade.headline.${plan}`)}
+        </Text>
+        <Text color="greyText" centred>
+          {reached ? t(`reached.${reached}`) : standing}
+        </Text>
+      </View>
+      <PlanComparison current={plan} reached={reached} />
+      <Offer />
       <Text type="caption" color="greyText" centred>
         {t('upgrade.keepsWork')}
       </Text>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ lead: { gap: 4, marginBottom: 4 } });

@@ -3,7 +3,10 @@ import { useCallback, useEffect, useState, type PropsWithChildren, type ReactEle
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { ChoicesSender } from '../../account/ChoicesSender';
 import { LimitWatcher } from '../../account/LimitWatcher';
+import { EntitlementWatcher } from '../../billing/EntitlementWatcher';
+import { RoomWatcher } from '../../billing/RoomWatcher';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useDirection } from '../../i18n/direction';
 import { ToggleMenuContext } from '../../navigation/menuContext';
@@ -74,6 +77,9 @@ export function Shell({
         </View>
       </Drawer>
       <LimitWatcher />
+      <RoomWatcher />
+      <EntitlementWatcher />
+      <ChoicesSender />
     </ToggleMenuContext>
   );
 }

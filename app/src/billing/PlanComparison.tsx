@@ -1,13 +1,22 @@
-import { PLAN_LIMITS, PLAN_NAMES, type LimitName, type PlanName } from '@corkloom/core';
+import {
+  PLAN_LIMITS,
+  PLAN_NAMES,
+  type LimitName,
+  type Limits,
+  type PlanName,
+} from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Badge } from '../components/Badge';
 import { Group } from '../components/Group';
 import { Text } from '../components/Text';
 import { useByteSize } from '../i18n/useByteSize';
+import { useAppSelector } from '../store/hooks';
+import { selectUsage } from './usage';
 
-const LIMIT_NAMES = Object.keys(PLAN_LIMITS.free) as LimitName[];
+export const LIMIT_NAMES = Object.keys(PLAN_LIMITS.free) as LimitName[];
 
 export function PlanComparison({
   current,
@@ -18,10 +27,9 @@ export function PlanComparison({
 }): ReactElement {
   const { t } = useTranslation('account');
   const byteSize = useByteSize();
-  const amount = (plan: PlanName, limit: LimitName): string => {
-    const allowed = PLAN_LIMITS[plan][limit];
-    return limit === 'storage' ? byteSize(allowed) : String(allowed || '–');
-  };
+  const usage = useAppSelector(selectUsage, shallowEqual);
+  const amount = (limits: Limits, limit: LimitName): string =>
+    limit === 'storage' ? byteSize(limits[limit]) : String(limits[limit] || '–');
 
   return (
     <Group>
@@ -40,13 +48,18 @@ export function PlanComparison({
         <View key={limit} style={styles.row}>
           <View style={styles.name}>
             <Text type="small">{t(`limits.${limit}`)}</Text>
+            {usage[limit] > 0 && (
+              <Text type="caption" color="greyText">
+                {t(`usage.${limit}`, { used: amount(usage, limit) })}
+              </Text>
+            )}
             {limit === reached && <Badge color="amber" label={t('upgrade.reached')} />}
           </View>
           <Text color="greyText" centred style={styles.cell}>
-            {amount('free', limit)}
+            {amount(PLAN_LIMITS.free, limit)}
           </Text>
           <Text type="heading" centred style={styles.cell}>
-            {amount('pro', limit)}
+            {amount(PLAN_LIMITS.pro, limit)}
           </Text>
         </View>
       ))}
