@@ -72,6 +72,7 @@ test('the dark theme reaches the text, the status bar and the system’s own con
 
 test('Settings changes to Arabic, right to left', async () => {
   await renderApp(await Client.signIn(server), 'settings');
+  await press(/Language/);
   await press('العربية', 'radio');
   let node = screen.getByRole('heading', { name: 'الإعدادات' });
   while (!StyleSheet.flatten(node.props.style)?.direction) node = node.parent;
