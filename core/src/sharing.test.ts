@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { personColor } from './sharing';
 
 test('people in a project differ in colour, and nobody’s changes when another joins', () => {
-  const ids = fc.uniqueArray(fc.uuid(), { minLength: 1, maxLength: 6 });
+  const ids = fc.uniqueArray(fc.uuid(), { minLength: 1, maxLength: 5 });
   const colorsOf = people => people.map(({ id }) => personColor(people, id));
   fc.assert(
     fc.property(ids, all => {

@@ -38,13 +38,16 @@ export function isSharedWith({ people, invites }: Sharing, email: string): boole
   return [...people, ...invites].some(entry => entry.email === email);
 }
 
+// Amber is too near peach to tell two people apart.
+const PERSON_COLORS: PaletteName[] = PALETTE_NAMES.filter(name => name !== 'amber');
+
 /** Someone's colour follows from their id, unless a person who joined the project earlier has it. */
 export function personColor(people: readonly Person[], personId: string): PaletteName {
   const position = people.findIndex(({ id }) => id === personId);
-  const earlier = people.slice(0, Math.max(0, position) % PALETTE_NAMES.length);
+  const earlier = people.slice(0, Math.max(0, position) % PERSON_COLORS.length);
   const taken = earlier.map(({ id }) => personColor(earlier, id));
-  const wanted = parseInt(personId.slice(0, 8), 16) % PALETTE_NAMES.length;
-  const choices = [...PALETTE_NAMES.slice(wanted), ...PALETTE_NAMES];
+  const wanted = parseInt(personId.slice(0, 8), 16) % PERSON_COLORS.length;
+  const choices = [...PERSON_COLORS.slice(wanted), ...PERSON_COLORS];
   return choices.find(color => !taken.includes(color)) as PaletteName;
 }
 
