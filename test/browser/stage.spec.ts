@@ -1,0 +1,40 @@
+import { CanvasPage, card, note } from './CanvasPage';
+import { expect, test } from './fixtures';
+
+test('a zoom comes to rest as sharp as a fresh start at that zoom', async ({
+  page,
+  newAccount,
+}) => {
+  const words = note('Sharp at every size', 0, 0);
+  const canvas = await CanvasPage.open(page, await newAccount(), [words]);
+  const { x, y } = await canvas.at(words, 0.5, 0.5);
+  await page.mouse.move(x, y);
+  await page.keyboard.down('Control');
+  for (let notch = 0; notch < 4; notch += 1) await page.mouse.wheel(0, -20);
+  await page.keyboard.up('Control');
+  await expect(page.getByText('223%')).toBeVisible();
+  const picture = async shown =>
+    shown.page.screenshot({ clip: await shown.box(shown.page.getByText('Sharp at every size')) });
+  const zoomed = await picture(canvas);
+
+  // A second tab opens at the remembered view, once that is stored.
+  const fresh = new CanvasPage(await page.context().newPage(), canvas.account, canvas.projectId);
+  await expect(async () => {
+    await fresh.page.goto(page.url());
+    expect((await picture(fresh)).equals(zoomed)).toBe(true);
+  }).toPass({ timeout: 30_000 });
+});
+
+test('a control in a card takes a click straight after a wheel pan', async ({
+  page,
+  newAccount,
+}) => {
+  const list = card('checklist', { items: [{ text: 'Pack' }] }, 0, 0);
+  const canvas = await CanvasPage.open(page, await newAccount(), [list]);
+  const box = page.getByRole('checkbox');
+  const { x, y } = await canvas.at(box, 0.5, 0.5);
+  await page.mouse.move(x, y);
+  await page.mouse.wheel(0, 40);
+  await canvas.click({ x, y: y - 40 });
+  await expect(box).toBeChecked();
+});
