@@ -6,6 +6,7 @@ import {
   PointerType,
   usePanGesture,
   useSimultaneousGestures,
+  type PanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import { useBoard } from '../context';
@@ -19,6 +20,48 @@ const pointOf = (event: { absoluteX: number; absoluteY: number }): Point => ({
   y: event.absoluteY,
 });
 
+function useLiftGesture(columnId: string, by: 'hold' | 'mouse'): PanGesture {
+  const { drag } = useBoard();
+  const pressedAt = useRef<Point>({ x: 0, y: 0 });
+  const isCarrier = useRef(false);
+  const isHold = by === 'hold';
+
+  // Kept out of the hook's call, where the compiler would make worklets of them.
+  const carrying: PanGestureConfig = {
+    onBegin: event => {
+      pressedAt.current = pointOf(event);
+      drag.press();
+    },
+    onActivate: ({ pointerType }) => {
+      // A slow click is still a click.
+      const isMouse = Platform.OS === 'web' && pointerType === PointerType.MOUSE;
+      isCarrier.current = !drag.isCarrying && isHold !== isMouse;
+      if (isCarrier.current) drag.lift(columnId, pressedAt.current);
+    },
+    onUpdate: event => {
+      if (isCarrier.current) drag.moveTo(pointOf(event));
+    },
+    onFinalize: event => {
+      if (!isCarrier.current) return;
+      isCarrier.current = false;
+      drag.moveTo(pointOf(event));
+      if (event.canceled) drag.cancel();
+      else drag.drop();
+    },
+  };
+  return usePanGesture({
+    testID: `${by}-${columnId}`,
+    disableReanimated: true,
+    enabled: isHold || Platform.OS === 'web',
+    activateAfterLongPress: isHold ? HOLD_MS : undefined,
+    minDistance: isHold ? FARTHER_THAN_ANY_SWIPE : MOUSE_SLOP,
+    onBegin: carrying.onBegin,
+    onActivate: carrying.onActivate,
+    onUpdate: carrying.onUpdate,
+    onFinalize: carrying.onFinalize,
+  });
+}
+
 /** Lifts the card under a finger that holds still, or under a mouse that moves. A swipe is left to scroll. */
 export function LiftArea({
   columnId,
@@ -27,47 +70,12 @@ export function LiftArea({
   columnId: string;
   children: ReactElement;
 }): ReactElement {
-  const { drag } = useBoard();
-  const pressedAt = useRef<Point>({ x: 0, y: 0 });
-  const carrier = useRef<string>(undefined);
-
-  const carrying = (name: string, lifts: (pointer: PointerType) => boolean): PanGestureConfig => ({
-    testID: `${name}-${columnId}`,
-    onBegin: event => {
-      pressedAt.current = pointOf(event);
-      drag.press();
-    },
-    onActivate: ({ pointerType }) => {
-      if (drag.isCarrying || !lifts(pointerType)) return;
-      carrier.current = name;
-      drag.lift(columnId, pressedAt.current);
-    },
-    onUpdate: event => {
-      if (carrier.current === name) drag.moveTo(pointOf(event));
-    },
-    onFinalize: event => {
-      if (carrier.current !== name) return;
-      carrier.current = undefined;
-      drag.moveTo(pointOf(event));
-      if (event.canceled) drag.cancel();
-      else drag.drop();
-    },
-  });
-  const hold = usePanGesture({
-    disableReanimated: true,
-    ...carrying('hold', () => true),
-    activateAfterLongPress: HOLD_MS,
-    minDistance: FARTHER_THAN_ANY_SWIPE,
-  });
-  const pull = usePanGesture({
-    disableReanimated: true,
-    ...carrying('pull', pointer => pointer === PointerType.MOUSE),
-    enabled: Platform.OS === 'web',
-    minDistance: MOUSE_SLOP,
-  });
-
+  const gesture = useSimultaneousGestures(
+    useLiftGesture(columnId, 'hold'),
+    useLiftGesture(columnId, 'mouse'),
+  );
   return (
-    <GestureDetector gesture={useSimultaneousGestures(hold, pull)} touchAction="manipulation">
+    <GestureDetector gesture={gesture} touchAction="manipulation">
       {children}
     </GestureDetector>
   );
