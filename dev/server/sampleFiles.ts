@@ -1,7 +1,7 @@
 import { toFormData, type AxiosInstance } from 'axios';
 import { PageSizes, PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import type { orchardWedding } from './samplePlans';
+import type { WeddingFiles } from './samplePlans';
 
 const LAWN = { width: 1750, height: 1000 };
 const TABLES = ['Bramley', 'Cox', 'Discovery', 'Egremont', 'Pippin', 'Worcester'];
@@ -41,7 +41,7 @@ async function drawTablePlan(): Promise<Uint8Array> {
 export async function uploadWeddingFiles(
   api: AxiosInstance,
   projectId: string,
-): Promise<Parameters<typeof orchardWedding>[0]> {
+): Promise<WeddingFiles> {
   async function upload(data: Uint8Array, fields = {}): Promise<{ path: string; bytes: number }> {
     const form = new FormData();
     toFormData({ projectId, ...fields, file: new Blob([new Uint8Array(data)]) }, form);

@@ -66,17 +66,12 @@ function weddingDates(): { heading: string; deposit: string; replies: string } {
   return { heading: `Saturday ${day} June`, deposit: `${year}-02-14`, replies: `${year}-04-30` };
 }
 
-interface WeddingFiles {
+export interface WeddingFiles {
   image: Partial<CardContent<'image'>>;
   file: Partial<CardContent<'file'>>;
 }
 
-const NAMES_ONLY: WeddingFiles = {
-  image: { name: 'South lawn.jpg' },
-  file: { name: 'Table plan.pdf' },
-};
-
-export function orchardWedding({ image, file }: WeddingFiles = NAMES_ONLY): Operation[] {
+export function orchardWedding({ image, file }: WeddingFiles): Operation[] {
   const plan = new Plan();
   const dates = weddingDates();
   plan.card(null, [-2, -8, 300, 46], 'heading', { text: dates.heading });

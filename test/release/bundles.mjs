@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { promisify } from 'node:util';
+import { build } from 'vite';
 
 const SERVER_URL = 'https://corkloom.example.com';
 const HERMES_FOLDERS = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
@@ -35,19 +36,50 @@ async function bundle(platform, serverUrl) {
   return file;
 }
 
+const ourFilesAmong = sources =>
+  sources
+    .filter(source => path.isAbsolute(source) && !source.includes('node_modules'))
+    .map(source => path.relative(inRoot(), source).replaceAll(path.sep, '/'));
+
+function assertOnlyProduct(sources, entry) {
+  const isProduct = source =>
+    ['core', entry.split('/')[0]].includes(source.split('/')[0]) && !/[./]test[./]/.test(source);
+  assert.ok(sources.includes(entry));
+  assert.deepEqual(
+    sources.filter(source => !isProduct(source)),
+    [],
+  );
+}
+
+test('the web bundle holds only the product', async () => {
+  const { output } = await build({
+    configFile: inRoot('app/vite.config.mjs'),
+    logLevel: 'error',
+    build: { outDir: inRoot('.cache/web') },
+  });
+  assertOnlyProduct(
+    ourFilesAmong(output.flatMap(chunk => chunk.moduleIds ?? [])),
+    'app/web/main.ts',
+  );
+});
+
+test('the built server holds only the product', () => {
+  const sources = readdirSync(inRoot('server/dist'))
+    .filter(name => name.endsWith('.map'))
+    .flatMap(name => readJson(inRoot('server/dist', name)).sources)
+    .map(source => inRoot('server/dist', source))
+    .filter(existsSync);
+  assertOnlyProduct(ourFilesAmong(sources), 'server/src/main.ts');
+});
+
 describe('phone builds', { concurrency: true }, () => {
   for (const platform of ['ios', 'android']) {
     test(`the ${platform} release bundle holds only the product, and Hermes compiles it`, async () => {
       const file = await bundle(platform);
-      const sources = readJson(`${file}.map`)
-        .sources.filter(source => path.isAbsolute(source))
-        .map(source => path.relative(inRoot(), source).replaceAll(path.sep, '/'))
-        .filter(source => !source.startsWith('node_modules/'));
-      assert.ok(sources.includes('app/phone/main.ts'));
+      const sources = ourFilesAmong(readJson(`${file}.map`).sources);
+      assertOnlyProduct(sources, 'app/phone/main.ts');
       assert.deepEqual(
-        sources.filter(
-          source => !/^(app|core)\//.test(source) || /[./](test|web)[./]/.test(source),
-        ),
+        sources.filter(source => /[./]web[./]/.test(source)),
         [],
       );
       assert.ok(readFileSync(file, 'utf8').includes(`"${SERVER_URL}"`));
