@@ -1,8 +1,9 @@
-import { creation, newId, update } from '@corkloom/core';
+import { CLIENT_RECORDS, creation, deletion, isEqual, newId, update } from '@corkloom/core';
 import { selectProjects } from '@corkloom/app/src/store/selectors';
 import { Client } from '../memory/Client';
 import { MemoryLink } from '../memory/MemoryLink';
 import { MemoryServer } from '../memory/MemoryServer';
+import { fillAccount } from './fullAccount';
 
 let server, user, client, storage, projectId;
 const note = text => creation('cards', newId(), { content: { text } });
@@ -43,6 +44,9 @@ describe('the session', () => {
   });
 
   it('leaves nothing of the account on the device after signing out', async () => {
+    client.write(CLIENT_RECORDS, creation('firms', newId(), { name: 'Private firm' }));
+    await client.sync();
+    await client.workspace.flush();
     await client.setOnline(false);
     client.write(projectId, note('Private words'));
     await client.workspace.signOut();
@@ -88,6 +92,85 @@ describe('storage', () => {
       ),
     ).toEqual([]);
     expect(textsIn(client.tables(projectId)).filter(stored => stored === text)).toHaveLength(40);
+  });
+});
+
+describe('stored client records', () => {
+  const firm = name => creation('firms', newId(), { name });
+  const names = ({ firms } = client.tables(CLIENT_RECORDS)) =>
+    Object.values(firms)
+      .map(({ name }) => name)
+      .sort();
+
+  it('of a full Pro account reload whole from a store that refuses values over 2 MB', async () => {
+    let written = 0;
+    const setMany = storage.setMany.bind(storage);
+    storage.setMany = async entries => {
+      const sizes = Object.values(entries).map(value => Buffer.byteLength(value));
+      if (Math.max(...sizes) > 2_000_000) throw new Error('Row too big');
+      written += sizes.reduce((sum, size) => sum + size);
+      await setMany(entries);
+    };
+    await client.setOnline(false);
+    user.plan = 'pro';
+    server.projects.clear();
+    fillAccount(server, user.id);
+    await client.setOnline(true);
+    await client.workspace.flush();
+
+    written = 0;
+    const [id] = Object.keys(client.tables(CLIENT_RECORDS).clients);
+    client.write(CLIENT_RECORDS, update('clients', id, { notes: 'One more word' }));
+    await client.sync();
+    await client.setOnline(false);
+    const { records } = client.state;
+    await client.restart();
+    expect(written).toBeLessThan(100_000);
+    expect(client.state.status.storageFault).toBeNull();
+    expect(Object.keys(client.tables(CLIENT_RECORDS).payments)).toHaveLength(6_000);
+    expect(isEqual(client.state.records, records)).toBe(true);
+  });
+
+  it('are fetched afresh when a part of them cannot be read', async () => {
+    const [kept, dropped] = [firm('Kept'), firm('Dropped')];
+    client.write(
+      CLIENT_RECORDS,
+      kept,
+      dropped,
+      creation('clients', newId(), { firmId: kept.id, name: 'Ada' }),
+    );
+    await client.sync();
+    await client.close();
+    server.commit(user.id, null, [deletion('firms', dropped.id)]);
+    storage.unreadable = /account\/clients/;
+    await client.start();
+    await client.sync();
+    expect(client.tables(CLIENT_RECORDS)).toEqual(server.accounts.get(user.id).tables);
+  });
+
+  it('lose nothing when a tab that lags behind stores over a newer one', async () => {
+    const [first, second] = ['0', '1'].map(end => ({
+      ...firm('Old'),
+      id: newId().slice(0, -1) + end,
+    }));
+    await client.workspace.flush();
+    const lagging = await new Client(new MemoryLink(server), client.device).start();
+    await lagging.sync();
+    const held = [];
+    lagging.link.realtime.carry = deliver => held.push(deliver);
+    const elsewhere = async operation => {
+      server.commit(user.id, null, [operation]);
+      await client.sync();
+      await client.workspace.flush();
+    };
+    await elsewhere(first);
+    await elsewhere(update('firms', first.id, { name: 'New' }));
+    held[0]();
+    await lagging.close();
+    await elsewhere(second);
+    await client.restart();
+    await client.sync();
+    expect(names()).toEqual(['New', 'Old']);
   });
 });
 

@@ -1,4 +1,5 @@
 import {
+  CLIENT_RECORDS,
   creation,
   deletion,
   EMPTY_TABLES,
@@ -9,6 +10,7 @@ import {
 } from '@corkloom/core';
 import { selectNotSaved, selectUnsent } from '@corkloom/app/src/store/selectors';
 import fc from 'fast-check';
+import { CLIENT_ACTIONS, ClientWork } from './ClientWork';
 
 const ACTIONS = [
   'add',
@@ -30,6 +32,7 @@ const ACTIONS = [
   'loseAnswer',
   'repeatRequest',
   'muddleEvents',
+  ...CLIENT_ACTIONS,
 ];
 const ROWS = 40;
 
@@ -40,7 +43,7 @@ export const script = fc.array(
     pick: fc.nat(),
     pauses: fc.nat(3),
   }),
-  { minLength: 40, maxLength: 80, size: 'max' },
+  { minLength: 60, maxLength: 110, size: 'max' },
 );
 
 const FAULTS = {
@@ -75,6 +78,7 @@ export async function play(clients, steps) {
     creation('cards', counterId, { kind: 'counter' }),
     creation('cards', listId, { kind: 'checklist', content: { items } }),
   );
+  const clientWork = new ClientWork(clients[0]);
   await settle(clients);
 
   const expected = { count: 0, ticked: new Set(), words: [], deletedIds: new Set() };
@@ -93,7 +97,9 @@ export async function play(clients, steps) {
     const retype = (id, change) =>
       write(update('cards', id, { content: { ...cards[id].content, ...change } }));
 
-    if (action === 'add') {
+    if (CLIENT_ACTIONS.includes(action)) {
+      clientWork.act(client, action, pick, turn);
+    } else if (action === 'add') {
       const id = newId();
       if (write(creation('cards', id, { z: turn, content: { text: `<${turn}>` } })).ok)
         expected.words.push({ id, word: `<${turn}>` });
@@ -159,6 +165,7 @@ export async function play(clients, steps) {
       ({ id, word }) => !expected.deletedIds.has(id) && !recoverable.includes(word),
     ),
   ).toEqual([]);
+  await clientWork.check(clients);
   await Promise.all(clients.map(client => client.close()));
 }
 

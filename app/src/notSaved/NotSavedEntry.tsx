@@ -1,3 +1,4 @@
+import { dayField, formatMoney } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ import { wordsIn } from './wordsIn';
 /** A refused write and those that depend on it: why, what was typed, and what can be done. */
 export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactElement | null {
   const styles = useStyles();
-  const { t } = useTranslation(['sync', 'common']);
+  const { t, i18n } = useTranslation(['sync', 'common']);
   const { workspace } = useServices();
   const { confirm } = usePrompts();
   const copy = useCopy();
@@ -25,7 +26,13 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   if (!first?.refusal) return null;
 
   const { code, limit, groupId } = first.refusal;
-  const words = wordsIn(writes);
+  const words = wordsIn(writes, {
+    money: money => formatMoney(money, i18n.language),
+    date: (field, value) =>
+      t(`notSaved.dates.${field}`, {
+        date: toMoment(value).format(dayField.safeParse(value).success ? 'LL' : 'LLL'),
+      }),
+  });
   const uploads = writes.filter(isUpload);
   const recordIds = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id)));
   const count = recordIds.size || uploads.length;

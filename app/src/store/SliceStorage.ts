@@ -2,7 +2,13 @@ import type { Storage } from 'redux-persist';
 import type { Shelf } from './Shelf';
 import type { StorageFault } from './statusSlice';
 
-type Slice = Record<string, unknown>;
+export type Slice = Record<string, unknown>;
+
+/** Turns a slice into the values that are stored, and back. */
+export interface Layout {
+  split(slice: Slice): Slice;
+  join(stored: Slice): Slice;
+}
 
 /**
  * A redux-persist storage that gives each key of a slice a value of its own, and writes only those
@@ -19,6 +25,7 @@ export class SliceStorage implements Storage {
     private readonly name: string,
     initialState: object,
     private readonly onFault: (fault: StorageFault) => void,
+    private readonly layout?: Layout,
   ) {
     this.written = { ...initialState };
   }
@@ -34,11 +41,11 @@ export class SliceStorage implements Storage {
       this.onFault('read');
     }
     Object.assign(this.written, slice);
-    return slice;
+    return this.layout?.join(slice) ?? slice;
   }
 
   setItem(_key: string, slice: Slice): Promise<boolean> {
-    this.wanted = { ...slice, _persist: undefined };
+    this.wanted = { ...(this.layout?.split(slice) ?? slice), _persist: undefined };
     return this.save();
   }
 

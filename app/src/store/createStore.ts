@@ -4,10 +4,11 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { preferencesSlice, type Preferences } from './preferencesSlice';
 import { progressSlice } from './progressSlice';
 import { queueReducer, type QueuedWrite } from './queueSlice';
+import { RecordsLayout } from './RecordsLayout';
 import { recordsReducer, type RecordsState } from './recordsSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 import { STORED_VERSION, type Shelf } from './Shelf';
-import { SliceStorage } from './SliceStorage';
+import { SliceStorage, type Layout } from './SliceStorage';
 import { statusSlice, storageFaultChanged, type StatusState } from './statusSlice';
 import { viewsSlice, type ProjectView } from './viewsSlice';
 import { configSlice } from './configSlice';
@@ -37,10 +38,18 @@ const SAVE_DELAY_MS = 100;
 export function createStore(shelf: Shelf): PersistedStore {
   const storages: SliceStorage[] = [];
 
-  function persisted<State extends object>(key: string, reducer: Reducer<State>): Reducer<State> {
+  function persisted<State extends object>(
+    key: string,
+    reducer: Reducer<State>,
+    layout?: Layout,
+  ): Reducer<State> {
     const initialState = reducer(undefined, { type: 'start' });
-    const storage = new SliceStorage(shelf, key, initialState, fault =>
-      store.dispatch(storageFaultChanged(fault)),
+    const storage = new SliceStorage(
+      shelf,
+      key,
+      initialState,
+      fault => store.dispatch(storageFaultChanged(fault)),
+      layout,
     );
     storages.push(storage);
     // Without `timeout: 0`, a slow read is taken for an empty one.
@@ -61,7 +70,7 @@ export function createStore(shelf: Shelf): PersistedStore {
       config: persisted('config', configSlice.reducer),
       preferences: persisted('preferences', preferencesSlice.reducer),
       session: persisted('session', sessionSlice.reducer),
-      records: persisted('records', recordsReducer),
+      records: persisted('records', recordsReducer, new RecordsLayout()),
       views: persisted('views', viewsSlice.reducer),
       queue: queueReducer,
       progress: progressSlice.reducer,

@@ -95,7 +95,7 @@ export class Outbox {
         order,
         placeId,
         ...subjectOf(state, placeId, changes),
-        ...withProvenance(operations, before, changes, state.records[placeId]?.cursor ?? 0),
+        ...withProvenance(operations, before, state.records[placeId]?.cursor ?? 0),
         attempted: false,
       };
       void this.journal.change({ put: [write] });

@@ -2,8 +2,6 @@ import {
   fieldsOf,
   pickFields,
   RESOURCES,
-  writableFields,
-  type Change,
   type Fields,
   type Operation,
   type Tables,
@@ -15,7 +13,6 @@ import { guardedFieldsIn } from './refusals';
 export function withProvenance(
   operations: Operation[],
   shown: Tables,
-  changes: Change[],
   cursor: number,
 ): Pick<QueuedWrite, 'operations' | 'surroundings'> {
   const surroundings: Record<string, Fields> = {};
@@ -25,16 +22,10 @@ export function withProvenance(
     if (operation.action !== 'update' || !record) return operation;
     const definition = RESOURCES[resource];
     const words = guardedFieldsIn(operation);
+    // All of a client record is typed in, its amounts and dates too.
     if (words.length > 0 || definition.livesIn === 'account') {
       const others = definition.writable.filter(field => !words.includes(field));
       surroundings[id] = pickFields(fieldsOf(record), others);
-    }
-
-    const result = definition.isSealed && changes.find(change => change.id === id)?.record;
-    // A signature binds what was on the screen, so all of that is sent, with no base to merge from.
-    if (result && definition.isSealed?.(result)) {
-      const fields = writableFields(resource, result);
-      return { action: 'update', resource, id, fields, basedOn: cursor };
     }
     if (words.length === 0) return operation;
     const base = { ...pickFields(fieldsOf(record), words), ...operation.base };
