@@ -9,8 +9,9 @@ import {
 } from '@corkloom/core';
 import fc from 'fast-check';
 import { INVALID, NOT_FOUND, refusal, times, useServer } from './harness';
+import { sampleOf } from './samples';
 
-const server = useServer({ free: { elements: 5_000, projects: 500 } });
+const server = useServer({ free: { elements: 5_000, projects: 500, firms: 500, clients: 500 } });
 let robin, card;
 beforeAll(async () => {
   robin = await server.person();
@@ -54,12 +55,7 @@ async function expectNoFailure(method, route, bodies, numRuns = 25) {
 }
 
 test.each(RESOURCE_NAMES)('no body for %s makes the server fail', async resource => {
-  const { projectId } = robin;
-  const sound = {
-    projects: { name: 'Sound' },
-    arrows: { projectId, fromCardId: card.id, toCardId: card.id },
-    strokes: { projectId, points: [[0, 0]] },
-  }[resource] ?? { projectId };
+  const { fields: sound, base } = await sampleOf(robin, resource);
   const { id } = await robin.api('POST', `/${resource}`, sound);
   const fields = spoiled(sound, [
     ...RESOURCES[resource].writable,
@@ -75,7 +71,7 @@ test.each(RESOURCE_NAMES)('no body for %s makes the server fail', async resource
   );
   await expectNoFailure(
     'POST',
-    `/projects/${projectId}/batch`,
+    `${base}/batch`,
     operation.map(each => ({ operations: [each] })),
     20,
   );

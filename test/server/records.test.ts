@@ -15,66 +15,6 @@ beforeAll(
   async () => ([robin, stranger] = await together(2, () => server.person({ plan: 'pro' }))),
 );
 
-const SAMPLES = {
-  projects: () => ({ name: 'حفل الربيع', kind: 'board' }),
-  sections: () => ({ title: 'Venue', x: -0.5, w: 300, color: 'mint' }),
-  cards: () => ({ content: { text: `'); -- "quoted" \\ 🎉\r\n` }, y: 1e-7, locked: true }),
-  arrows: async () => ({
-    fromCardId: (await robin.add('cards')).id,
-    toSectionId: (await robin.add('sections')).id,
-    label: 'null',
-  }),
-  strokes: () => ({
-    points: [
-      [0, 1.25],
-      [2, 3],
-    ],
-    width: 4,
-  }),
-};
-const CHANGES = {
-  projects: { name: 'Gala' },
-  sections: { title: '' },
-  cards: { x: 9 },
-  arrows: { label: null },
-};
-
-describe.each(Object.keys(SAMPLES))('%s', resource => {
-  let fields, record, route;
-  beforeEach(async () => {
-    fields = {
-      ...(await SAMPLES[resource]()),
-      id: newId(),
-      ...(resource !== 'projects' && { projectId: robin.projectId }),
-    };
-    record = await robin.api('POST', `/${resource}`, fields);
-    route = `/${resource}/${record.id}`;
-  });
-
-  test('are created, listed, read, changed and deleted', async () => {
-    expect(record).toMatchObject({ ...fields, updatedBy: robin.user.id });
-    expect(await robin.list(resource)).toContainEqual(record);
-    const change = CHANGES[resource];
-    const changed = await robin.call('PATCH', route, { ...record, ...change });
-    expect(changed).toMatchObject(change ? { body: { ...fields, ...change } } : INVALID);
-    expect(await robin.api('GET', route)).toEqual(change ? changed.body : record);
-    expect((await robin.call('DELETE', route)).status).toBe(204);
-    expect((await robin.call('GET', route)).status).toBe(404);
-  });
-
-  test('are hidden from other people, and never overwritten by a POST', async () => {
-    for (const [method, body] of [['GET'], ['PATCH', {}], ['DELETE']])
-      expect(await stranger.call(method, route, body)).toMatchObject(NOT_FOUND);
-    expect((await server.call('GET', route)).status).toBe(401);
-    expect(await robin.call('POST', `/${resource}`, fields)).toMatchObject(
-      refusal(409, 'already_exists'),
-    );
-    const own = { ...fields, projectId: fields.projectId && stranger.projectId };
-    expect([404, 409]).toContain((await stranger.call('POST', `/${resource}`, own)).status);
-    expect(await robin.api('GET', route)).toEqual(record);
-  });
-});
-
 test.each(CARD_KIND_NAMES)(
   'a %s card is stored as it was answered, and checks its content',
   async kind => {

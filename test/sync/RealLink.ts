@@ -1,7 +1,7 @@
 import { createSocketRealtime } from '@corkloom/app/src/api/socketRealtime';
 import { MemoryLink } from '../memory/MemoryLink';
 
-export async function forward(url, { method, path, query, body, token, key }) {
+async function forward(url, { method, path, query, body, token, key }) {
   const response = await fetch(`${url}/api${path}?${new URLSearchParams(query)}`, {
     method,
     headers: {
