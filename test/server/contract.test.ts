@@ -144,6 +144,14 @@ describe.each([
     });
   });
 
+  test('gives a new board its columns, unless it is asked for blank', async () => {
+    const { api } = await person();
+    for (const blank of [false, true]) {
+      const { id } = await api('POST', '/projects', { name: 'Gala', kind: 'board', blank });
+      expect(await api('GET', `/columns?projectId=${id}`)).toHaveLength(blank ? 0 : 3);
+    }
+  });
+
   test('refuses a fourth project, and a client’s move to a full firm', async () => {
     const { api, call } = await person();
     const answers = await together(4, () => call('POST', '/projects', { name: 'More' }));

@@ -1,5 +1,4 @@
 import {
-  CLIENT_RECORDS,
   creation,
   deletion,
   EMPTY_TABLES,

@@ -1,19 +1,16 @@
 import {
   growthOfFirms,
   growthToward,
-  planInForce,
-  Refusal,
   requireRoom,
   type Change,
   type Limits,
-  type PlanLimits,
   type Project,
   type ProjectKind,
   type Tables,
 } from '@corkloom/core';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { accountClocks, clients, firms, projects, users } from '../database/schema';
+import { accountClocks, clients, firms, projects } from '../database/schema';
 import { rooms } from '../realtime/rooms';
 import { accountTimestamp, type Place } from '../records/place';
 
@@ -26,21 +23,6 @@ export interface Holder {
   room: string;
   /** Checks the plan's limits, before the changes are stored, and takes on their timestamp. */
   advance(before: Tables, changes: Change[], timestamp: number): Promise<void>;
-}
-
-/** Holds the account's row until the transaction ends, and gives the limits of its plan. */
-export async function lockAccount(
-  transaction: Queries,
-  userId: string,
-  plans: PlanLimits,
-): Promise<Limits> {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) throw new Refusal('unauthorized', 'This account no longer exists.');
-  return plans[planInForce(user, Date.now())];
 }
 
 export function projectHolder(transaction: Queries, project: Project): Holder {

@@ -28,7 +28,7 @@ function tablesOf(list: Project[]): Tables {
 export class ProjectListScope implements Scope {
   constructor(
     private readonly transaction: Queries,
-    private readonly userId: string,
+    private readonly user: Project['people'][number],
     private readonly access: ProjectAccess,
     private readonly limits: Limits,
   ) {}
@@ -36,22 +36,26 @@ export class ProjectListScope implements Scope {
   async load([operation]: readonly Operation[]): Promise<WorkingSet> {
     const project =
       operation && operation.action !== 'create'
-        ? await this.access.lock(this.userId, operation.id, this.transaction)
+        ? await this.access.lock(this.user.id, operation.id, this.transaction)
         : undefined;
-    if (project && project.ownerId !== this.userId) {
+    if (project && project.ownerId !== this.user.id) {
       throw new Refusal('owner_only', 'Only its owner can rename or delete a project.');
     }
+    const { id, displayName, email } = this.user;
     return {
       tables: tablesOf(project ? [project] : []),
       timestamp: project?.updatedAt ?? 0,
-      inherited: projectOwnership(this.userId, this.limits.elements),
+      inherited: {
+        ...projectOwnership(id, this.limits.elements),
+        people: [{ id, displayName, email }],
+      },
       wasDeleted: () => false,
-      audience: [this.userId, ...(project?.memberIds ?? [])].map(rooms.user),
+      audience: [id, ...(project?.memberIds ?? [])].map(rooms.user),
     };
   }
 
   async save(before: Tables, changes: Change[]): Promise<void> {
-    const owned = await this.transaction.$count(projects, eq(projects.ownerId, this.userId));
+    const owned = await this.transaction.$count(projects, eq(projects.ownerId, this.user.id));
     requireRoom('projects', this.limits.projects, owned, growthToward('projects', before, changes));
     for (const { id, record } of changes) {
       if (!record) await this.transaction.delete(projects).where(eq(projects.id, id));
@@ -65,6 +69,6 @@ export class ProjectListScope implements Scope {
   }
 
   async current(): Promise<Tables> {
-    return tablesOf(await this.access.list(this.userId, this.transaction));
+    return tablesOf(await this.access.list(this.user.id, this.transaction));
   }
 }

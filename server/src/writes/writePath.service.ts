@@ -2,6 +2,7 @@ import {
   applyOperations,
   CLIENT_RECORDS,
   eventNameFor,
+  planInForce,
   PROJECT_CONTENTS,
   Refusal,
   type AnyRecord,
@@ -12,6 +13,7 @@ import {
 } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { ProjectAccess } from '../access/projectAccess.service';
+import { requireUser } from '../account/requireUser';
 import {
   DATABASE,
   isOneOf,
@@ -27,7 +29,7 @@ import { fileEffects, type FileOwner } from '../files/naming';
 import { ServerOptions } from '../options';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { ContentsScope } from './contentsScope';
-import { accountHolder, lockAccount, projectHolder } from './holders';
+import { accountHolder, projectHolder } from './holders';
 import { ProjectListScope } from './projectListScope';
 import { keepReceipt, replay } from './receipts';
 import type { Scope } from './scope';
@@ -136,8 +138,8 @@ export class WritePath {
 
     const effects = fileEffects(tables, changes);
     const ledgerOf = async (owner: FileOwner): Promise<FileLedger> => {
-      if (projectId && !quota) throw new NeedsQuota(owner);
-      // Client records are written under the payer's lock anyway.
+      if (project && !quota) throw new NeedsQuota(owner);
+      // Any other write holds the payer's lock already.
       quota ??= await this.fileOwners.lockQuota(transaction, owner);
       return new FileLedger(transaction, this.fileOwners, owner, quota);
     };
@@ -174,9 +176,10 @@ export class WritePath {
     { writer: { userId }, projectId, operations, forgiving }: Write,
   ): Promise<{ scope: Scope; project?: Project }> {
     if (!projectId || (!forgiving && operations[0]?.resource === 'projects')) {
-      const limits = await lockAccount(transaction, userId, this.options.plans);
+      const user = await requireUser(transaction, userId, 'no key update');
+      const limits = this.options.plans[planInForce(user, Date.now())];
       const scope = projectId
-        ? new ProjectListScope(transaction, userId, this.access, limits)
+        ? new ProjectListScope(transaction, user, this.access, limits)
         : new ContentsScope(transaction, await accountHolder(transaction, userId, limits));
       return { scope };
     }
