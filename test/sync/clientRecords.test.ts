@@ -1,12 +1,4 @@
-import {
-  CLIENT_RECORDS,
-  creation,
-  deletion,
-  formatMoney,
-  newId,
-  signing,
-  update,
-} from '@corkloom/core';
+import { CLIENT_RECORDS, creation, deletion, formatMoney, newId, update } from '@corkloom/core';
 import { wordsIn } from '@corkloom/app/src/notSaved/wordsIn';
 import {
   selectIsLoaded,
@@ -61,6 +53,17 @@ it('arrive live, without a request', async () => {
   elsewhere(update('clients', ada.id, { name: 'Ada King' }));
   await new Promise(setImmediate);
   expect([device.tables(CLIENT_RECORDS), device.link.requests]).toEqual([onServer(), []]);
+});
+
+it('stay on the device while it catches up, which asks only for what is new', async () => {
+  const seen = new Set();
+  const { cursor } = device.state.records[CLIENT_RECORDS];
+  device.workspace.store.subscribe(() => seen.add(device.tables(CLIENT_RECORDS).clients));
+  await reconnect();
+  expect([...seen]).toEqual([onServer().clients]);
+  expect(device.link.requests.findLast(({ path }) => path === '/changes').query).toEqual({
+    since: cursor,
+  });
 });
 
 it('send a photo of a client made offline after that client, across a restart', async () => {
@@ -141,7 +144,10 @@ it('sign the title and terms that were on the screen, and keep the other deviceâ
   await reconnect();
   await device.setOnline(false);
   const signedAt = '2027-03-01T09:00:00.000Z';
-  await withFile(ada.id, path => signing({ id, ...shown }, path, signedAt));
+  await withFile(ada.id, signaturePath => ({
+    ...update('agreements', id, { ...shown, signaturePath, signedAt }),
+    base: { terms: null },
+  }));
   elsewhere(update('agreements', id, { title: 'Loft', terms: 'Pine' }));
   await reconnect();
   expect(onServer().agreements[id]).toMatchObject({

@@ -40,7 +40,8 @@ function withList(state: RecordsState, list: Project[]): RecordsState {
     id: project.id,
     record: isEqual(known[project.id], project) ? (known[project.id] as Project) : project,
   }));
-  const kept = list.flatMap(({ id }) => (state[id] ? [[id, state[id]] as const] : []));
+  const scopeIds = [CLIENT_RECORDS, ...list.map(({ id }) => id)];
+  const kept = scopeIds.flatMap(id => (state[id] ? [[id, state[id]] as const] : []));
   return { ...Object.fromEntries(kept), [PROJECT_LIST]: advanced(undefined, changes, 0) };
 }
 
