@@ -2,6 +2,8 @@ import type { PlanName, Project, SignedIn } from '@corkloom/core';
 import { DATABASE, schema, setPlan, type createServer, type Database } from '@corkloom/server';
 import axios, { type AxiosInstance } from 'axios';
 import { eq } from 'drizzle-orm';
+import { seedBoard } from './sampleBoard';
+import { seedClients } from './sampleClients';
 import { uploadWeddingFiles } from './sampleFiles';
 import { cafeRebrand, orchardWedding } from './samplePlans';
 import type { TerminalMailer } from './TerminalMailer';
@@ -25,7 +27,7 @@ export const LOGINS = {
     email: 'pro@corkloom.test',
     displayName: 'Maya Lindqvist',
     plan: 'pro',
-    role: 'Pro owner, with sample plans',
+    role: 'Pro owner, with samples',
   },
   collaborator: {
     email: 'collaborator@corkloom.test',
@@ -68,7 +70,7 @@ export async function seed(
 
   await signUp(LOGINS.free);
   const collaborator = await signUp(LOGINS.collaborator);
-  const { api } = await signUp(LOGINS.pro);
+  const { id, api } = await signUp(LOGINS.pro);
   const createProject = async (name: string): Promise<string> =>
     (await api.post<Project>('/projects', { name })).data.id;
 
@@ -78,8 +80,10 @@ export async function seed(
   const weddingId = await createProject('Orchard wedding');
   const operations = orchardWedding(await uploadWeddingFiles(api, weddingId));
   await api.post(`/projects/${weddingId}/batch`, { operations });
-  await database
-    .update(schema.projects)
-    .set({ memberIds: [collaborator.id] })
-    .where(eq(schema.projects.id, weddingId));
+
+  const share = (projectId: string): Promise<unknown> =>
+    api.post(`/projects/${projectId}/members`, { email: LOGINS.collaborator.email });
+  await share(weddingId);
+  await share(await seedBoard(api, [id, collaborator.id]));
+  await seedClients(api);
 }
