@@ -20,7 +20,7 @@ function selectOutgrown(state: AppState): string[] {
   return selectNotSaved(state).flatMap(([write]) => {
     if (!write?.refusal?.limit) return [];
     const { limit, details, groupId } = write.refusal;
-    const allowed = allowanceOf(state, write.projectId, limit) ?? 0;
+    const allowed = allowanceOf(state, write.placeId, limit) ?? 0;
     return allowed > Number(details?.allowed) ? [groupId] : [];
   });
 }

@@ -31,17 +31,22 @@ export class Draft {
 
   /** Deletes or detaches whatever refers to a record that this write deleted. */
   followDeletions(stamp: Fields): void {
-    let deletedMore = [...this.written.values()].some(change => !change.record);
-    while (deletedMore) {
-      deletedMore = false;
+    let gone = [...this.written.values()].filter(change => !change.record);
+    while (gone.length > 0) {
+      const ids = new Set<unknown>(gone.map(({ id }) => id));
+      const emptied = new Set(gone.map(({ resource }) => resource));
+      gone = [];
       for (const resource of RESOURCE_NAMES) {
+        const references = RESOURCES[resource].references.filter(({ to }) => emptied.has(to));
+        if (references.length === 0) continue;
         for (const record of this.all(resource)) {
-          const broken = RESOURCES[resource].references.filter(({ field, to }) =>
-            this.hasDeleted(to, fieldsOf(record)[field]),
+          const fields = fieldsOf(record);
+          const broken = references.filter(
+            ({ field, to }) => ids.has(fields[field]) && this.hasDeleted(to, fields[field]),
           );
           if (broken.some(({ onDelete }) => onDelete === 'cascade')) {
             this.put(resource, record.id, null);
-            deletedMore = true;
+            gone.push({ resource, id: record.id, record: null });
           } else if (broken.length > 0) {
             const cleared = Object.fromEntries(broken.map(({ field }) => [field, null]));
             this.put(resource, record.id, { ...record, ...cleared, ...stamp });

@@ -1,12 +1,13 @@
 import { planInForce, Refusal, type Invite, type Person, type Project } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, arrayContains, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { DATABASE, type Database, type Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { invites, projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
 
-export function isOpenTo(userId: string): SQL | undefined {
-  return or(eq(projects.ownerId, userId), arrayContains(projects.memberIds, [userId]));
+export function isOpenTo(userId: string | Placeholder): SQL | undefined {
+  return or(eq(projects.ownerId, userId), sql`${projects.memberIds} @> array[${userId}::uuid]`);
 }
 
 export function noSuchProject(projectId: string): Refusal {
@@ -31,7 +32,7 @@ export class ProjectAccess {
   ) {}
 
   list(userId: string, queries: Queries = this.database): Promise<Project[]> {
-    return this.select(queries, isOpenTo(userId), false);
+    return this.select(queries, { userId }, false);
   }
 
   require(userId: string, projectId: string, queries: Queries = this.database): Promise<Project> {
@@ -55,34 +56,40 @@ export class ProjectAccess {
     projectId: string,
     locking: boolean,
   ): Promise<Project> {
-    const [project] = await this.select(
-      queries,
-      and(eq(projects.id, projectId), isOpenTo(userId)),
-      locking,
-    );
+    const [project] = await this.select(queries, { userId, projectId }, locking);
     if (!project) throw noSuchProject(projectId);
     return project;
   }
 
   private async select(
     queries: Queries,
-    condition: SQL | undefined,
+    wanted: { userId: string; projectId?: string },
     locking: boolean,
   ): Promise<Project[]> {
-    const query = queries
-      .select({
-        project: projects,
-        owner: { id: users.id, displayName: users.displayName, email: users.email },
-        payer: { plan: users.plan, planEndsAt: users.planEndsAt },
-        collaborators,
-        waiting,
-      })
-      .from(projects)
-      .innerJoin(users, eq(users.id, projects.ownerId))
-      .where(condition);
-    const rows = await (locking
-      ? query.for('no key update', { of: projects })
-      : query.orderBy(desc(projects.updatedAt)));
+    const rows = await prepared(
+      queries,
+      `projects ${Object.keys(wanted)} ${locking}`,
+      connection => {
+        const isNamed =
+          wanted.projectId === undefined
+            ? undefined
+            : eq(projects.id, sql.placeholder('projectId'));
+        const query = connection
+          .select({
+            project: projects,
+            owner: { id: users.id, displayName: users.displayName, email: users.email },
+            payer: { plan: users.plan, planEndsAt: users.planEndsAt },
+            collaborators,
+            waiting,
+          })
+          .from(projects)
+          .innerJoin(users, eq(users.id, projects.ownerId))
+          .where(and(isNamed, isOpenTo(sql.placeholder('userId'))));
+        return locking
+          ? query.for('no key update', { of: projects })
+          : query.orderBy(desc(projects.updatedAt));
+      },
+    ).execute(wanted);
     return rows.map(row => ({
       ...row.project,
       people: [row.owner, ...row.collaborators],

@@ -1,11 +1,12 @@
 import { userInfo } from 'node:os';
 import { Logger } from '@nestjs/common';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { AnyPgColumn, PgDatabase, PgInsertBase, PgTable } from 'drizzle-orm/pg-core';
 import { DatabaseError, defaults, Pool, type PoolClient } from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
+import { runsOn } from './prepared';
 
 export const DATABASE = Symbol('Database');
 export type Database = NodePgDatabase & { $client: Pool };
@@ -48,12 +49,14 @@ function transactionsOn(pool: Pool): Database['transaction'] {
     const client = await pool.connect();
     const session = sessions.get(client) ?? drizzle(client, CONFIG);
     sessions.set(client, session);
-    return session.transaction(work, config).finally(() => client.release());
+    return session
+      .transaction(transaction => work(runsOn(transaction, session)), config)
+      .finally(() => client.release());
   };
 }
 
 /** Like `inArray`, with one parameter however many ids there are. */
-export function isOneOf(column: AnyPgColumn, ids: string[]): SQL {
+export function isOneOf(column: AnyPgColumn, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)})`;
 }
 
@@ -61,16 +64,15 @@ export function isOneOf(column: AnyPgColumn, ids: string[]): SQL {
 export function insertion(
   queries: Queries,
   table: PgTable,
-  rows: object[],
+  rows: object[] | Placeholder,
 ): PgInsertBase<PgTable, NodePgQueryResultHKT> {
   const shape = Object.entries(getTableColumns(table)).map(
     ([field, column]) => `"${field}" ${column.getSQLType()}`,
   );
+  const json = Array.isArray(rows) ? JSON.stringify(rows) : rows;
   return queries
     .insert(table)
-    .select(
-      sql`select * from json_to_recordset(${JSON.stringify(rows)}) as given(${sql.raw(shape.join())})`,
-    );
+    .select(sql`select * from json_to_recordset(${json}) as given(${sql.raw(shape.join())})`);
 }
 
 export function isUniqueViolation(error: unknown): boolean {

@@ -8,17 +8,14 @@ import {
   type Project,
 } from '@corkloom/core';
 import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post, Query } from '@nestjs/common';
-import { z } from 'zod';
 import { ProjectAccess } from '../access/projectAccess.service';
 import { CurrentCaller, type Caller } from '../auth/caller';
 import { asId, parsedBy } from '../http/parse.pipe';
 import { updateFrom } from '../records/operationFrom';
 import { WritePath } from '../writes/writePath.service';
 import { CurrentWriter, type Writer } from '../writes/writer';
-import { ChangeFeed } from './changeFeed.service';
+import { ChangeFeed, feedQuery } from './changeFeed.service';
 import { ProjectStarter } from './projectStarter.service';
-
-const feedQuery = z.object({ since: z.coerce.number().int().min(0).default(0) });
 
 @Controller('projects')
 export class ProjectsController {

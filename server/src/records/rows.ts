@@ -3,10 +3,17 @@ import { and, eq, getTableColumns, or, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { insertion, isOneOf, type Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { tombstones } from '../database/schema';
 import type { RecordKey } from '../writes/scope';
 import { contentTable } from './contentTables';
 import { isAt, type Place } from './place';
+
+const ROWS = sql.placeholder('rows');
+
+function asChanges(resource: ResourceName, rows: unknown[]): Change[] {
+  return (rows as AnyRecord[]).map(record => ({ resource, id: record.id, record }));
+}
 
 /** The rows of one place, for any resource. The caller has checked access. */
 export class Rows {
@@ -17,38 +24,62 @@ export class Rows {
 
   async all(resource: ResourceName, condition?: SQL): Promise<Change[]> {
     const table = contentTable(resource);
-    const rows = await this.queries
-      .select()
-      .from(table)
-      .where(and(isAt(this.place, table), condition))
-      .orderBy(table.updatedAt);
-    return (rows as unknown as AnyRecord[]).map(record => ({ resource, id: record.id, record }));
+    return asChanges(
+      resource,
+      await this.queries
+        .select()
+        .from(table)
+        .where(and(isAt(this.place, table), condition))
+        .orderBy(table.updatedAt),
+    );
   }
 
   /** The rows in which any of the fields holds one of the ids given for it. */
   async matching(resource: ResourceName, idsByField: Record<string, string[]>): Promise<Change[]> {
-    const columns = getTableColumns(contentTable(resource));
-    const tests = Object.entries(idsByField)
-      .filter(([, ids]) => ids.length > 0)
-      .map(([field, ids]) => isOneOf(columns[field] as AnyPgColumn, [...new Set(ids)]));
-    return tests.length > 0 ? this.all(resource, or(...tests)) : [];
+    const fields = Object.keys(idsByField).filter(field => idsByField[field]?.length);
+    if (fields.length === 0) return [];
+    const [placeField, placeId] = Object.entries(this.place)[0] as [string, string];
+    const statement = prepared(
+      this.queries,
+      `${resource} in ${placeField} by ${fields}`,
+      queries => {
+        const table = contentTable(resource);
+        const columns = getTableColumns(table);
+        const tests = fields.map(field =>
+          isOneOf(columns[field] as AnyPgColumn, sql.placeholder(field)),
+        );
+        return queries
+          .select()
+          .from(table)
+          .where(
+            and(eq(columns[placeField] as AnyPgColumn, sql.placeholder('placeId')), or(...tests)),
+          )
+          .orderBy(table.updatedAt);
+      },
+    );
+    return asChanges(resource, await statement.execute({ ...idsByField, placeId }));
   }
 
   async insert(resource: ResourceName, records: AnyRecord[]): Promise<void> {
-    if (records.length > 0) await insertion(this.queries, contentTable(resource), records);
+    if (records.length === 0) return;
+    await prepared(this.queries, `insert ${resource}`, queries =>
+      insertion(queries, contentTable(resource), ROWS),
+    ).execute({ rows: JSON.stringify(records) });
   }
 
   /** Rewrites rows that were read from this place. An upsert does many in one statement. */
   async replace(resource: ResourceName, records: AnyRecord[]): Promise<void> {
     if (records.length === 0) return;
-    const table = contentTable(resource);
-    const set = Object.fromEntries(
-      Object.keys(getTableColumns(table)).map(field => [
-        field,
-        sql`excluded.${sql.identifier(toSnakeCase(field))}`,
-      ]),
-    );
-    await insertion(this.queries, table, records).onConflictDoUpdate({ target: table.id, set });
+    await prepared(this.queries, `replace ${resource}`, queries => {
+      const table = contentTable(resource);
+      const set = Object.fromEntries(
+        Object.keys(getTableColumns(table)).map(field => [
+          field,
+          sql`excluded.${sql.identifier(toSnakeCase(field))}`,
+        ]),
+      );
+      return insertion(queries, table, ROWS).onConflictDoUpdate({ target: table.id, set });
+    }).execute({ rows: JSON.stringify(records) });
   }
 
   /** Deletes rows, and leaves a tombstone for each so that other devices learn of it. */

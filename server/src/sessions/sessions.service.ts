@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal, type Tokens } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
-import { and, eq, gt, ne, or } from 'drizzle-orm';
+import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { DATABASE, type Database, type Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { sessions } from '../database/schema';
 import { digest } from '../digest';
 import { DAY, HOUR } from '../time';
@@ -41,11 +42,19 @@ export class SessionsService {
 
   async identify(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw signInAgain();
-    const holdsToken = eq(sessions.tokenHash, digest(token));
-    const [session] = await this.database.select().from(sessions).where(holdsToken);
+    const tokenHash = digest(token);
+    const [session] = await prepared(this.database, 'find session', queries =>
+      queries
+        .select()
+        .from(sessions)
+        .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+    ).execute({ tokenHash });
     if (!session || session.tokenExpiresAt <= Date.now()) throw signInAgain();
     if (session.formerRefreshHash)
-      await this.database.update(sessions).set({ formerRefreshHash: null }).where(holdsToken);
+      await this.database
+        .update(sessions)
+        .set({ formerRefreshHash: null })
+        .where(eq(sessions.tokenHash, tokenHash));
     return { userId: session.userId, sessionId: session.id };
   }
 

@@ -8,8 +8,9 @@ import {
   type ProjectKind,
   type Tables,
 } from '@corkloom/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { accountClocks, clients, firms, projects } from '../database/schema';
 import { rooms } from '../realtime/rooms';
 import { accountTimestamp, type Place } from '../records/place';
@@ -34,10 +35,16 @@ export function projectHolder(transaction: Queries, project: Project): Holder {
     async advance(before, changes, updatedAt) {
       const growth = growthToward('elements', before, changes);
       requireRoom('elements', project.elementLimit, project.elementCount, growth);
-      await transaction
-        .update(projects)
-        .set({ updatedAt, elementCount: project.elementCount + growth.added - growth.removed })
-        .where(eq(projects.id, project.id));
+      const count = project.elementCount + growth.added - growth.removed;
+      await prepared(transaction, 'advance project', queries =>
+        queries
+          .update(projects)
+          .set({
+            updatedAt: sql.placeholder('updatedAt').getSQL(),
+            elementCount: sql.placeholder('count').getSQL(),
+          })
+          .where(eq(projects.id, sql.placeholder('id'))),
+      ).execute({ id: project.id, updatedAt, count });
     },
   };
 }

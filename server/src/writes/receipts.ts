@@ -1,9 +1,18 @@
 import { Refusal, type Commit } from '@corkloom/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { writeReceipts } from '../database/schema';
 import type { Scope } from './scope';
 import type { Writer } from './writer';
+
+const GIVEN = {
+  userId: sql.placeholder('userId'),
+  key: sql.placeholder('key'),
+  fingerprint: sql.placeholder('fingerprint'),
+  receipt: sql.placeholder('receipt'),
+  createdAt: sql.placeholder('createdAt'),
+};
 
 /** The answer to a write that was committed before, with its records as they are now. */
 export async function replay(
@@ -12,10 +21,12 @@ export async function replay(
   scope: Scope,
 ): Promise<Commit | undefined> {
   if (!idempotency) return undefined;
-  const [found] = await transaction
-    .select()
-    .from(writeReceipts)
-    .where(and(eq(writeReceipts.userId, userId), eq(writeReceipts.key, idempotency.key)));
+  const [found] = await prepared(transaction, 'find receipt', queries =>
+    queries
+      .select()
+      .from(writeReceipts)
+      .where(and(eq(writeReceipts.userId, GIVEN.userId), eq(writeReceipts.key, GIVEN.key))),
+  ).execute({ userId, ...idempotency });
   if (!found) return undefined;
   if (found.fingerprint !== idempotency.fingerprint) {
     throw new Refusal('key_reused', 'This Idempotency-Key was used for a different request.');
@@ -39,7 +50,7 @@ export async function keepReceipt(
     ...commit,
     changes: commit.changes.map(({ resource, id }) => ({ resource, id })),
   };
-  await transaction
-    .insert(writeReceipts)
-    .values({ userId, ...idempotency, receipt, createdAt: Date.now() });
+  await prepared(transaction, 'keep receipt', queries =>
+    queries.insert(writeReceipts).values(GIVEN),
+  ).execute({ userId, ...idempotency, receipt, createdAt: Date.now() });
 }
