@@ -1,7 +1,7 @@
 import { CLIENT_RECORDS } from '@corkloom/app/src/store/recordsSlice';
 import { LIGHT_COLORS } from '@corkloom/app/src/theme/colors';
-import { creation, DAY_MS, localDay, newId } from '@corkloom/core';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { creation, DAY_MS, deletion, localDay, newId, update } from '@corkloom/core';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { Client } from '../memory/Client';
 import { MemoryServer } from '../memory/MemoryServer';
@@ -69,6 +69,27 @@ test('an unclear amount is not saved until its question is answered', async () =
   await tap('button', '£1,500.00');
   await tap('button', 'Save');
   expect(amounts()).toEqual([100, 150000]);
+});
+
+test('a form keeps what another device did meanwhile, and says if its record has gone', async () => {
+  const sign = payment('Shop sign', 100, 21);
+  const owner = await openClient('payments', sign);
+  await tap('button', /^Shop sign/);
+  act(
+    () => void owner.write(CLIENT_RECORDS, update('payments', sign.id, { paidAt: '2027-01-02' })),
+  );
+  await fill({ Description: 'Door sign' });
+  await tap('button', 'Save');
+  expect(owner.tables(CLIENT_RECORDS).payments[sign.id]).toMatchObject({
+    description: 'Door sign',
+    paidAt: '2027-01-02',
+  });
+
+  await tap('button', /^Door sign/);
+  act(() => void owner.write(CLIENT_RECORDS, deletion('payments', sign.id)));
+  await fill({ Description: 'Gate sign' });
+  await tap('button', 'Save');
+  expect(screen.getByText('It has been deleted.')).toBeOnTheScreen();
 });
 
 test('a promise is missed by itself when its time passes', async () => {

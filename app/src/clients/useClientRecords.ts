@@ -3,6 +3,7 @@ import {
   deletion,
   invertChanges,
   newId,
+  Refusal,
   update,
   type Operation,
   type Patch,
@@ -87,6 +88,12 @@ export function useClientWrites(): ClientWrites {
     attempt,
     save: operations => {
       if (operations.length === 0) return;
+      const tables = selectTables(workspace.store.getState(), CLIENT_RECORDS);
+      // A write skips a record that has gone, and the form would close as if it had saved.
+      if (
+        operations.some(({ action, resource, id }) => action === 'update' && !tables[resource][id])
+      )
+        throw new Refusal('deleted', 'The record was deleted while its form was open.');
       const result = workspace.write(CLIENT_RECORDS, operations, { quiet: true });
       if (!result.ok) throw result.refusal;
     },

@@ -58,7 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: HEADER_HEIGHT - 2,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingBottom: 16,
+    paddingTop: 4,
     paddingStart: 2 * PAGE_MARGIN,
     paddingEnd: PAGE_MARGIN,
   },

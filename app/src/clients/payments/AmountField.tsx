@@ -1,4 +1,4 @@
-import { minorDigits, parseAmount, type ParsedAmount } from '@corkloom/core';
+import { minorDigits, parseAmount } from '@corkloom/core';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
@@ -38,7 +38,7 @@ export function AmountField({ form, describe, ...input }: AmountFieldProps): Rea
   const { t } = useTranslation('clients');
   const { amountLanguage, money } = useWording();
   const { amount: typed, currency, meant } = form.values;
-  const read: ParsedAmount = parseAmount(typed, currency, amountLanguage);
+  const read = parseAmount(typed, currency, amountLanguage);
   const { problem, readings = [] } = 'problem' in read ? read : { problem: undefined };
   const amount = amountOf(form.values, amountLanguage);
 

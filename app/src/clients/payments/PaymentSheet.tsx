@@ -1,5 +1,6 @@
 import {
   amountAsText,
+  CURRENCIES,
   localDay,
   ofClient,
   paymentSchema,
@@ -39,7 +40,7 @@ export function PaymentSheet({ clientId, payment, onClose }: PaymentSheetProps):
     ...new Set([
       ...recentCurrencies(ofClient(payments, clientId)),
       ...recentCurrencies(Object.values(payments)),
-      ...getCurrencies().slice(0, 1),
+      ...getCurrencies().filter(code => CURRENCIES.includes(code)),
     ]),
   ]);
 
