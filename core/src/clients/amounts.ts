@@ -5,11 +5,11 @@ import { decimalMark, formatMoney } from './money';
 /** In minor units. JSON carries every whole number up to this exactly. */
 export const LARGEST_AMOUNT = 999_999_999_999_999;
 
-export type AmountProblem =
+type AmountProblem =
   'notAmount' | 'notPositive' | 'tooPrecise' | 'tooLarge' | 'otherCurrency' | 'unclear';
 
 /** An unclear amount comes with what it could mean. */
-export type ParsedAmount = { value: number } | { problem: AmountProblem; readings?: number[] };
+type ParsedAmount = { value: number } | { problem: AmountProblem; readings?: number[] };
 
 const LONGEST_TEXT = 60;
 const SIGN_AND_NUMBER = /^([\p{L}\p{Sc}]*) ?(-?[\d.,'’ ]*?) ?([\p{L}\p{Sc}]*)$/u;

@@ -4,7 +4,7 @@ import { creation, update, type Operation } from '../writes/operation';
 import { totalsOf, type Money } from './money';
 import { earliestFirst } from './ordering';
 
-export type PaymentState = 'due' | 'overdue' | 'paid';
+type PaymentState = 'due' | 'overdue' | 'paid';
 
 export function paymentState(
   { dueAt, paidAt }: Pick<Payment, 'dueAt' | 'paidAt'>,

@@ -51,7 +51,11 @@ export function BalanceRow(props: BalanceRowProps): ReactElement {
       </View>
       <View style={styles.owed}>
         {balance.owed.map((total, position) => (
-          <Text key={total.currency} type={position === 0 ? 'heading' : 'captionStrong'}>
+          <Text
+            key={total.currency}
+            type={position === 0 ? 'heading' : 'captionStrong'}
+            style={styles.total}
+          >
             {money(total)}
           </Text>
         ))}
@@ -79,4 +83,5 @@ const useStyles = makeStyles(({ colors }) => ({
   title: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   name: { flexShrink: 1, fontWeight: '500' },
   owed: { maxWidth: '55%', alignItems: 'flex-end' },
+  total: { maxWidth: '100%' },
 }));
