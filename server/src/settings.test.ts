@@ -1,4 +1,4 @@
-import { readSettings } from './settings';
+import { readProviders, readSettings } from './settings';
 
 const REQUIRED = {
   DATABASE_URL: 'postgres://db.example.test/corkloom',
@@ -31,4 +31,27 @@ test.each([
   ['TRUST_PROXY', 'true'],
 ])('%s=%s is refused', (name, value) => {
   expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(`${name} must`);
+});
+
+test('providers are read by name, and what one lacks is named', () => {
+  const named = { OIDC_PROVIDERS: 'Studio, ', OIDC_STUDIO_ISSUER: 'https://id.studio.test' };
+  expect(readProviders({})).toEqual([]);
+  expect(
+    readProviders({
+      ...named,
+      OIDC_STUDIO_CLIENT_ID: 'app',
+      OIDC_STUDIO_DOMAINS: 'A.test, b.test',
+    }),
+  ).toEqual([
+    {
+      id: 'studio',
+      name: 'Studio',
+      issuer: 'https://id.studio.test',
+      clientId: 'app',
+      domains: ['a.test', 'b.test'],
+    },
+  ]);
+  expect(() => readProviders({ ...named, OIDC_STUDIO_ISSUER: 'http://id.studio.test' })).toThrow(
+    'OIDC_STUDIO_ISSUER must be an https address.\nOIDC_STUDIO_CLIENT_ID must be set.',
+  );
 });

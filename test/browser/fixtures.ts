@@ -13,14 +13,15 @@ const ROOT = path.join(__dirname, '../..');
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection/;
 
 export const test = base.extend({
+  serverEnv: [{}, { scope: 'worker', option: true }],
+
   /** The real server and PostgreSQL, serving the production build of the web app. */
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
+    async ({ serverEnv }, provide) => {
       const child = fork(path.join(ROOT, 'test/support/serve.ts'), {
         cwd: path.join(ROOT, 'dev'),
         execArgv: ['--require', '@swc-node/register'],
-        env: { WEB_APP_DIR: path.join(ROOT, 'app/dist'), ...process.env },
+        env: { WEB_APP_DIR: path.join(ROOT, 'app/dist'), ...process.env, ...serverEnv },
       });
       const exited = once(child, 'exit');
       const [started] = await Promise.race([once(child, 'message'), exited]);

@@ -7,7 +7,7 @@ import { createDatabase, databaseUrl, dropDatabase } from '@corkloom/dev/server/
 import { createServer } from '@corkloom/server';
 
 /** The real server on a free port, with a database and a files folder that `stop` removes. */
-export async function startServer(options) {
+export async function startServer(options, port = 0) {
   const name = `corkloom_test_${randomUUID().replaceAll('-', '')}`;
   await createDatabase(name);
   const filesDir = await mkdtemp(path.join(tmpdir(), 'corkloom-'));
@@ -18,7 +18,7 @@ export async function startServer(options) {
     plans: PLAN_LIMITS,
     ...options,
   });
-  await app.listen(0, '127.0.0.1');
+  await app.listen(port, '127.0.0.1');
   return {
     app,
     filesDir,

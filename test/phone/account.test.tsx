@@ -1,0 +1,106 @@
+import { phoneProviderSignIn } from '@corkloom/app/src/auth/providers/phoneProviderSignIn';
+import { createLocalBilling } from '@corkloom/dev/app/localBilling';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { authorize } from 'react-native-app-auth';
+import { Client } from '../memory/Client';
+import { MemoryDevice } from '../memory/MemoryDevice';
+import { MemoryLink } from '../memory/MemoryLink';
+import { MemoryServer } from '../memory/MemoryServer';
+import { renderApp, settle } from './renderApp';
+
+jest.mock('react-native-app-auth', () => ({ authorize: jest.fn() }));
+
+/** The in-memory server, with some routes answered by the test. Each gets the body and the usual answer. */
+function serverWith(routes) {
+  const server = new MemoryServer();
+  const usual = server.route.bind(server);
+  server.route = request =>
+    routes[request.path]?.(request.body, (path, body) => usual({ ...request, path, body })) ??
+    usual(request);
+  return server;
+}
+
+async function tap(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await settle(500);
+}
+
+async function customer() {
+  const asked = [];
+  const grant = (body, usual) => {
+    asked.push(body?.receipt ?? 'trial');
+    const planEndsAt = Number(body?.receipt.split(':')[2] ?? Date.now() + 1e9);
+    return usual('/me', { plan: 'pro', planEndsAt, trialUsed: true });
+  };
+  const client = await Client.signIn(serverWith({ '/me/trial': grant, '/me/receipts': grant }));
+  const billing = (client.services.billing = createLocalBilling(client.services.device.storage));
+  return { client, billing, asked };
+}
+
+test('with a store, Upgrade shows its price, starts the trial and sells Pro', async () => {
+  const { client, billing, asked } = await customer();
+  await renderApp(client, 'upgrade');
+  await tap('Restore purchases');
+  expect(screen.getByText('The store shows no running subscription.')).toBeOnTheScreen();
+  await tap('Start a free trial of 14 days');
+  expect(screen.getByText('You are on Pro')).toBeOnTheScreen();
+  await tap(/Subscribe for .£9\.00. a month/);
+  expect(asked).toEqual(['trial', (await billing.entitlement()).receipt]);
+  expect(await screen.findByText(/change or cancel your subscription/)).toBeOnTheScreen();
+});
+
+test('a purchase that the server never heard of is passed on at the next start', async () => {
+  const { client, billing, asked } = await customer();
+  const { receipt } = await billing.purchase('pro-monthly');
+  await renderApp(client);
+  await settle(500);
+  expect([asked, client.state.session.user.plan]).toEqual([[receipt], 'pro']);
+});
+
+test('a refused project is saved by itself once the operator raises the plan', async () => {
+  const server = new MemoryServer();
+  const user = server.addUser({ plan: 'pro' });
+  const client = await Client.signIn(server, user);
+  user.plan = 'free';
+  for (const name of ['One', 'Two', 'Three', 'Four']) client.createProject(name);
+  await client.sync();
+  await renderApp(client);
+  await settle(31_000);
+  expect(server.projects.size).toBe(3);
+  user.plan = 'pro';
+  await settle(31_000);
+  await settle(500);
+  expect([server.projects.size, client.state.queue]).toEqual([4, []]);
+});
+
+test('a provider’s button sends the code to the server, and backing out says nothing', async () => {
+  const sent = [];
+  const server = serverWith({
+    '/config': () => ({ providers: [{ id: 'studio', name: 'Studio' }] }),
+    '/auth/attempts': body => sent.push(body) && { ticket: 'ticket', nonce: 'nonce' },
+    '/auth/signin': (body, usual) => sent.push(body) && usual('/auth/signin', server.addUser()),
+  });
+  const client = await new Client(new MemoryLink(server), new MemoryDevice()).start();
+  client.services.providerSignIn = phoneProviderSignIn;
+  await renderApp(client);
+  for (const [message, isTold] of [
+    ['No browser', true],
+    ['User cancelled flow', false],
+    ['The operation couldn’t be completed. (org.openid.appauth.general error -3.)', false],
+  ]) {
+    authorize.mockRejectedValueOnce(new Error(message));
+    await tap('Continue with Studio');
+    expect(screen.queryByText(/Something went wrong/) !== null).toBe(isTold);
+  }
+
+  authorize.mockResolvedValueOnce({ authorizationCode: 'code', codeVerifier: 'verifier' });
+  await tap('Continue with Studio');
+  expect(authorize.mock.lastCall).toMatchObject([
+    { skipCodeExchange: true, additionalParameters: { nonce: 'nonce' } },
+  ]);
+  expect(sent.slice(-2)).toEqual([
+    { provider: 'studio', platform: 'phone' },
+    { ticket: 'ticket', providerToken: 'code', codeVerifier: 'verifier', locale: 'en' },
+  ]);
+  expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
+});
