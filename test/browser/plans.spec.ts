@@ -29,7 +29,7 @@ test('the trial lets a refused note through, and Upgrade then offers the operato
   await expect(button(page, /not saved|trial|Restore/)).toHaveCount(0);
 
   await page.evaluate(() => (window.open = address => void (window.opened = address)));
-  await button(page, 'Ask for Pro by email').click();
+  await button(page, 'Ask by email to keep Pro').click();
   const mail = new URL(await page.evaluate(() => window.opened));
   expect(mail.pathname).toBe('hello@example.test');
   expect(mail.searchParams.get('body')).toContain(account.email);

@@ -117,6 +117,18 @@ test('the operator sets a plan', async () => {
   );
 });
 
+test('the trial works, the development store’s receipts do not, and the operator can be written to', async () => {
+  const sam = await personAt({ url: urls[0], mails });
+  expect(
+    await sam.call('POST', '/me/receipts', { receipt: `local:one:${Date.now() * 2}` }),
+  ).toMatchObject(refusal(400, 'receipt_refused'));
+  expect((await sam.api('POST', '/me/trial')).plan).toBe('pro');
+  expect(await sam.api('GET', '/config')).toMatchObject({
+    contactEmail: 'hello@example.test',
+    providers: [],
+  });
+});
+
 test('a wrong setting stops the start, by name', async () => {
   const wrong = {
     SMTP_URL: '',

@@ -35,7 +35,8 @@ export function Offer(): ReactElement | null {
   }, [billing, load, planEndsAt]);
 
   if (plan === 'pro' && planEndsAt === null) return null;
-  if (plan === 'pro' && store?.granted.plan === 'pro' && store.granted.receipt)
+  const paidUntil = store?.granted.plan === 'pro' && store.granted.receipt && store.granted.endsAt;
+  if (plan === 'pro' && paidUntil && paidUntil <= Number(planEndsAt))
     return <SmallPrint>{t('offer.subscribed')}</SmallPrint>;
 
   const offersTrial = plan === 'free' && !trialUsed;

@@ -9,7 +9,7 @@ import { useAppSelector, useUser } from '../store/hooks';
 
 export function OperatorContact({ look }: { look: 'ink' | 'well' }): ReactElement {
   const { t } = useTranslation('account');
-  const { email } = useUser();
+  const { email, plan } = useUser();
   const copy = useCopy();
   const operator = useAppSelector(state => state.config.contactEmail);
   const write = (to: string): void => {
@@ -24,7 +24,7 @@ export function OperatorContact({ look }: { look: 'ink' | 'well' }): ReactElemen
         <Button
           look={look}
           icon="email-outline"
-          label={t('operator.write')}
+          label={t(`operator.write.${plan}`)}
           onPress={() => write(operator)}
         />
       )}
