@@ -65,7 +65,8 @@ test('a refused project is saved by itself once the operator raises the plan', a
   for (const name of ['One', 'Two', 'Three', 'Four']) client.createProject(name);
   await client.sync();
   await renderApp(client);
-  await settle(31_000);
+  expect(await screen.findByText('Your plan has no room for another project.')).toBeOnTheScreen();
+  await settle(500);
   expect(server.projects.size).toBe(3);
   user.plan = 'pro';
   await settle(31_000);

@@ -23,7 +23,9 @@ export function LimitWatcher(): null {
     const { ownerId = state.session.user?.id } = selectProject(state, projectId) ?? {};
     const title = t('limit.title');
     const counts = { allowed: details?.allowed, used: details?.used, added: details?.added };
-    const openUpgrade = (): void => navigation.navigate('Upgrade', { limit });
+    // A refusal at start-up is here before the navigator around this has finished mounting.
+    const openUpgrade = (): void =>
+      void setTimeout(() => navigation.navigate('Upgrade', { limit }));
 
     if (ownerId !== state.session.user?.id)
       void confirm({
