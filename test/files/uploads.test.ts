@@ -240,6 +240,13 @@ describe('local copies', () => {
     expect(copies()).toEqual(['Kept']);
   });
 
+  it('go at once with a project that is no longer listed', async () => {
+    await attach();
+    server.projects.delete(projectId);
+    await settle(await phone.workspace.refresh());
+    expect(copies()).toEqual([]);
+  });
+
   it('go on signing out', async () => {
     await attach();
     await phone.workspace.signOut();

@@ -9,7 +9,9 @@ import { Text } from '../components/Text';
 import { useCopy } from '../hooks/useCopy';
 import { useMoment } from '../i18n/useMoment';
 import { useServices } from '../services';
+import { useAppSelector } from '../store/hooks';
 import { isUpload, type QueuedWrite } from '../store/queueSlice';
+import { selectProject, selectUser } from '../store/selectors';
 import { makeStyles } from '../theme/theme';
 import { UnsentFile } from './UnsentFile';
 import { wordsIn } from './wordsIn';
@@ -23,6 +25,10 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   const copy = useCopy();
   const toMoment = useMoment();
   const [first] = writes;
+  const isGuest = useAppSelector(state => {
+    const project = first && selectProject(state, first.placeId);
+    return !!project && project.ownerId !== selectUser(state)?.id;
+  });
   if (!first?.refusal) return null;
 
   const { code, limit, groupId } = first.refusal;
@@ -36,7 +42,8 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   const uploads = writes.filter(isUpload);
   const recordIds = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id)));
   const count = recordIds.size || uploads.length;
-  const reason = limit === 'storage' ? limit : code;
+  const ownReason = limit === 'storage' ? limit : code;
+  const reason = limit && isGuest ? 'ownersPlan' : ownReason;
   const discard = async (): Promise<void> => {
     const question = {
       title: t('notSaved.discardTitle'),

@@ -137,7 +137,7 @@ export class Sync {
     try {
       if (this.isStale) {
         this.isStale = false;
-        await this.receiver.catchUp();
+        await this.catchUp();
         if (this.backoff.hasFailed) this.report('slow');
         if (!this.stopping.signal.aborted) this.connection.revive();
       }
@@ -153,6 +153,15 @@ export class Sync {
     } finally {
       clearTimeout(slow);
     }
+  }
+
+  /** A project that has gone, as after a removal, takes the copies of its files with it. */
+  private async catchUp(): Promise<void> {
+    const { store } = this.parts.cache;
+    const heldIds = Object.keys(store.getState().records);
+    await this.receiver.catchUp();
+    if (heldIds.some(id => !(id in store.getState().records)))
+      this.files.sweep().catch(() => undefined);
   }
 
   private report(connection: Connection): void {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Capsule } from '../../components/Capsule';
 import { IconButton } from '../../components/IconButton';
@@ -19,6 +19,7 @@ export function NarrowControls(): ReactElement {
   const editor = useEditor();
   const keyboard = useKeyboardHeight();
   const resting = Math.max(useSafeAreaInsets().bottom, 12) + 4;
+  const isCramped = useWindowDimensions().width < 360;
   const tool = useSignal(editor.tool);
   const isTyping = useSignalPart(editor.typing.session, session => session !== null);
   const isPicking = useSignalPart(editor.panel, panel => panel?.name === 'picker');
@@ -43,7 +44,7 @@ export function NarrowControls(): ReactElement {
     );
   }
   return (
-    <View style={[styles.dock, { bottom: resting }]}>
+    <View style={[styles.dock, isCramped && styles.crampedDock, { bottom: resting }]}>
       {isPicking ? (
         <KindPicker />
       ) : (
@@ -59,7 +60,11 @@ export function NarrowControls(): ReactElement {
         </>
       )}
       <View style={styles.row}>
-        <Capsule role="toolbar" aria-label={t('tools')} style={styles.tools}>
+        <Capsule
+          role="toolbar"
+          aria-label={t('tools')}
+          style={isCramped ? styles.crampedTools : styles.tools}
+        >
           <ToolButton tool="select" />
           <ToolButton tool="arrow" />
           <ToolButton tool="section" />
@@ -70,7 +75,7 @@ export function NarrowControls(): ReactElement {
         <CommandButton
           name="addCard"
           look="floating"
-          size={56}
+          size={isCramped ? 44 : 56}
           color="text"
           icon={isPicking ? 'close' : 'plus'}
           aria-expanded={isPicking}
@@ -98,5 +103,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   tools: { padding: 7 },
+  crampedTools: { padding: 0 },
+  crampedDock: { start: 4, end: 4 },
   minimap: { alignSelf: 'flex-end', marginEnd: 6 },
 });

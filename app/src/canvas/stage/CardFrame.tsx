@@ -45,17 +45,25 @@ export const CardFrame = memo(function PlacedCard({
   const hasShadow = isCarried && CARD_VIEWS[record.kind].frame !== 'bare';
 
   return (
-    <View
-      ref={frame}
-      testID={`card-${node.id}`}
-      style={[styles.card, useCardLook(record), hasShadow && styles.carried, place]}
-    >
-      {session && <HeightGauge />}
-      <CardHostContext value={host}>
-        <CardBody card={record} session={session} />
-        {(isPending || record.replaced.length > 0) && <Chips node={node} isPending={isPending} />}
-      </CardHostContext>
-    </View>
+    <>
+      <View
+        ref={frame}
+        testID={`card-${node.id}`}
+        style={[styles.card, useCardLook(record), hasShadow && styles.carried, place]}
+      >
+        {session && <HeightGauge />}
+        <CardHostContext value={host}>
+          <CardBody card={record} session={session} />
+          {record.replaced.length > 0 && <OtherVersionChip node={node} />}
+        </CardHostContext>
+      </View>
+      {/* On the edge, where it hides no words. */}
+      {isPending && (
+        <View style={[styles.onEdge, { left: rect.x, top: rect.y, width: rect.w }]}>
+          <PendingMark />
+        </View>
+      )}
+    </>
   );
 });
 
@@ -69,22 +77,19 @@ function HeightGauge(): ReactElement {
   );
 }
 
-function Chips({ node, isPending }: Pick<CardFrameProps, 'node' | 'isPending'>): ReactElement {
+function OtherVersionChip({ node }: Pick<CardFrameProps, 'node'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('canvas');
   const { panel } = useEditor();
   return (
-    <View style={styles.chips}>
-      {node.record.replaced.length > 0 && (
-        <CardControl
-          aria-label={t('replaced.chip')}
-          hitSlop={12}
-          onPress={() => panel.set({ name: 'replaced', cardId: node.id })}
-        >
-          <Badge color="peach" label={t('replaced.chip')} />
-        </CardControl>
-      )}
-      {isPending && <PendingMark />}
+    <View style={styles.chip}>
+      <CardControl
+        aria-label={t('replaced.chip')}
+        hitSlop={12}
+        onPress={() => panel.set({ name: 'replaced', cardId: node.id })}
+      >
+        <Badge color="peach" label={t('replaced.chip')} />
+      </CardControl>
     </View>
   );
 }
@@ -93,5 +98,12 @@ const useStyles = makeStyles(({ shadows }) => ({
   card: { position: 'absolute', ...CLIPPED },
   gauge: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
   carried: { boxShadow: shadows.lifted },
-  chips: { position: 'absolute', right: 4, bottom: 4, flexDirection: 'row', gap: 4 },
+  chip: { position: 'absolute', right: 4, bottom: 4 },
+  onEdge: {
+    position: 'absolute',
+    marginTop: -10,
+    paddingEnd: 10,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
 }));
