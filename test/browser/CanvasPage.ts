@@ -34,6 +34,10 @@ export class CanvasPage {
     return new CanvasPage(page, account, this.projectId);
   }
 
+  get pending() {
+    return this.page.getByTestId('canvas').getByText('Pending', { exact: true });
+  }
+
   get counter() {
     return this.page.getByTestId('counter');
   }

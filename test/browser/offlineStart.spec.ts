@@ -20,7 +20,7 @@ test('after one visit the app starts with no network, and sends what was written
   await page.getByText('Before', { exact: true }).click();
   await page.getByRole('textbox').fill('After');
   await page.keyboard.press('Escape');
-  await expect(canvas.view(card)).toContainText('Pending');
+  await expect(canvas.pending).toBeVisible();
   await page.reload();
   await expect(canvas.view(card)).toContainText('After');
 

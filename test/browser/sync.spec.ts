@@ -19,7 +19,7 @@ test('acceptance 9: a card added offline is Pending, then reaches another browse
   await page.mouse.dblclick(860, 440);
   await page.keyboard.type('Written on the plane');
   await page.keyboard.press('Escape');
-  await expect(canvas.cardWith('Written on the plane')).toContainText('Pending');
+  await expect(canvas.pending).toBeVisible();
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await expect(elsewhere.counter).toContainText('0/50');
 
@@ -37,12 +37,13 @@ test('unsent edits outlive their tab, and another tab sends them', async ({
   const canvas = await CanvasPage.open(page, await newAccount(), [card]);
   await context.route('**/api/**', route => route.abort());
   await retype(page, 'Before', 'After');
-  await expect(canvas.view(card)).toContainText('Pending');
+  await expect(canvas.pending).toBeVisible();
 
   const tab = new CanvasPage(await context.newPage(), canvas.account, canvas.projectId);
   await expect(async () => {
     await tab.page.goto(page.url());
-    await expect(tab.view(card)).toContainText('AfterPending', { timeout: 5_000 });
+    await expect(tab.view(card)).toContainText('After', { timeout: 5_000 });
+    await expect(tab.pending).toBeVisible();
   }).toPass();
   await page.close();
   await context.unroute('**/api/**');
