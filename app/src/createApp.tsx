@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { PromptsProvider } from './components/Prompts';
+import { ClientViewGate } from './clients/clientView/ClientViewGate';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SignInScreen } from './screens/SignInScreen';
@@ -37,9 +37,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <KeyboardProvider>
               <ThemeProvider>
                 <LanguageProvider>
-                  <PromptsProvider>
-                    <SessionGate />
-                  </PromptsProvider>
+                  <ClientViewGate>{clientId => <SessionGate clientId={clientId} />}</ClientViewGate>
                 </LanguageProvider>
               </ThemeProvider>
             </KeyboardProvider>
@@ -50,6 +48,6 @@ export function App({ services }: { services: Services }): ReactElement | null {
   );
 }
 
-function SessionGate(): ReactElement {
-  return useAppSelector(selectIsSignedIn) ? <RootNavigator /> : <SignInScreen />;
+function SessionGate({ clientId }: { clientId?: string }): ReactElement {
+  return useAppSelector(selectIsSignedIn) ? <RootNavigator clientId={clientId} /> : <SignInScreen />;
 }

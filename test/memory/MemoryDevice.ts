@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { createTapRelay } from '@corkloom/app/src/device/reminders';
 import { MemoryFolders } from './MemoryFiles';
 
 export class MemoryStorage {
@@ -35,6 +36,15 @@ export class MemoryDevice extends EventEmitter {
   languages = ['en-GB'];
   documentToPick = null;
   media = { hasCamera: true, choosePicture: async () => null, chooseFile: async () => null };
+  reminders = {
+    taps: createTapRelay(),
+    isAllowed: async () => true,
+    askPermission: async () => true,
+    schedule: async () => [],
+    show: async () => undefined,
+    dismiss: async () => undefined,
+  };
+  ownerCheck = { enrol: async () => null, verify: async () => false };
   readonly savedDocuments = [];
   readonly hapticCues = [];
   private readonly locks = new Map();
@@ -80,6 +90,8 @@ export class MemoryDevice extends EventEmitter {
       },
       folder: name => this.folders.open(name),
       media: this.media,
+      reminders: this.reminders,
+      ownerCheck: this.ownerCheck,
       locale: { preferredLanguages: () => this.languages, apply: () => undefined },
     };
   }

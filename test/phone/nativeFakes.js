@@ -44,12 +44,10 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
-  getGenericPassword: jest.fn(async () => false),
-  setGenericPassword: jest.fn(),
-  resetGenericPassword: jest.fn(),
-}));
+jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+jest.mock('react-native-keychain', () => require('./fakeKeychain'));
+jest.mock('@notifee/react-native', () => require('./fakeNotifee'));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-restart', () => ({ restart: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 

@@ -1,5 +1,6 @@
 import type { Tokens } from '@corkloom/core';
 import type { FileFolder, Media } from './files';
+import type { Reminders } from './reminders';
 
 export type Unsubscribe = () => void;
 
@@ -57,6 +58,22 @@ export interface Documents {
   /** Null when the person cancels. */
   pick(): Promise<PickedDocument | null>;
   save(document: OutgoingDocument): Promise<void>;
+  /** Offers a page as paper or a PDF: a phone's share sheet, or a browser's print dialog. */
+  print(page: { name: string; html: string }): Promise<void>;
+}
+
+export interface OwnerPrompt {
+  title: string;
+  cancel: string;
+  /** What the system files the check under. */
+  account: string;
+}
+
+/** The device's passcode or biometric check. Either step rejects when it is cancelled or fails. */
+export interface OwnerCheck {
+  /** Gives the key for `verify`, or null where the device has no such check. */
+  enrol(prompt: OwnerPrompt, earlierKey?: string): Promise<string | null>;
+  verify(key: string, prompt: OwnerPrompt): Promise<boolean>;
 }
 
 export interface Locale {
@@ -79,5 +96,7 @@ export interface Device extends SyncDevice {
   haptics: Haptics;
   documents: Documents;
   media: Media;
+  reminders: Reminders;
+  ownerCheck: OwnerCheck;
   locale: Locale;
 }

@@ -39,6 +39,8 @@ export interface Media {
   chooseFile(): Promise<ChosenFile | null>;
   /** Makes an upright JPEG of at most `PICTURE_SIDE`, without metadata. Rejects what it cannot decode. */
   shrink(uri: string): Promise<Pick<Picture, 'uri' | 'bytes' | 'aspectRatio'>>;
+  /** A stored picture as a `data:` address, for a page that leaves the app. */
+  embed(uri: string): Promise<string>;
 }
 
 export interface Transfer {

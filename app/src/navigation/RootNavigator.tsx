@@ -4,26 +4,29 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useDirection } from '../i18n/direction';
+import { ClientScreen } from '../screens/ClientScreen';
+import { FirmScreen } from '../screens/FirmScreen';
+import { FirmsScreen } from '../screens/FirmsScreen';
 import { NotSavedScreen } from '../screens/NotSavedScreen';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { Shell } from '../screens/shell/Shell';
+import { TodayScreen } from '../screens/TodayScreen';
 import { UpgradeScreen } from '../screens/UpgradeScreen';
+import { WorkCardScreen } from '../screens/WorkCardScreen';
 import { useTheme } from '../theme/theme';
 import { LINKING, type Routes } from './routes';
 import { TopPage } from './TopPage';
-import { ClientScreen } from '../screens/ClientScreen';
-import { FirmScreen } from '../screens/FirmScreen';
-import { FirmsScreen } from '../screens/FirmsScreen';
-import { TodayScreen } from '../screens/TodayScreen';
-import { WorkCardScreen } from '../screens/WorkCardScreen';
+import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export function RootNavigator(): ReactElement {
+/** Opens on the client, if one is given, and otherwise where the address or link points. */
+export function RootNavigator({ clientId }: { clientId?: string }): ReactElement {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
+  const reminderTaps = useReminderTaps();
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
@@ -31,6 +34,8 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer
+      {...reminderTaps}
+      initialState={clientId ? { routes: [{ name: 'Firms' }, { name: 'Client', params: { clientId } }] } : undefined}
       theme={theme}
       linking={LINKING}
       direction={useDirection()}
@@ -57,7 +62,6 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="WorkCard" component={WorkCardScreen} />
         <Stack.Screen name="Firm" component={FirmScreen} />
         <Stack.Screen name="Client" component={ClientScreen} />
-
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Upgrade" component={UpgradeScreen} />

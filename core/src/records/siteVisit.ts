@@ -19,6 +19,7 @@ export const photoPairSchema = z.strictObject({
   beforePath: idSchema,
   afterPath: referenceField,
   caption: textField(CAPS.lineLength).default(''),
+  /** Uploaded for this pair, retakes included. */
   bytes: z.int().min(0).default(0),
 });
 

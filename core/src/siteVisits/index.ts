@@ -1,1 +1,3 @@
-export {};
+export * from './exitPin';
+export * from './followUps';
+export * from './signature';

@@ -12,6 +12,8 @@ import { onlyTab } from './onlyTab';
 import { phoneDocuments } from './phoneDocuments';
 import { phoneFolder } from './phoneFolder';
 import { phoneMedia } from './phoneMedia';
+import { createPhoneOwnerCheck } from './phoneOwnerCheck';
+import { createPhoneReminders } from './phoneReminders';
 
 const service = 'com.corkloom.app.session';
 
@@ -82,6 +84,8 @@ export function createPhoneDevice(): Device {
     },
     documents: phoneDocuments,
     media: phoneMedia,
+    reminders: createPhoneReminders(),
+    ownerCheck: createPhoneOwnerCheck(),
     folder: phoneFolder,
     locale,
   };

@@ -7,6 +7,9 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
+import { generatePDF } from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import { LIGHT_COLORS } from '../../theme/colors';
 import type { Documents } from '../device';
 import type { FileLabel } from '../files';
 
@@ -66,5 +69,14 @@ export const phoneDocuments: Documents = {
     } finally {
       await BlobUtil.fs.unlink(`${folder}/${name}`);
     }
+  },
+
+  async print({ name, html }) {
+    // Android refuses a name of under three characters.
+    const fileName = name.padEnd(3, '_');
+    // The PDF stays in the cache, since the app that takes it may read it much later.
+    const { filePath } = await generatePDF({ html, fileName, bgColor: LIGHT_COLORS.card });
+    const url = `file://${filePath.split('/').map(encodeURIComponent).join('/')}`;
+    await Share.open({ url, type: 'application/pdf', failOnCancel: false });
   },
 };

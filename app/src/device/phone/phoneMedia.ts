@@ -54,4 +54,7 @@ export const phoneMedia: Media = {
     // Not the result's own size, which on Android is from before its orientation tag is applied.
     return { uri: jpeg.uri, bytes: jpeg.size, aspectRatio: displaySize.width / displaySize.height };
   },
+
+  embed: async uri =>
+    `data:image/jpeg;base64,${String(await BlobUtil.fs.readFile(pathOf(uri), 'base64'))}`,
 };

@@ -4,6 +4,8 @@ import type { Device, Secrets, Tabs, Unsubscribe } from '../device';
 import { webDocuments } from './webDocuments';
 import { webFolder } from './webFolder';
 import { webMedia } from './webMedia';
+import { webOwnerCheck } from './webOwnerCheck';
+import { createWebReminders } from './webReminders';
 
 function on(target: EventTarget, types: string[], listener: (event: Event) => void): Unsubscribe {
   const stop = new AbortController();
@@ -57,6 +59,8 @@ export function createWebDevice(): Device {
     },
     documents: webDocuments,
     media: webMedia,
+    reminders: createWebReminders(),
+    ownerCheck: webOwnerCheck,
     folder: webFolder,
     locale: {
       preferredLanguages: () => [...navigator.languages],

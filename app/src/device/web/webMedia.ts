@@ -34,4 +34,11 @@ export const webMedia: Media = {
     URL.revokeObjectURL(uri);
     return { uri: URL.createObjectURL(jpeg), bytes: jpeg.size, aspectRatio: width / height };
   },
+
+  async embed(uri) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await (await fetch(uri)).blob());
+    await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }));
+    return reader.result as string;
+  },
 };
