@@ -30,7 +30,7 @@ export function ClientViewButton({ client }: { client: Client }): ReactElement {
     setBusy(true);
     const ownerKey = await lock.enrol(prompt);
     // With no password to fall back on, a PIN is the second way out.
-    if (ownerKey && hasPassword !== false) await enter(ownerKey);
+    if (ownerKey && hasPassword) await enter(ownerKey);
     else setAskingPin({ ownerKey });
     setBusy(false);
   };

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { Suspense, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +14,9 @@ import { HEADER_HEIGHT, PAGE_MARGIN, READING_WIDTH } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { useClientTables } from '../useClientRecords';
 import type { Lock } from './ClientViewLock';
+import { LateRecord } from './LateRecord';
 import { LeaveButton } from './LeaveButton';
 import { useClientViewLock } from './lockContext';
-import { SharedRecord } from './SharedRecord';
 
 /** There is no navigator here, so links and addresses lead nowhere. */
 export function ClientViewScreen({ lock }: { lock: Lock }): ReactElement {
@@ -52,7 +52,7 @@ export function ClientViewScreen({ lock }: { lock: Lock }): ReactElement {
         <View style={[styles.column, styles.content, { paddingTop: top + HEADER_HEIGHT, paddingBottom: bottom + 32 }]}>
           {client && !isSignedIn && <Notice tone="plain" message={t('clientView.sessionEnded')} />}
           {client ? (
-            <SharedRecord client={client} />
+            <Suspense><LateRecord client={client} /></Suspense>
           ) : (
             <EmptyState
               icon="lock-outline"

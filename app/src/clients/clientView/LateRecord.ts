@@ -1,0 +1,1 @@
+export { SharedRecord as LateRecord } from './SharedRecord';
