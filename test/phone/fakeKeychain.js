@@ -11,7 +11,7 @@ const ANDROID_GRACE_MS = 5_000;
 /** The phone and whoever holds it, for tests to set. */
 const phone = {
   reset: () =>
-    Object.assign(phone, { hasPasscode: true, heldByOwner: true, prompts: 0, checkedAt: -Infinity, entries: new Map() }),
+    Object.assign(phone, { hasPasscode: true, heldByOwner: true, checkedAt: -Infinity, entries: new Map() }),
 };
 phone.reset();
 
@@ -19,7 +19,6 @@ const failure = code => Object.assign(new Error(code), { code });
 
 function check() {
   if (Platform.OS === 'android' && Date.now() - phone.checkedAt < ANDROID_GRACE_MS) return;
-  phone.prompts += 1;
   if (!phone.heldByOwner) throw failure('E_AUTH_CANCELED');
   phone.checkedAt = Date.now();
 }

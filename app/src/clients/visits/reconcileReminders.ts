@@ -28,7 +28,8 @@ export async function reconcileReminders<FollowUp extends Timed>(
 
   const times = new Map(followUps.map(({ id, at }) => [id, at]));
   const outdated = Object.keys(before).filter(id => before[id] !== times.get(id));
-  if (outdated.length > 0) await reminders.dismiss(outdated);
+  // With the last of them goes the one that stands for several.
+  if (outdated.length > 0) await reminders.dismiss(times.size > 0 ? outdated : undefined);
 
   const now = Date.now();
   const due = followUps.filter(({ at }) => at <= now);
