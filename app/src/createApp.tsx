@@ -49,5 +49,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
 }
 
 function SessionGate({ clientId }: { clientId?: string }): ReactElement {
-  return useAppSelector(selectIsSignedIn) ? <RootNavigator clientId={clientId} /> : <SignInScreen />;
+  return useAppSelector(selectIsSignedIn) ? (
+    <RootNavigator clientId={clientId} />
+  ) : (
+    <SignInScreen />
+  );
 }

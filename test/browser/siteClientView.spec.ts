@@ -1,7 +1,14 @@
 import { runSql } from '../../dev/server/databases';
 import { PASSWORD } from '../support/accounts';
 import { button, expect, PHONE, signIn, test } from './fixtures';
-import { addAuthenticator, addClient, allowNotifications, holdToLeave, PRIVATE_WORDS, signByFinger } from './sitePage';
+import {
+  addAuthenticator,
+  addClient,
+  allowNotifications,
+  holdToLeave,
+  PRIVATE_WORDS,
+  signByFinger,
+} from './sitePage';
 
 async function expectLocked(page) {
   await expect(button(page, 'Hold to leave')).toBeAttached();
@@ -15,11 +22,19 @@ async function expectLocked(page) {
   expect(words.join()).not.toMatch(PRIVATE_WORDS);
 }
 
-test('Client view hides what is private, and holds until the device knows its owner', async ({ page, context, newAccount }) => {
+test('Client view hides what is private, and holds until the device knows its owner', async ({
+  page,
+  context,
+  newAccount,
+}) => {
   const account = await newAccount();
   const client = await addClient(account);
   const followUp = minutes =>
-    client.add('visits', { clientId: client.otherId, summary: 'Haggled', followUpAt: Date.now() + minutes * 60_000 });
+    client.add('visits', {
+      clientId: client.otherId,
+      summary: 'Haggled',
+      followUpAt: Date.now() + minutes * 60_000,
+    });
   await followUp(-5);
   await followUp(5);
   const tray = await allowNotifications(page);
@@ -41,7 +56,9 @@ test('Client view hides what is private, and holds until the device knows its ow
   await expect.poll(tray).toEqual([]);
 
   await page.clock.fastForward('05:00');
-  await expect.poll(async () => [...(await tray()), ...(await tray(otherTab))]).toEqual(['A follow-up is due: ']);
+  await expect
+    .poll(async () => [...(await tray()), ...(await tray(otherTab))])
+    .toEqual(['A follow-up is due: ']);
   for (const tab of [page, otherTab]) {
     await tab.evaluate(() => window.tray.forEach(shown => shown.dispatchEvent(new Event('click'))));
     await expectLocked(tab);
@@ -83,14 +100,22 @@ test.describe('on a phone with no check of its own', () => {
     await button(page, 'Unlock').click();
   }
 
-  test('the client signs, and only the PIN or the password lets the owner out', async ({ page, server, newAccount }) => {
+  test('the client signs, and only the PIN or the password lets the owner out', async ({
+    page,
+    server,
+    newAccount,
+  }) => {
     const account = await newAccount();
     const client = await addClient(account);
     await client.add('agreements', { title: 'Shop sign', terms: 'Two proofs.' });
     await signIn(page, account, client.address);
     await enter(page);
     await page.getByText('Shop sign').click();
-    await expect(page.getByRole('dialog').getByRole('button')).toHaveText([/./, 'Clear', 'Sign and save']);
+    await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+      /./,
+      'Clear',
+      'Sign and save',
+    ]);
     await signByFinger(page);
     await button(page, 'Close').click();
     await expect.poll(() => client.list('agreements')).toMatchObject([{ state: 'signed' }]);

@@ -14,7 +14,12 @@ export async function addClient({ api }) {
     notes: 'Slow to pay',
   });
   const add = (resource, fields) => api('POST', `/${resource}`, { clientId: id, ...fields });
-  await add('payments', { description: 'Menu design', amount: 65_000, currency: 'GBP', dueAt: '2020-01-01' });
+  await add('payments', {
+    description: 'Menu design',
+    amount: 65_000,
+    currency: 'GBP',
+    dueAt: '2020-01-01',
+  });
   await add('promises', { text: 'Send the proof', dueAt: '2999-01-01T12:00:00Z' });
   const list = resource => api('GET', `/${resource}?clientId=${id}`);
   return { address: `/clients/${id}`, otherId: other.id, add, list };
@@ -23,8 +28,13 @@ export async function addClient({ api }) {
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export async function choosePhoto(page, name, background) {
-  const buffer = await sharp({ create: { width: 3000, height: 2250, channels: 3, background } }).jpeg().toBuffer();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
+  const buffer = await sharp({ create: { width: 3000, height: 2250, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, name).click(),
+  ]);
   await chooser.setFiles({ name: 'Front.jpg', mimeType: 'image/jpeg', buffer });
 }
 
@@ -51,9 +61,15 @@ export async function addAuthenticator(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('WebAuthn.enable');
   const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
-  return isUserVerified => session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+  return isUserVerified =>
+    session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
 }
 
 /** Lets the browser's real notifications through, and gives a way to read those that are showing. */
@@ -72,5 +88,6 @@ export async function allowNotifications(page) {
       }
     };
   });
-  return (tab = page) => tab.evaluate(() => [...window.tray.values()].map(({ title, body }) => `${title}: ${body}`));
+  return (tab = page) =>
+    tab.evaluate(() => [...window.tray.values()].map(({ title, body }) => `${title}: ${body}`));
 }

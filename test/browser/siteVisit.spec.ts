@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { Fingers } from './Fingers';
 import { button, expect, PHONE, signIn, test } from './fixtures';
-import { addClient, allowNotifications, choosePhoto, openTab, padOf, signByFinger } from './sitePage';
+import {
+  addClient,
+  allowNotifications,
+  choosePhoto,
+  openTab,
+  padOf,
+  signByFinger,
+} from './sitePage';
 
 const followUps = page => page.getByRole('group', { name: 'Due follow-ups' });
 
@@ -15,7 +22,10 @@ async function logVisit(page, summary) {
 
 test.use({ timezoneId: 'Asia/Dubai' });
 
-test('a follow-up rings at its time, and the notification opens the client', async ({ page, newAccount }) => {
+test('a follow-up rings at its time, and the notification opens the client', async ({
+  page,
+  newAccount,
+}) => {
   const account = await newAccount();
   const client = await addClient(account);
   const tray = await allowNotifications(page);
@@ -33,7 +43,9 @@ test('a follow-up rings at its time, and the notification opens the client', asy
   await time.fill('11:02');
   await button(page, 'Save').click();
   await expect(followUps(page)).toContainText('Today 11:02');
-  await expect.poll(() => client.list('visits')).toMatchObject([{ followUpAt: '2040-03-01T07:02:00.000Z' }]);
+  await expect
+    .poll(() => client.list('visits'))
+    .toMatchObject([{ followUpAt: '2040-03-01T07:02:00.000Z' }]);
 
   await button(page, 'Back').click();
   expect(await tray()).toEqual([]);
@@ -50,7 +62,10 @@ test('a follow-up rings at its time, and the notification opens the client', asy
   await expect.poll(() => client.list('visits')).toMatchObject([{ followedUp: true }]);
 });
 
-test('with notifications denied, a banner says so and the follow-up is listed', async ({ page, newAccount }) => {
+test('with notifications denied, a banner says so and the follow-up is listed', async ({
+  page,
+  newAccount,
+}) => {
   const account = await newAccount();
   const client = await addClient(account);
   await page.context().grantPermissions([]);
@@ -61,13 +76,19 @@ test('with notifications denied, a banner says so and the follow-up is listed', 
   await expect(followUps(page)).toContainText('Confirm sign colours');
 });
 
-test('a signature binds the words on screen, and the copy keeps them as text', async ({ page, newAccount, newDevice }) => {
+test('a signature binds the words on screen, and the copy keeps them as text', async ({
+  page,
+  newAccount,
+  newDevice,
+}) => {
   const words = { title: 'Sign </title><b>& menu', terms: 'Pay half.\n<img src=x> "on signing"' };
   const account = await newAccount();
   const client = await addClient(account);
   const { id } = await client.add('agreements', words);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.addInitScript(() => (window.print = () => (window.top.printed = document.body.textContent)));
+  await page.addInitScript(
+    () => (window.print = () => (window.top.printed = document.body.textContent)),
+  );
   await signIn(page, account, `${client.address}?tab=agreements`);
   await page.getByText(words.title).click();
 
@@ -78,7 +99,10 @@ test('a signature binds the words on screen, and the copy keeps them as text', a
   await button(page, 'Sign and save').click();
   await expect(page.getByRole('alert')).toHaveText(/Sign on the pad first/);
 
-  await account.api('PATCH', `/agreements/${id}`, { title: 'Changed', terms: `${words.terms}\nNo refunds.` });
+  await account.api('PATCH', `/agreements/${id}`, {
+    title: 'Changed',
+    terms: `${words.terms}\nNo refunds.`,
+  });
   await expect(page.getByText('Changed', { exact: true })).toBeAttached();
   await page.mouse.move(at(0.2, 0.5).x, at(0.2, 0.5).y);
   await page.mouse.down();
@@ -89,16 +113,23 @@ test('a signature binds the words on screen, and the copy keeps them as text', a
   await expect(page.getByLabel('Terms')).toBeDisabled();
   await expect(button(page, 'Edit draft')).toBeHidden();
   await expect.poll(() => client.list('agreements')).toMatchObject([{ ...words, state: 'signed' }]);
-  await expect(account.api('PATCH', `/agreements/${id}`, { terms: 'Other' })).rejects.toThrow(/sealed/);
+  await expect(account.api('PATCH', `/agreements/${id}`, { terms: 'Other' })).rejects.toThrow(
+    /sealed/,
+  );
 
   await button(page, 'Share or print').click();
   await expect.poll(() => page.evaluate(() => window.printed ?? '')).toContain(words.terms);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Save a copy').click(),
+  ]);
   const copy = await newDevice();
   await copy.setContent(await readFile(await download.path(), 'utf8'));
   await expect(copy).toHaveTitle(words.title);
   await expect(copy.getByRole('main')).toHaveText(words.terms);
-  const picture = sharp(Buffer.from((await copy.locator('img').getAttribute('src')).split(',')[1], 'base64'));
+  const picture = sharp(
+    Buffer.from((await copy.locator('img').getAttribute('src')).split(',')[1], 'base64'),
+  );
   const { format, width, height } = await picture.metadata();
   const grey = await picture.greyscale().raw().toBuffer();
   expect(format).toBe('jpeg');
@@ -109,7 +140,12 @@ test('a signature binds the words on screen, and the copy keeps them as text', a
 test.describe('on a phone', () => {
   test.use(PHONE);
 
-  test('a site visit with no signal, for a new client, is all on the web that evening', async ({ page, context, newAccount, newDevice }) => {
+  test('a site visit with no signal, for a new client, is all on the web that evening', async ({
+    page,
+    context,
+    newAccount,
+    newDevice,
+  }) => {
     test.slow();
     const account = await newAccount();
     const earlier = await addClient(account);
@@ -138,7 +174,9 @@ test.describe('on a phone', () => {
     const slider = page.getByRole('slider');
     await slider.hover();
     const { x, y, width } = await slider.boundingBox();
-    await (await Fingers.on(page)).drag({ x: x + width / 2, y: y + 60 }, { x: x + width / 4, y: y + 70 });
+    await (
+      await Fingers.on(page)
+    ).drag({ x: x + width / 2, y: y + 60 }, { x: x + width / 4, y: y + 70 });
     await expect(slider).toHaveAttribute('aria-valuenow', '25');
     await slider.press('ArrowRight');
     await expect(slider).toHaveAttribute('aria-valuenow', '30');
@@ -167,7 +205,10 @@ test.describe('on a phone', () => {
     await button(desk, 'Compare').click();
     await openTab(desk, 'Side by side');
     for (const name of ['Before', 'After'])
-      await expect(desk.getByRole('dialog').getByAltText(name)).toHaveJSProperty('naturalWidth', 2000);
+      await expect(desk.getByRole('dialog').getByAltText(name)).toHaveJSProperty(
+        'naturalWidth',
+        2000,
+      );
     await desk.keyboard.press('Escape');
     await openTab(desk, 'Agreements');
     await desk.getByRole('button', { name: /Standard terms.*Signed/ }).click();

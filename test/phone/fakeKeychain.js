@@ -11,7 +11,12 @@ const ANDROID_GRACE_MS = 5_000;
 /** The phone and whoever holds it, for tests to set. */
 const phone = {
   reset: () =>
-    Object.assign(phone, { hasPasscode: true, heldByOwner: true, checkedAt: -Infinity, entries: new Map() }),
+    Object.assign(phone, {
+      hasPasscode: true,
+      heldByOwner: true,
+      checkedAt: -Infinity,
+      entries: new Map(),
+    }),
 };
 phone.reset();
 

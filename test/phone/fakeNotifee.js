@@ -59,7 +59,8 @@ function takeLaunch() {
 function settings() {
   const { AUTHORIZED, DENIED, NOT_DETERMINED } = AuthorizationStatus;
   const refused = system.allows === undefined && !isAndroid ? NOT_DETERMINED : DENIED;
-  const alarm = AndroidNotificationSetting[isAndroid && !system.allowsExactAlarms ? 'DISABLED' : 'ENABLED'];
+  const alarm =
+    AndroidNotificationSetting[isAndroid && !system.allowsExactAlarms ? 'DISABLED' : 'ENABLED'];
   return { authorizationStatus: system.allows ? AUTHORIZED : refused, android: { alarm } };
 }
 
@@ -73,7 +74,8 @@ const notifee = {
   createChannel: async ({ id }) => system.channels.add(id),
   isChannelBlocked: async () => false,
   displayNotification: async notification => display(validateNotification(notification)),
-  cancelDisplayedNotifications: async (ids = [...system.tray.keys()]) => ids.forEach(id => system.tray.delete(id)),
+  cancelDisplayedNotifications: async (ids = [...system.tray.keys()]) =>
+    ids.forEach(id => system.tray.delete(id)),
   getTriggerNotificationIds: async () => [...system.waiting.keys()],
   cancelTriggerNotification: async id => withdraw(id),
 

@@ -41,7 +41,9 @@ test('a blank pad or a dot is refused, and a signature seals the words on screen
   await press('Sign and save');
   expect(site.records('agreements')).toMatchObject([{ state: 'draft' }]);
 
-  await site.writeElsewhere(update('agreements', id, { title: 'Other', terms: 'Pay half.\nNo refunds.' }));
+  await site.writeElsewhere(
+    update('agreements', id, { title: 'Other', terms: 'Pay half.\nNo refunds.' }),
+  );
   await sign();
   const [signed] = site.records('agreements');
   expect(signed).toMatchObject({ ...WORDS, state: 'signed', signedAt: expect.any(String) });
@@ -71,5 +73,8 @@ test('the client’s copy goes to the share sheet as a PDF', async () => {
   await sign();
   await press('Share or print');
   expect(generatePDF.mock.lastCall[0].html).toMatch(/Harbour Café[^]*Pay half\.[^]*base64,AAAA/);
-  expect(Share.open.mock.lastCall[0]).toMatchObject({ url: 'file:///my%20cache/Shop%20%231.pdf', failOnCancel: false });
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    url: 'file:///my%20cache/Shop%20%231.pdf',
+    failOnCancel: false,
+  });
 });

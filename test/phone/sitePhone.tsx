@@ -33,7 +33,7 @@ export class SitePhone {
     system.reset();
     phone.reset();
     const site = new SitePhone();
-    Object.assign(site.user, user);
+    Object.assign(site.user, { hasPassword: true, ...user });
     site.load();
     site.app = await Client.signIn(site.server, site.user, site.device);
     site.device.folders.link = site.app.link;

@@ -24,7 +24,8 @@ test('a follow-up two minutes ahead rings with the app closed, and its tap opens
   jest.setSystemTime(new Date().setHours(34, 0, 0, 0));
   await press('Log a visit');
   type('Summary', 'Confirm <b> colours');
-  const chooseTime = time => act(async () => screen.UNSAFE_getAllByType(TimeField)[1].props.onChange(time));
+  const chooseTime = time =>
+    act(async () => screen.UNSAFE_getAllByType(TimeField)[1].props.onChange(time));
   await chooseTime('09:59');
   await press('Save');
   expect(screen.getByText(/in the past/)).toBeOnTheScreen();
@@ -55,10 +56,14 @@ test('with permission denied, a banner says so and the follow-up is listed', asy
   await press('Tomorrow');
   await press('Save');
   expect(screen.getByText(/Reminders are off/)).toBeOnTheScreen();
-  expect(within(screen.getByLabelText('Due follow-ups')).getByText('Confirm colours')).toBeOnTheScreen();
+  expect(
+    within(screen.getByLabelText('Due follow-ups')).getByText('Confirm colours'),
+  ).toBeOnTheScreen();
 
   await press('Turn on');
-  expect(Platform.select({ ios: Linking.openSettings, android: notifee.openNotificationSettings })).toHaveBeenCalled();
+  expect(
+    Platform.select({ ios: Linking.openSettings, android: notifee.openNotificationSettings }),
+  ).toHaveBeenCalled();
   system.allows = true;
   await act(async () => site.device.emit('wake'));
   await settle();

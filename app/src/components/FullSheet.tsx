@@ -26,7 +26,11 @@ export function FullSheet(props: FullSheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { isWide } = useLayoutClass();
-  const clear = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
+  const clear = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingHorizontal: Math.max(left, right),
+  };
   return (
     <Overlay dimmed label={title} style={isWide && styles.centre} onDismiss={onClose}>
       <Appear style={[styles.sheet, isWide ? [styles.dialog, { maxWidth: width }] : clear]}>

@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
@@ -38,6 +39,8 @@ export function usePrompts(): Prompts {
   return prompts;
 }
 
+const TOAST_MS = 4_500;
+
 type Asked = Question & { resolve: (confirmed: boolean) => void };
 
 export function PromptsProvider({ children }: PropsWithChildren): ReactElement {
@@ -51,6 +54,13 @@ export function PromptsProvider({ children }: PropsWithChildren): ReactElement {
     }),
     [],
   );
+
+  // Timed here, since a toast is mounted afresh whenever an overlay opens or closes.
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => setToast(null), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   const [asked] = questions;
   const answer = (confirmed: boolean): void => {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/theme';
@@ -11,7 +11,6 @@ export interface ToastMessage {
   action?: { label: string; onPress: () => void };
 }
 
-const SHOWN_MS = 4_500;
 /** Clears two rows of floating controls. */
 const LIFT = 148;
 
@@ -25,11 +24,6 @@ export function Toast({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
-
-  useEffect(() => {
-    const timer = setTimeout(() => onChange(null), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast, onChange]);
 
   return (
     <View style={[styles.lane, !action && styles.untouchable, { bottom: insets.bottom + LIFT }]}>

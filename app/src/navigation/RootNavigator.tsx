@@ -1,9 +1,7 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { useDirection } from '../i18n/direction';
 import { ClientScreen } from '../screens/ClientScreen';
 import { FirmScreen } from '../screens/FirmScreen';
 import { FirmsScreen } from '../screens/FirmsScreen';
@@ -15,33 +13,28 @@ import { Shell } from '../screens/shell/Shell';
 import { TodayScreen } from '../screens/TodayScreen';
 import { UpgradeScreen } from '../screens/UpgradeScreen';
 import { WorkCardScreen } from '../screens/WorkCardScreen';
-import { useTheme } from '../theme/theme';
 import { LINKING, type Routes } from './routes';
 import { TopPage } from './TopPage';
+import { useContainerLook } from './useContainerLook';
 import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createNativeStackNavigator<Routes>();
 
 /** Opens on the client, if one is given, and otherwise where the address or link points. */
 export function RootNavigator({ clientId }: { clientId?: string }): ReactElement {
-  const { t } = useTranslation();
-  const { isDark, colors } = useTheme();
   const reminderTaps = useReminderTaps();
-  const theme = useMemo(() => {
-    const base = isDark ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: colors.page } };
-  }, [isDark, colors]);
+  const look = useContainerLook();
 
   return (
     <NavigationContainer
       {...reminderTaps}
-      initialState={clientId ? { routes: [{ name: 'Firms' }, { name: 'Client', params: { clientId } }] } : undefined}
-      theme={theme}
+      initialState={
+        clientId
+          ? { routes: [{ name: 'Firms' }, { name: 'Client', params: { clientId } }] }
+          : undefined
+      }
+      {...look}
       linking={LINKING}
-      direction={useDirection()}
-      documentTitle={{
-        formatter: options => [options?.title, t('appName')].filter(Boolean).join(' · '),
-      }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}

@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import { applyOperations, composeWrites, creation, EMPTY_TABLES, newId, update, withChanges } from '..';
+import {
+  applyOperations,
+  composeWrites,
+  creation,
+  EMPTY_TABLES,
+  newId,
+  update,
+  withChanges,
+} from '..';
 import { isSignature, newPinSchema, pinWaitMs, postponed, signing } from '.';
 
 fc.configureGlobal({ seed: 6, numRuns: 200 });
@@ -10,7 +18,13 @@ const SIGNED_AT = '2027-03-01T10:00:00.000Z';
 
 function after(...writes) {
   return writes.reduce((tables, operations, timestamp) => {
-    const context = { userId: firmId, timestamp, inherited: {}, wasDeleted: () => false, forgiving: true };
+    const context = {
+      userId: firmId,
+      timestamp,
+      inherited: {},
+      wasDeleted: () => false,
+      forgiving: true,
+    };
     return withChanges(tables, applyOperations(tables, operations, context).changes);
   }, EMPTY_TABLES);
 }
@@ -23,7 +37,9 @@ const drafting = ({ title, terms }) => [
 
 test('no number of dots or trembling touches is a signature, and one real stroke is', () => {
   const tremble = fc.array(fc.tuple(fc.nat(10), fc.nat(10)), { minLength: 1, maxLength: 80 });
-  const dot = fc.tuple(point, tremble).map(([{ x, y }, moves]) => moves.map(([dx, dy]) => ({ x: x + dx, y: y + dy })));
+  const dot = fc
+    .tuple(point, tremble)
+    .map(([{ x, y }, moves]) => moves.map(([dx, dy]) => ({ x: x + dx, y: y + dy })));
   fc.assert(
     fc.property(fc.array(dot), point, (dots, start) => {
       expect(isSignature(dots)).toBe(false);
@@ -33,14 +49,30 @@ test('no number of dots or trembling touches is a signature, and one real stroke
 });
 
 test('signing binds the words on screen, whatever this device or another did to the draft', () => {
-  const terms = fc.array(fc.constantFrom('Pay half.', 'Two proofs.', 'No refunds.', '')).map(lines => lines.join('\n'));
+  const terms = fc
+    .array(fc.constantFrom('Pay half.', 'Two proofs.', 'No refunds.', ''))
+    .map(lines => lines.join('\n'));
   fc.assert(
     fc.property(terms, terms, terms, (first, mine, theirs) => {
-      const edit = (title, text) => [{ ...update('agreements', id, { title, terms: text }), base: { terms: first } }];
-      const unsent = [edit('Shop sign', mine), [signing({ id, title: 'Shop sign', terms: mine }, path, SIGNED_AT)]];
+      const edit = (title, text) => [
+        { ...update('agreements', id, { title, terms: text }), base: { terms: first } },
+      ];
+      const unsent = [
+        edit('Shop sign', mine),
+        [signing({ id, title: 'Shop sign', terms: mine }, path, SIGNED_AT)],
+      ];
       const composed = composeWrites(...unsent);
-      const tables = after(drafting({ title: 'Sign', terms: first }), edit('Other', theirs), ...(composed ? [composed] : unsent));
-      expect(tables.agreements[id]).toMatchObject({ title: 'Shop sign', terms: mine, state: 'signed', signedAt: SIGNED_AT });
+      const tables = after(
+        drafting({ title: 'Sign', terms: first }),
+        edit('Other', theirs),
+        ...(composed ? [composed] : unsent),
+      );
+      expect(tables.agreements[id]).toMatchObject({
+        title: 'Shop sign',
+        terms: mine,
+        state: 'signed',
+        signedAt: SIGNED_AT,
+      });
     }),
   );
 });
@@ -49,7 +81,10 @@ test('an edit that signing overrode is kept beside it, and a later one is refuse
   const seen = { id, title: 'Sign', terms: 'Pay half.' };
   const theirs = [update('agreements', id, { terms: 'Pay half.\nNo refunds.' })];
   const history = [drafting(seen), theirs, [signing(seen, path, SIGNED_AT)]];
-  expect(after(...history).agreements[id]).toMatchObject({ terms: 'Pay half.', replaced: [{ value: 'Pay half.\nNo refunds.' }] });
+  expect(after(...history).agreements[id]).toMatchObject({
+    terms: 'Pay half.',
+    replaced: [{ value: 'Pay half.\nNo refunds.' }],
+  });
   expect(() => after(...history, theirs)).toThrow(/signed/);
 });
 

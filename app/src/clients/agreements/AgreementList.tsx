@@ -17,10 +17,17 @@ interface AgreementListProps {
 
 /** Newest first. */
 export function useAgreementsOf(clientId: string): Agreement[] {
-  return [...ofClient(useClientTables().agreements, clientId)].sort((a, b) => b.createdAt - a.createdAt);
+  return [...ofClient(useClientTables().agreements, clientId)].sort(
+    (a, b) => b.createdAt - a.createdAt,
+  );
 }
 
-export function AgreementList({ label, agreements, showsPending, onOpen }: AgreementListProps): ReactElement {
+export function AgreementList({
+  label,
+  agreements,
+  showsPending,
+  onOpen,
+}: AgreementListProps): ReactElement {
   const { t } = useTranslation('site');
   const toMoment = useMoment();
   return (
@@ -32,12 +39,19 @@ export function AgreementList({ label, agreements, showsPending, onOpen }: Agree
           key={id}
           icon={signedAt ? 'file-check-outline' : 'file-sign'}
           label={title}
-          caption={signedAt ? toMoment(signedAt).format(t('agreements.timeFormat')) : t('agreements.unsigned')}
+          caption={
+            signedAt
+              ? toMoment(signedAt).format(t('agreements.timeFormat'))
+              : t('agreements.unsigned')
+          }
           numberOfLines={2}
           trailing={
             <>
               {showsPending && <PendingChip id={id} />}
-              <Badge label={t(`agreements.states.${state}`)} color={signedAt ? 'mint' : undefined} />
+              <Badge
+                label={t(`agreements.states.${state}`)}
+                color={signedAt ? 'mint' : undefined}
+              />
             </>
           }
           onPress={() => onOpen(id)}

@@ -24,7 +24,12 @@ interface AgreementSheetProps {
 }
 
 /** A draft's words stay as they were when it opened, since those are what gets signed. */
-export function AgreementSheet({ id, client, onDraft, onClose }: AgreementSheetProps): ReactElement | null {
+export function AgreementSheet({
+  id,
+  client,
+  onDraft,
+  onClose,
+}: AgreementSheetProps): ReactElement | null {
   const { t } = useTranslation(['site', 'common', 'clients']);
   const { confirm } = usePrompts();
   const { remove } = useClientWrites();
@@ -53,7 +58,11 @@ export function AgreementSheet({ id, client, onDraft, onClose }: AgreementSheetP
   const actions = onDraft && (
     <>
       {isSigned ? (
-        <IconButton icon="content-copy" label={t('agreements.reuse')} onPress={() => onDraft({ model: shown })} />
+        <IconButton
+          icon="content-copy"
+          label={t('agreements.reuse')}
+          onPress={() => onDraft({ model: shown })}
+        />
       ) : (
         <IconButton
           icon="pencil-outline"
@@ -61,7 +70,12 @@ export function AgreementSheet({ id, client, onDraft, onClose }: AgreementSheetP
           onPress={() => void leave(() => onDraft({ draft: latest, model: latest ?? shown }))}
         />
       )}
-      <IconButton icon="trash-can-outline" color="red" label={t('common:delete')} onPress={() => void deleteIt()} />
+      <IconButton
+        icon="trash-can-outline"
+        color="red"
+        label={t('common:delete')}
+        onPress={() => void deleteIt()}
+      />
     </>
   );
 
@@ -80,7 +94,8 @@ export function AgreementSheet({ id, client, onDraft, onClose }: AgreementSheetP
               message={t('common:replaced.title')}
               action={{
                 label: t('common:show'),
-                onPress: () => void leave(() => onDraft({ model: { ...shown, terms: value as string } })),
+                onPress: () =>
+                  void leave(() => onDraft({ model: { ...shown, terms: value as string } })),
               }}
             />
           ))}

@@ -13,7 +13,13 @@ import { useClientTables } from '../useClientRecords';
 import { clientCopy } from './clientCopy';
 
 /** Hands the client a copy of a signed agreement. */
-export function CopyButtons({ agreement, client }: { agreement: Agreement; client: Client }): ReactElement {
+export function CopyButtons({
+  agreement,
+  client,
+}: {
+  agreement: Agreement;
+  client: Client;
+}): ReactElement {
   const { t, i18n } = useTranslation('site');
   const { workspace, device } = useServices();
   const { toast } = usePrompts();
@@ -65,7 +71,15 @@ export function CopyButtons({ agreement, client }: { agreement: Agreement; clien
         disabled={isBusy}
         style={styles.button}
         onPress={() =>
-          hand(data => saveDocument({ name, extension: 'html', mimeType: 'text/html', encoding: 'utf8', data }))
+          hand(data =>
+            saveDocument({
+              name,
+              extension: 'html',
+              mimeType: 'text/html',
+              encoding: 'utf8',
+              data,
+            }),
+          )
         }
       />
     </View>

@@ -26,7 +26,13 @@ interface DraftSheetProps extends DraftStart {
 
 const formSchema = agreementShape.pick({ clientId: true, title: true, terms: true });
 
-export function DraftSheet({ clientId, draft, model = draft, onSaved, onClose }: DraftSheetProps): ReactElement {
+export function DraftSheet({
+  clientId,
+  draft,
+  model = draft,
+  onSaved,
+  onClose,
+}: DraftSheetProps): ReactElement {
   const { t } = useTranslation('site');
   const { save } = useClientWrites();
   const { agreements, clients } = useClientTables();
@@ -44,7 +50,11 @@ export function DraftSheet({ clientId, draft, model = draft, onSaved, onClose }:
   const earlier = Object.values(agreements);
 
   return (
-    <FormSheet title={t(draft ? 'agreements.edit' : 'agreements.add')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t(draft ? 'agreements.edit' : 'agreements.add')}
+      form={form}
+      onClose={onClose}
+    >
       <TextField label={t('agreements.title')} {...form.field('title')} />
       <TextField
         multiline
@@ -54,7 +64,12 @@ export function DraftSheet({ clientId, draft, model = draft, onSaved, onClose }:
         {...form.field('terms')}
       />
       {!draft && form.values.terms === '' && earlier.length > 0 && (
-        <Button look="well" icon="content-copy" label={t('agreements.fromEarlier')} onPress={() => setChoosing(true)} />
+        <Button
+          look="well"
+          icon="content-copy"
+          label={t('agreements.fromEarlier')}
+          onPress={() => setChoosing(true)}
+        />
       )}
       {isChoosing && (
         <ChoiceSheet

@@ -38,7 +38,13 @@ export function SignaturePad({ paper, strokes, onStrokes }: SignaturePadProps): 
   });
 
   return (
-    <View {...trace} accessible role="img" aria-label={t('agreements.pad')} style={[paperStyles.sheet, TRACED]}>
+    <View
+      {...trace}
+      accessible
+      role="img"
+      aria-label={t('agreements.pad')}
+      style={[paperStyles.sheet, TRACED]}
+    >
       <View ref={paper} collapsable={false} style={paperStyles.ink}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${w} ${h}`}>
           {strokes.map((points, position) => (
@@ -64,7 +70,12 @@ export const paperStyles = StyleSheet.create({
     backgroundColor: LIGHT_COLORS.card,
     boxShadow: `0 0 0 1px ${LIGHT_COLORS.dot}`,
   },
-  ink: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: LIGHT_COLORS.card },
+  ink: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: LIGHT_COLORS.card,
+  },
   line: {
     position: 'absolute',
     start: 20,

@@ -9,20 +9,31 @@ import { useMoment } from '../../i18n/useMoment';
 import { paperStyles } from './SignaturePad';
 
 /** A signed agreement's signature and its time. */
-export function SignatureProof({ agreement: { signaturePath, signedAt } }: { agreement: Agreement }): ReactElement | null {
+export function SignatureProof({
+  agreement: { signaturePath, signedAt },
+}: {
+  agreement: Agreement;
+}): ReactElement | null {
   const { t } = useTranslation(['site', 'common']);
   const toMoment = useMoment();
   if (!signaturePath) return null;
   return (
     <View style={styles.proof}>
       <View style={paperStyles.sheet}>
-        <StoredPicture path={signaturePath} size="full" fit="contain" label={t('agreements.signature')} />
+        <StoredPicture
+          path={signaturePath}
+          size="full"
+          fit="contain"
+          label={t('agreements.signature')}
+        />
       </View>
       <View style={styles.line}>
         <Icon name="lock-check-outline" color="green" />
         <View role="status" style={styles.words}>
           <Text type="label">
-            {t('agreements.signedAt', { time: toMoment(signedAt).format(t('agreements.timeFormat')) })}
+            {t('agreements.signedAt', {
+              time: toMoment(signedAt).format(t('agreements.timeFormat')),
+            })}
           </Text>
           <Text type="caption" color="greyText">
             {t('agreements.final')}

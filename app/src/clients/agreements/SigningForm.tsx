@@ -1,4 +1,12 @@
-import { creation, isSignature, newId, signing, SIGNATURE_PAD, type Agreement, type Point } from '@corkloom/core';
+import {
+  creation,
+  isSignature,
+  newId,
+  signing,
+  SIGNATURE_PAD,
+  type Agreement,
+  type Point,
+} from '@corkloom/core';
 import { useRef, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -22,7 +30,12 @@ interface SigningFormProps {
 /** Of the window's height, so that the terms stay readable on a phone held sideways. */
 const TALLEST_PAD = 0.3;
 
-export function SigningForm({ draft, strokes, onStrokes, onSigned }: SigningFormProps): ReactElement {
+export function SigningForm({
+  draft,
+  strokes,
+  onStrokes,
+  onSigned,
+}: SigningFormProps): ReactElement {
   const { t } = useTranslation('site');
   const styles = useStyles();
   const { workspace, device } = useServices();
@@ -36,7 +49,10 @@ export function SigningForm({ draft, strokes, onStrokes, onSigned }: SigningForm
     const signature = signing(draft, path, new Date().toISOString());
     const stored = selectTables(workspace.store.getState(), CLIENT_RECORDS).agreements[id];
     // Another device may have deleted the draft while it was being read.
-    const operation = stored?.state === 'draft' ? signature : creation('agreements', newId(), { ...signature.fields, clientId });
+    const operation =
+      stored?.state === 'draft'
+        ? signature
+        : creation('agreements', newId(), { ...signature.fields, clientId });
     const { ok } = workspace.write(CLIENT_RECORDS, [operation]);
     if (ok) onSigned(operation.id);
     return ok;
@@ -51,7 +67,8 @@ export function SigningForm({ draft, strokes, onStrokes, onSigned }: SigningForm
     else setStatus('failed');
   };
 
-  const problem = status === 'failed' || (status === 'blank' && !isSignature(strokes)) ? status : null;
+  const problem =
+    status === 'failed' || (status === 'blank' && !isSignature(strokes)) ? status : null;
   return (
     <View style={styles.form}>
       {problem && (
@@ -81,7 +98,13 @@ export function SigningForm({ draft, strokes, onStrokes, onSigned }: SigningForm
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  form: { alignItems: 'center', gap: 12, padding: 16, borderTopWidth: 1, borderColor: colors.cardEdge },
+  form: {
+    alignItems: 'center',
+    gap: 12,
+    padding: 16,
+    borderTopWidth: 1,
+    borderColor: colors.cardEdge,
+  },
   pad: { width: '100%' },
   still: { pointerEvents: 'none' },
   buttons: { width: '100%', flexDirection: 'row', gap: 10 },

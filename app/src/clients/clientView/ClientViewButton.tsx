@@ -23,7 +23,10 @@ export function ClientViewButton({ client }: { client: Client }): ReactElement {
       await workspace.flush();
       await lock.enter({ clientId: client.id, email, ownerKey }, pin);
     } catch {
-      await confirm({ title: t('clientView.notOpened.title'), message: t('clientView.notOpened.message') });
+      await confirm({
+        title: t('clientView.notOpened.title'),
+        message: t('clientView.notOpened.message'),
+      });
     }
   };
   const begin = async (): Promise<void> => {
@@ -37,7 +40,12 @@ export function ClientViewButton({ client }: { client: Client }): ReactElement {
 
   return (
     <>
-      <Button icon="eye-outline" label={t('clientView.name')} busy={isBusy} onPress={() => void begin()} />
+      <Button
+        icon="eye-outline"
+        label={t('clientView.name')}
+        busy={isBusy}
+        onPress={() => void begin()}
+      />
       {askingPin && (
         <NewPinSheet
           reason={t(askingPin.ownerKey ? 'clientView.pin.asSpare' : 'clientView.pin.asOnlyWay')}
@@ -48,4 +56,3 @@ export function ClientViewButton({ client }: { client: Client }): ReactElement {
     </>
   );
 }
-

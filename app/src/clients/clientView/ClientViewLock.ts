@@ -16,7 +16,9 @@ const lockSchema = z.object({
   clientId: z.string(),
   email: z.string(),
   ownerKey: z.string().optional(),
-  pin: z.object({ salt: z.string(), hash: z.string(), tries: z.number(), triedAt: z.number() }).optional(),
+  pin: z
+    .object({ salt: z.string(), hash: z.string(), tries: z.number(), triedAt: z.number() })
+    .optional(),
 });
 
 /** A lock that could not be read is empty, and holds all the same. */
@@ -72,14 +74,18 @@ export class ClientViewLock {
 
   /** Gives nothing where the device cannot check its owner, or the owner declined. */
   async enrol(prompt: OwnerPrompt): Promise<string | undefined> {
-    const earlier = (await this.shelf.read([OWNER_KEY])).values.get(OWNER_KEY) as string | undefined;
+    const earlier = (await this.shelf.read([OWNER_KEY])).values.get(OWNER_KEY) as
+      string | undefined;
     return (await this.device.ownerCheck.enrol(prompt, earlier).catch(() => null)) ?? undefined;
   }
 
   /** Rejects, and nothing opens, if the lock cannot be stored. */
   async enter(entry: Omit<z.output<typeof lockSchema>, 'pin'>, pin?: string): Promise<void> {
     const salt = newId();
-    const lock = { ...entry, ...(pin && { pin: { salt, hash: await hashOf(pin, salt), tries: 0, triedAt: 0 } }) };
+    const lock = {
+      ...entry,
+      ...(pin && { pin: { salt, hash: await hashOf(pin, salt), tries: 0, triedAt: 0 } }),
+    };
     await this.shelf.write({ [LOCK]: lock, [OWNER_KEY]: entry.ownerKey });
     this.announce({ lock });
   }
@@ -102,7 +108,8 @@ export class ClientViewLock {
       // Counted first, so that a reload cannot take a try back.
       const pin = { salt, hash, tries: tries + 1, triedAt: Date.now() };
       await this.shelf.write({ [LOCK]: { ...lock, pin } });
-      if ((await hashOf(typed, salt)) !== hash) return { tries: pin.tries, waitMs: pinWaitMs(pin.tries) };
+      if ((await hashOf(typed, salt)) !== hash)
+        return { tries: pin.tries, waitMs: pinWaitMs(pin.tries) };
       await this.leave([]);
       return null;
     });

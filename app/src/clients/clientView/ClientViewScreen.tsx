@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Fade } from '../../components/Fade';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { OnlyScreen } from '../../navigation/OnlyScreen';
 import { useServices } from '../../services';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/selectors';
@@ -18,8 +19,16 @@ import { LateRecord } from './LateRecord';
 import { LeaveButton } from './LeaveButton';
 import { useClientViewLock } from './lockContext';
 
-/** There is no navigator here, so links and addresses lead nowhere. */
 export function ClientViewScreen({ lock }: { lock: Lock }): ReactElement {
+  const { t } = useTranslation('site');
+  return (
+    <OnlyScreen title={t('clientView.name')}>
+      <LockedPage lock={lock} />
+    </OnlyScreen>
+  );
+}
+
+function LockedPage({ lock }: { lock: Lock }): ReactElement {
   const { t } = useTranslation(['site', 'common']);
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -27,15 +36,14 @@ export function ClientViewScreen({ lock }: { lock: Lock }): ReactElement {
   const keeper = useClientViewLock();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const client = useClientTables().clients[lock.clientId ?? ''];
-  const title = t('clientView.name');
 
   // A tap that nothing took would be held, and followed after the owner has left.
   useEffect(() => reminders.taps.listen(() => undefined), [reminders]);
   useEffect(() => {
-    if (Platform.OS === 'web') return void (document.title = title);
+    if (Platform.OS === 'web') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => back.remove();
-  }, [title]);
+  }, []);
 
   return (
     <View role="main" style={styles.page}>
@@ -43,23 +51,37 @@ export function ClientViewScreen({ lock }: { lock: Lock }): ReactElement {
         <Fade />
         <View style={[styles.column, styles.headerLine]}>
           <Text type="label" color="greyText" numberOfLines={1} style={styles.title}>
-            {title}
+            {t('clientView.name')}
           </Text>
           <LeaveButton lock={lock} />
         </View>
       </View>
       <ScrollView contentContainerStyle={styles.scroll}>
-        <View style={[styles.column, styles.content, { paddingTop: top + HEADER_HEIGHT, paddingBottom: bottom + 32 }]}>
+        <View
+          style={[
+            styles.column,
+            styles.content,
+            { paddingTop: top + HEADER_HEIGHT, paddingBottom: bottom + 32 },
+          ]}
+        >
           {client && !isSignedIn && <Notice tone="plain" message={t('clientView.sessionEnded')} />}
           {client ? (
-            <Suspense><LateRecord client={client} /></Suspense>
+            <Suspense>
+              <LateRecord client={client} />
+            </Suspense>
           ) : (
             <EmptyState
               icon="lock-outline"
               title={t('clientView.handBack')}
               description={t(lock.clientId ? 'clientView.gone' : 'clientView.unreadable')}
             >
-              {!lock.clientId && <Button look="well" label={t('common:retry')} onPress={() => void keeper.refresh()} />}
+              {!lock.clientId && (
+                <Button
+                  look="well"
+                  label={t('common:retry')}
+                  onPress={() => void keeper.refresh()}
+                />
+              )}
             </EmptyState>
           )}
         </View>

@@ -1,7 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { usePrompts } from '../../components/Prompts';
 import { Text } from '../../components/Text';
@@ -53,13 +59,21 @@ export function LeaveButton({ lock }: { lock: Lock }): ReactElement {
         onPressIn={() => held.set(withTiming(1, FILLING))}
         onPressOut={() => held.set(withTiming(0))}
         onLongPress={() => void checkOwner()}
-        onPress={event => (isByPointer(event) ? toast(t('clientView.holdLonger')) : void checkOwner())}
+        onPress={event =>
+          isByPointer(event) ? toast(t('clientView.holdLonger')) : void checkOwner()
+        }
       >
         <Animated.View style={[styles.fill, fill]} />
         <Icon name="lock-outline" size={20} color="text" />
         <Text type="label">{t('clientView.hold')}</Text>
       </Touchable>
-      {isAsking && <LeaveSheet lock={lock} onDeviceCheck={() => void checkOwner()} onClose={() => setAsking(false)} />}
+      {isAsking && (
+        <LeaveSheet
+          lock={lock}
+          onDeviceCheck={() => void checkOwner()}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

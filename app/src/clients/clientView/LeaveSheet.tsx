@@ -30,12 +30,23 @@ export function LeaveSheet({ lock, onDeviceCheck, onClose }: LeaveSheetProps): R
         <PasswordExit email={lock.email} />
       ) : (
         <>
-          {lock.ownerKey && <Notice tone="plain" icon="lock-outline" message={t('clientView.notConfirmed')} />}
+          {lock.ownerKey && (
+            <Notice tone="plain" icon="lock-outline" message={t('clientView.notConfirmed')} />
+          )}
           {lock.pin && <PinExit />}
           {lock.ownerKey && (
-            <Button look={lock.pin ? 'well' : 'ink'} icon="fingerprint" label={t('clientView.useDevice')} onPress={onDeviceCheck} />
+            <Button
+              look={lock.pin ? 'well' : 'ink'}
+              icon="fingerprint"
+              label={t('clientView.useDevice')}
+              onPress={onDeviceCheck}
+            />
           )}
-          <Button look="bare" label={t('clientView.usePassword')} onPress={() => setWantsPassword(true)} />
+          <Button
+            look="bare"
+            label={t('clientView.usePassword')}
+            onPress={() => setWantsPassword(true)}
+          />
         </>
       )}
     </Sheet>

@@ -4,7 +4,9 @@ import { TextField, type TextFieldProps } from '../../components/TextField';
 
 // A browser fills a password field with the owner's saved password, whatever `autocomplete` says.
 const HIDDEN =
-  Platform.OS === 'web' ? { style: { WebkitTextSecurity: 'disc' } as TextStyle } : { secureTextEntry: true };
+  Platform.OS === 'web'
+    ? { style: { WebkitTextSecurity: 'disc' } as TextStyle }
+    : { secureTextEntry: true };
 
 /** For a secret that has to be typed, since whoever holds the device may be the client. */
 export function SecretField(props: TextFieldProps): ReactElement {

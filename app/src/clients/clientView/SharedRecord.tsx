@@ -13,7 +13,11 @@ import { PairGrid } from '../photos/PairGrid';
 import { useClientTables } from '../useClientRecords';
 import { useWording } from '../useWording';
 
-const PROMISE_ICONS = { open: 'clock-outline', kept: 'check-circle', missed: 'alert-circle-outline' } as const;
+const PROMISE_ICONS = {
+  open: 'clock-outline',
+  kept: 'check-circle',
+  missed: 'alert-circle-outline',
+} as const;
 
 /** All that a client may see of their record. */
 export function SharedRecord({ client }: { client: Client }): ReactElement {
@@ -24,7 +28,10 @@ export function SharedRecord({ client }: { client: Client }): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
 
   const { id, name, phone, email } = client;
-  const contacts = [...(phone || email ? [{ id, name, role: '', phone, email }] : []), ...client.contacts];
+  const contacts = [
+    ...(phone || email ? [{ id, name, role: '', phone, email }] : []),
+    ...client.contacts,
+  ];
   const promises = promisesInOrder(ofClient(tables.promises, id));
   const pairs = ofClient(tables['photo-pairs'], id);
   const agreements = useAgreementsOf(id);
@@ -34,7 +41,11 @@ export function SharedRecord({ client }: { client: Client }): ReactElement {
       <Text type="display" role="heading" style={styles.inset}>
         {name}
       </Text>
-      <AgreementList label={t('clients:tabs.agreements')} agreements={agreements} onOpen={setOpenId} />
+      <AgreementList
+        label={t('clients:tabs.agreements')}
+        agreements={agreements}
+        onOpen={setOpenId}
+      />
       <BoundedGroup
         label={t('clients:tabs.promises')}
         items={promises}
@@ -66,14 +77,22 @@ export function SharedRecord({ client }: { client: Client }): ReactElement {
             key={contact.id}
             icon="account-outline"
             label={contact.name}
-            caption={[contact.role, contact.phone && unmirrored(formatPhone(contact.phone)), contact.email]
+            caption={[
+              contact.role,
+              contact.phone && unmirrored(formatPhone(contact.phone)),
+              contact.email,
+            ]
               .filter(Boolean)
               .join('\n')}
           />
         )}
       />
       {[contacts, promises, pairs, agreements].every(list => list.length === 0) && (
-        <EmptyState icon="folder-open-outline" title={t('clientView.empty.title')} description={t('clientView.empty.description')} />
+        <EmptyState
+          icon="folder-open-outline"
+          title={t('clientView.empty.title')}
+          description={t('clientView.empty.description')}
+        />
       )}
       {openId && <AgreementSheet id={openId} client={client} onClose={() => setOpenId(null)} />}
     </>

@@ -13,5 +13,9 @@ export function useClientViewLock(): ClientViewLock {
 
 export function useOwnerPrompt(): OwnerPrompt {
   const { t } = useTranslation(['site', 'common']);
-  return { title: t('clientView.prompt'), cancel: t('common:cancel'), account: t('clientView.name') };
+  return {
+    title: t('clientView.prompt'),
+    cancel: t('common:cancel'),
+    account: t('clientView.name'),
+  };
 }

@@ -1,4 +1,10 @@
-import { pickFields, RESOURCES, type Operation, type Patch, type ResourceName } from '@corkloom/core';
+import {
+  pickFields,
+  RESOURCES,
+  type Operation,
+  type Patch,
+  type ResourceName,
+} from '@corkloom/core';
 import { saving } from '../useClientRecords';
 
 /** `saving`, with the words that the form opened on, so that an edit which arrived meanwhile is merged. */

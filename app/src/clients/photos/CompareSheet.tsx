@@ -43,7 +43,12 @@ export function CompareSheet({ paths, caption, onClose }: CompareSheetProps): Re
         ) : (
           SIDES.map(side => (
             <View key={side} style={frame}>
-              <StoredPicture path={paths[side]} size="full" fit="contain" label={t(`photos.${side}.name`)} />
+              <StoredPicture
+                path={paths[side]}
+                size="full"
+                fit="contain"
+                label={t(`photos.${side}.name`)}
+              />
               <SideLabel side={side} />
             </View>
           ))
@@ -51,7 +56,13 @@ export function CompareSheet({ paths, caption, onClose }: CompareSheetProps): Re
       </View>
       <View role="tablist" style={styles.ways}>
         {WAYS.map(name => (
-          <Chip key={name} role="tab" label={t(`photos.${name}`)} isOn={way === name} onPress={() => setWay(name)} />
+          <Chip
+            key={name}
+            role="tab"
+            label={t(`photos.${name}`)}
+            isOn={way === name}
+            onPress={() => setWay(name)}
+          />
         ))}
       </View>
     </FullSheet>

@@ -14,7 +14,13 @@ import type { Side } from './useKeepPhoto';
 const STEP = 0.05;
 
 /** The before photo lies over the after photo, and a drag or the arrow keys draw it back. */
-export function CompareSlider({ paths, width }: { paths: Record<Side, string>; width: number }): ReactElement {
+export function CompareSlider({
+  paths,
+  width,
+}: {
+  paths: Record<Side, string>;
+  width: number;
+}): ReactElement {
   const { t } = useTranslation('site');
   const styles = useStyles();
   const isMirrored = useDirection() === 'rtl';
@@ -52,7 +58,12 @@ export function CompareSlider({ paths, width }: { paths: Record<Side, string>; w
         <SideLabel side="after" style={styles.atEnd} />
         <View style={[styles.curtain, { width: share * width }]}>
           <View style={[styles.curtain, { width }]}>
-            <StoredPicture path={paths.before} size="full" fit="cover" label={t('photos.before.name')} />
+            <StoredPicture
+              path={paths.before}
+              size="full"
+              fit="cover"
+              label={t('photos.before.name')}
+            />
             <SideLabel side="before" />
           </View>
         </View>

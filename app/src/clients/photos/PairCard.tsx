@@ -41,19 +41,41 @@ export function PairCard({ pair, onEdit }: { pair: PhotoPair; onEdit?: () => voi
           </View>
         </View>
         {afterPath && (
-          <IconButton icon="compare" label={t('photos.compare')} tooltipSide="above" onPress={() => setComparing(true)} />
+          <IconButton
+            icon="compare"
+            label={t('photos.compare')}
+            tooltipSide="above"
+            onPress={() => setComparing(true)}
+          />
         )}
-        {onEdit && <IconButton icon="pencil-outline" label={t('photos.edit')} tooltipSide="above" onPress={onEdit} />}
+        {onEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('photos.edit')}
+            tooltipSide="above"
+            onPress={onEdit}
+          />
+        )}
       </View>
       {isComparing && afterPath && (
-        <CompareSheet paths={{ before: beforePath, after: afterPath }} caption={caption} onClose={() => setComparing(false)} />
+        <CompareSheet
+          paths={{ before: beforePath, after: afterPath }}
+          caption={caption}
+          onClose={() => setComparing(false)}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  card: { flexGrow: 1, padding: 8, borderRadius: 24, backgroundColor: colors.card, boxShadow: shadows.card },
+  card: {
+    flexGrow: 1,
+    padding: 8,
+    borderRadius: 24,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
   photos: { flexDirection: 'row', gap: 6 },
   foot: { flexDirection: 'row', alignItems: 'center', minHeight: 50, paddingTop: 6 },
   words: { flex: 1, paddingHorizontal: 8, paddingVertical: 2 },

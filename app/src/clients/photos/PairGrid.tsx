@@ -28,7 +28,11 @@ export function PairGrid({ pairs, onEdit }: PairGridProps): ReactElement {
           ))}
       </TileGrid>
       {pairs.length > shown && (
-        <Button look="well" label={t('showMore', { left: pairs.length - shown })} onPress={() => setShown(shown + STEP)} />
+        <Button
+          look="well"
+          label={t('showMore', { left: pairs.length - shown })}
+          onPress={() => setShown(shown + STEP)}
+        />
       )}
     </>
   );

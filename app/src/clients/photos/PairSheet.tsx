@@ -21,7 +21,9 @@ interface PairSheetProps {
 
 const NONE_CHOSEN: Record<Side, Picture | null> = { before: null, after: null };
 const chosenField = z.custom<Picture | null>();
-const formSchema = photoPairSchema.pick({ caption: true }).extend({ before: chosenField, after: chosenField });
+const formSchema = photoPairSchema
+  .pick({ caption: true })
+  .extend({ before: chosenField, after: chosenField });
 
 export function PairSheet({ clientId, pair, onClose }: PairSheetProps): ReactElement {
   const { t } = useTranslation(['site', 'files', 'clients']);
@@ -53,7 +55,11 @@ export function PairSheet({ clientId, pair, onClose }: PairSheetProps): ReactEle
       form={form}
       onDelete={
         pair &&
-        (() => remove('photo-pairs', id, { title: t('photos.delete'), message: t('clients:cannotBeUndone') }))
+        (() =>
+          remove('photo-pairs', id, {
+            title: t('photos.delete'),
+            message: t('clients:cannotBeUndone'),
+          }))
       }
       onClose={onClose}
     >
@@ -69,8 +75,14 @@ export function PairSheet({ clientId, pair, onClose }: PairSheetProps): ReactEle
             />
           ))}
         </View>
-        <Text type="caption" color={lacksBefore ? 'red' : 'greyText'} role={lacksBefore ? 'alert' : undefined}>
-          {lacksBefore ? t('photos.needsBefore') : t(stored ? 'photos.replaceHint' : 'photos.laterHint')}
+        <Text
+          type="caption"
+          color={lacksBefore ? 'red' : 'greyText'}
+          role={lacksBefore ? 'alert' : undefined}
+        >
+          {lacksBefore
+            ? t('photos.needsBefore')
+            : t(stored ? 'photos.replaceHint' : 'photos.laterHint')}
         </Text>
       </View>
       <TextField

@@ -26,7 +26,13 @@ export function useAspectRatio(path: string): number {
   return aspectRatio;
 }
 
-export function SideLabel({ side, style }: { side: Side; style?: StyleProp<ViewStyle> }): ReactElement {
+export function SideLabel({
+  side,
+  style,
+}: {
+  side: Side;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   const { t } = useTranslation('site');
   const styles = useStyles();
   return (
@@ -50,12 +56,21 @@ export function ViewablePhoto({ side, path, caption }: ViewablePhotoProps): Reac
   const name = t(`photos.${side}.name`);
   return (
     <>
-      <Touchable feedback="fade" aria-label={t(`photos.${side}.view`)} style={styles.frame} onPress={() => setOpen(true)}>
+      <Touchable
+        feedback="fade"
+        aria-label={t(`photos.${side}.view`)}
+        style={styles.frame}
+        onPress={() => setOpen(true)}
+      >
         <StoredPicture path={path} size="thumbnail" fit="cover" label={name} />
         <SideLabel side={side} />
       </Touchable>
       {isOpen && (
-        <PictureViewer {...{ path, caption, aspectRatio }} name={`${name}.jpg`} onClose={() => setOpen(false)} />
+        <PictureViewer
+          {...{ path, caption, aspectRatio }}
+          name={`${name}.jpg`}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );
@@ -80,7 +95,12 @@ interface ChoosablePhotoProps {
   onChoose: (picture: Picture) => void;
 }
 
-export function ChoosablePhoto({ side, chosen, path, onChoose }: ChoosablePhotoProps): ReactElement {
+export function ChoosablePhoto({
+  side,
+  chosen,
+  path,
+  onChoose,
+}: ChoosablePhotoProps): ReactElement {
   const { t } = useTranslation(['site', 'files']);
   const styles = useStyles();
   const { hasCamera } = useServices().device.media;
@@ -118,8 +138,16 @@ export function ChoosablePhoto({ side, chosen, path, onChoose }: ChoosablePhotoP
           label={label}
           groups={[
             [
-              { icon: 'camera-outline', label: t('files:picture.camera'), onPress: () => choose('camera') },
-              { icon: 'image-outline', label: t('files:picture.gallery'), onPress: () => choose('gallery') },
+              {
+                icon: 'camera-outline',
+                label: t('files:picture.camera'),
+                onPress: () => choose('camera'),
+              },
+              {
+                icon: 'image-outline',
+                label: t('files:picture.gallery'),
+                onPress: () => choose('gallery'),
+              },
             ],
           ]}
         />

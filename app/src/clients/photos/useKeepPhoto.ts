@@ -13,7 +13,10 @@ export function useKeepPhoto({
   id,
   clientId,
   caption,
-}: Pick<PhotoPair, 'id' | 'clientId' | 'caption'>): (side: Side, picture: Picture) => Promise<boolean> {
+}: Pick<PhotoPair, 'id' | 'clientId' | 'caption'>): (
+  side: Side,
+  picture: Picture,
+) => Promise<boolean> {
   const { workspace } = useServices();
   const addFile = useAddFile();
   return (side, picture) =>

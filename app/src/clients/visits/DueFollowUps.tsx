@@ -1,4 +1,11 @@
-import { awaitingFollowUp, ofClient, postponed, update, type Client, type Visit } from '@corkloom/core';
+import {
+  awaitingFollowUp,
+  ofClient,
+  postponed,
+  update,
+  type Client,
+  type Visit,
+} from '@corkloom/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +33,10 @@ export function DueFollowUps({ client }: { client: Client }): ReactElement {
     change(update('visits', id, { followedUp: true }), t('followUps.finished'));
   const postpone = (id: string, from: string): void => {
     const followUpAt = postponed(from, Date.now());
-    change(update('visits', id, { followUpAt }), t('followUps.postponed', { time: time(followUpAt, now) }));
+    change(
+      update('visits', id, { followUpAt }),
+      t('followUps.postponed', { time: time(followUpAt, now) }),
+    );
   };
 
   return (
@@ -62,7 +72,9 @@ export function DueFollowUps({ client }: { client: Client }): ReactElement {
           );
         }}
       />
-      {editing && <VisitSheet clientId={client.id} visit={editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <VisitSheet clientId={client.id} visit={editing} onClose={() => setEditing(null)} />
+      )}
     </>
   );
 }

@@ -21,7 +21,11 @@ export function InstantFields(props: InstantFieldsProps): ReactElement {
   const choose = (local: string): void => onChange(moment(local).toISOString());
   return (
     <>
-      <DateField label={dayLabel} value={value && day} onChange={chosen => choose(`${chosen}T${time}`)} />
+      <DateField
+        label={dayLabel}
+        value={value && day}
+        onChange={chosen => choose(`${chosen}T${time}`)}
+      />
       <TimeField
         label={timeLabel}
         value={value && time}

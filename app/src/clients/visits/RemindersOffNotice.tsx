@@ -15,7 +15,11 @@ export function RemindersOffNotice(): ReactElement | null {
   const turnOn = async (): Promise<void> => {
     if (await ask()) return;
     if (reminders.openSettings) await reminders.openSettings();
-    else await confirm({ title: t('reminders.blocked.title'), message: t('reminders.blocked.message') });
+    else
+      await confirm({
+        title: t('reminders.blocked.title'),
+        message: t('reminders.blocked.message'),
+      });
   };
   return (
     <Notice

@@ -43,15 +43,13 @@ const selectNamedFollowUps = createSelector(
   selectFollowUps,
   (state: AppState) => selectTables(state, CLIENT_RECORDS).clients,
   (visits, clients) =>
-    visits.map(
-      ({ id, clientId, summary, followUpAt }): FollowUp => ({
-        id,
-        clientId,
-        summary,
-        at: Date.parse(followUpAt),
-        name: clients[clientId]?.name ?? '',
-      }),
-    ),
+    visits.map(({ id, clientId, summary, followUpAt }): FollowUp => ({
+      id,
+      clientId,
+      summary,
+      at: Date.parse(followUpAt),
+      name: clients[clientId]?.name ?? '',
+    })),
 );
 
 // Outside the provider, which is mounted afresh for Client view while its last run may be unfinished.

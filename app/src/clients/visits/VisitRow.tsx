@@ -43,7 +43,11 @@ export function VisitRow({ visit, now, onPress }: VisitRowProps): ReactElement {
         {followUpAt && (
           <View style={styles.line}>
             <Icon size={16} {...MARKS[state]} />
-            <Text type="caption" color={state === 'overdue' ? 'red' : 'greyText'} style={styles.words}>
+            <Text
+              type="caption"
+              color={state === 'overdue' ? 'red' : 'greyText'}
+              style={styles.words}
+            >
               {t(`visits.states.${state}`, { time: time(followUpAt, now) })}
             </Text>
           </View>
@@ -51,7 +55,12 @@ export function VisitRow({ visit, now, onPress }: VisitRowProps): ReactElement {
       </Touchable>
       {replaced.length > 0 && (
         <View style={styles.row}>
-          <ReplacedValues scopeId={CLIENT_RECORDS} resource="visits" record={visit} field="summary" />
+          <ReplacedValues
+            scopeId={CLIENT_RECORDS}
+            resource="visits"
+            record={visit}
+            field="summary"
+          />
         </View>
       )}
     </>

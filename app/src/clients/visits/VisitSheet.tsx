@@ -39,7 +39,8 @@ export function VisitSheet({ clientId, visit, onClose }: VisitSheetProps): React
   const form = useForm({
     // An old visit can still be edited after its follow-up has passed.
     schema: formSchema.refine(
-      ({ followUpAt }) => !(followUpAt && isNew(followUpAt) && Date.parse(followUpAt) <= Date.now()),
+      ({ followUpAt }) =>
+        !(followUpAt && isNew(followUpAt) && Date.parse(followUpAt) <= Date.now()),
       { path: ['followUpAt'] },
     ),
     initialValues,
@@ -63,7 +64,11 @@ export function VisitSheet({ clientId, visit, onClose }: VisitSheetProps): React
       form={form}
       onDelete={
         visit &&
-        (() => remove('visits', visit.id, { title: t('visits.delete'), message: t('clients:cannotBeUndone') }))
+        (() =>
+          remove('visits', visit.id, {
+            title: t('visits.delete'),
+            message: t('clients:cannotBeUndone'),
+          }))
       }
       onClose={onClose}
     >

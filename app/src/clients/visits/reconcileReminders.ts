@@ -23,7 +23,10 @@ export async function reconcileReminders<FollowUp extends Timed>(
   word: (followUp: FollowUp) => TimedReminder,
 ): Promise<Outcome> {
   const shelf = new Shelf(storage);
-  const before = ((await shelf.read([HANDLED])).values.get(HANDLED) ?? {}) as Record<string, number>;
+  const before = ((await shelf.read([HANDLED])).values.get(HANDLED) ?? {}) as Record<
+    string,
+    number
+  >;
   const isAllowed = await reminders.isAllowed();
 
   const times = new Map(followUps.map(({ id, at }) => [id, at]));
@@ -33,12 +36,14 @@ export async function reconcileReminders<FollowUp extends Timed>(
 
   const now = Date.now();
   const due = followUps.filter(({ at }) => at <= now);
-  const coming = isAllowed && reminders.schedule ? followUps.slice(due.length, due.length + MOST_WAITING) : [];
+  const coming =
+    isAllowed && reminders.schedule ? followUps.slice(due.length, due.length + MOST_WAITING) : [];
   const withdrawn = (await reminders.schedule?.(coming.map(word))) ?? [];
 
   const after = Object.fromEntries([...due, ...coming].map(({ id, at }) => [id, at]));
   // On a full device a reminder may ring twice, which is better than never.
-  if (!isEqual(before, after)) await shelf.write({ [HANDLED]: times.size > 0 ? after : undefined }).catch(() => undefined);
+  if (!isEqual(before, after))
+    await shelf.write({ [HANDLED]: times.size > 0 ? after : undefined }).catch(() => undefined);
 
   // An inexact alarm may still have been waiting, well past its time.
   const missed = due.filter(({ id, at }) => before[id] !== at || withdrawn.includes(id));

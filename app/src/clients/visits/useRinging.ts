@@ -40,7 +40,10 @@ export function useRinging(isDiscreet: boolean): Ringing {
     const showInApp = (due: Reminder[]): void => {
       const [shown] = atMost(1, due);
       if (shown && !isDiscreet)
-        toast(shown.title, { label: t('reminders.open'), onPress: () => reminders.taps.report(shown) });
+        toast(shown.title, {
+          label: t('reminders.open'),
+          onPress: () => reminders.taps.report(shown),
+        });
     };
 
     return {

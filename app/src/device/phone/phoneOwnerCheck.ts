@@ -19,7 +19,10 @@ export function createPhoneOwnerCheck(): OwnerCheck {
 
   return {
     async enrol({ title, cancel }) {
-      if (!(await Keychain.isPasscodeAuthAvailable()) && !(await Keychain.getSupportedBiometryType()))
+      if (
+        !(await Keychain.isPasscodeAuthAvailable()) &&
+        !(await Keychain.getSupportedBiometryType())
+      )
         return null;
       const secret = newId();
       const stored = await Keychain.setGenericPassword('owner', secret, {

@@ -21,7 +21,11 @@ function allows({ authorizationStatus }: NotificationSettings): boolean {
 }
 
 async function prepare({ id, title, body, category, clientId }: Reminder): Promise<Notification> {
-  await notifee.createChannel({ id: channelId, name: category, importance: AndroidImportance.HIGH });
+  await notifee.createChannel({
+    id: channelId,
+    name: category,
+    importance: AndroidImportance.HIGH,
+  });
   // Android reads both as HTML.
   const asText = (words: string): string => (Platform.OS === 'android' ? htmlEscape(words) : words);
   return {
@@ -29,7 +33,7 @@ async function prepare({ id, title, body, category, clientId }: Reminder): Promi
     title: asText(title),
     body: asText(body),
     data: clientId ? { clientId } : {},
-    android: { channelId, pressAction: { id: 'default' } },
+    android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
   };
 }
 

@@ -24,7 +24,9 @@ export const webDocuments: Documents = {
     const frame = (printFrame = document.createElement('iframe'));
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden';
-    await new Promise(onload => document.body.append(Object.assign(frame, { srcdoc: html, onload })));
+    await new Promise(onload =>
+      document.body.append(Object.assign(frame, { srcdoc: html, onload })),
+    );
     frame.contentWindow?.print();
   },
 };
