@@ -1,4 +1,4 @@
-import { parseNumber, parsePositiveNumber, stepped } from '@corkloom/core';
+import { decimalMark, parseNumber, parsePositiveNumber, stepped } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -15,23 +15,25 @@ import { useParsedField } from './pieces/useParsedField';
 const KEYPAD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 
 export function CounterCard(props: CardViewProps<'counter'>): ReactElement {
-  const { t } = useTranslation('cards');
+  const { t, i18n } = useTranslation('cards');
+  const mark = decimalMark(i18n.language);
+  const written = (value: number): string => String(value).replace('.', mark);
   const shared = useCardStyles();
   const { content, isEditing, onChange, onEdit, onDone } = props;
   const part = partsOf(props, content.label ? 'count' : 'label');
   const count = useParsedField({
     isEditing,
     value: content.count,
-    text: String(content.count),
-    parse: parseNumber,
+    text: written(content.count),
+    parse: typed => parseNumber(typed, mark),
     onChange: value => onChange({ ...content, count: value }),
     onEnter: onDone,
   });
   const step = useParsedField({
     isEditing,
     value: content.step,
-    text: String(content.step),
-    parse: parsePositiveNumber,
+    text: written(content.step),
+    parse: typed => parsePositiveNumber(typed, mark),
     onChange: value => onChange({ ...content, step: value }),
     onEnter: onDone,
   });

@@ -36,10 +36,19 @@ describe('numbers', () => {
     ['1,2,3', 'notNumber'],
     ['12 plates', 'notNumber'],
     ['1234567890123', 'numberTooLarge'],
-  ])('%j is %s', (typed, expected) => expect(outcome(parseNumber(typed))).toBe(expected));
+  ])('%j is %s', (typed, expected) => expect(outcome(parseNumber(typed, '.'))).toBe(expected));
+
+  test.each([
+    ['1.250', 1250],
+    ['1,250', 1.25],
+    ['1.25', 1.25],
+    ['1.250,5', 1250.5],
+  ])('%j is %s where a comma marks decimals', (typed, expected) =>
+    expect(outcome(parseNumber(typed, ','))).toBe(expected),
+  );
 
   test('a step is more than zero', () => {
-    expect(['0', '-1', '0,5'].map(typed => outcome(parsePositiveNumber(typed)))).toEqual([
+    expect(['0', '-1', '0,5'].map(typed => outcome(parsePositiveNumber(typed, '.')))).toEqual([
       'notPositive',
       'notPositive',
       0.5,
