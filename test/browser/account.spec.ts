@@ -119,5 +119,7 @@ test('a name and a password are changed, and then the account is deleted', async
   await button(phone, 'Delete everything').tap();
   await expect(phone.getByText('Your account has been deleted')).toBeVisible();
   await expect(phone.getByLabel('Email')).toBeEmpty();
-  await expect.poll(stored).not.toMatch(/Private plan|Robin|example\.test|refreshToken/);
+  await expect
+    .poll(stored)
+    .not.toMatch(new RegExp(`Private plan|Robin|refreshToken|${account.email}|${account.user.id}`));
 });
