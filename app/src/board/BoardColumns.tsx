@@ -1,5 +1,5 @@
 import { isLate, moveWorkCard, type ShownColumn } from '@corkloom/core';
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,6 +66,11 @@ export function BoardColumns({
   }));
   const { layout } = board.drag;
   useDragGuards(board.drag);
+
+  // The panel of an open card takes room from the board, and must not hide that very card.
+  const openColumnId = columns.find(({ cards }) => cards.some(({ id }) => id === openId))?.column
+    .id;
+  useEffect(() => void (openColumnId && layout.reveal(openColumnId)), [layout, openColumnId]);
 
   const isAdding = columns.some(({ column }) => column.id === addingTo);
   const hasAddButton = !useLayoutClass().isWide && !isAdding;

@@ -14,8 +14,6 @@ import { EmptyState } from '../components/EmptyState';
 import type { MenuGroup } from '../components/Menu';
 import { usePrompts } from '../components/Prompts';
 import { SyncNotices } from '../components/SyncNotices';
-import { useAppSelector } from '../store/hooks';
-import { selectTables } from '../store/selectors';
 import { HEADER_HEIGHT } from '../theme/layout';
 import { makeStyles } from '../theme/theme';
 import { BoardColumns } from './BoardColumns';
@@ -25,6 +23,7 @@ import { FilterBar } from './FilterBar';
 import { useBoardWrite } from './useBoardWrite';
 import { useDueClock } from './useDueClock';
 import { useOpenCard } from './useOpenCard';
+import { useShownTables } from './useShownTables';
 import { WorkCardPanel } from './workCard/WorkCardPanel';
 
 interface BoardViewProps {
@@ -39,7 +38,7 @@ export function BoardView({ projectId, name, projectItems }: BoardViewProps): Re
   const { toast } = usePrompts();
   const { top } = useSafeAreaInsets();
   const write = useBoardWrite(projectId);
-  const tables = useAppSelector(state => selectTables(state, projectId));
+  const tables = useShownTables(projectId);
   const cards = Object.values(tables['work-cards']);
   const now = useDueClock(cards);
   const [filter, setFilter] = useState(NO_FILTER);

@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardMenu } from '../board/workCard/CardMenu';
@@ -22,6 +22,11 @@ export function WorkCardScreen({
   const { t } = useTranslation('board');
   const { isKnown } = useFetchedProject(projectId);
   const { card, columnTitle = t('card.name') } = useWorkCard(projectId, cardId);
+  const [isDeletedHere, setDeletedHere] = useState(false);
+  const leave = (): void => {
+    setDeletedHere(true);
+    navigation.goBack();
+  };
 
   // Opened by its address, the card has only Projects under it, and Back should lead to its board.
   useEffect(() => {
@@ -34,6 +39,7 @@ export function WorkCardScreen({
     );
   }, [navigation, route.key, projectId]);
 
+  if (isDeletedHere) return <View />;
   if (!card)
     return (
       <Page leads="back" title={columnTitle}>
@@ -46,11 +52,7 @@ export function WorkCardScreen({
     );
   return (
     <View style={styles.screen}>
-      <Header
-        leads="back"
-        title={columnTitle}
-        end={<CardMenu card={card} onDeleted={() => navigation.goBack()} />}
-      />
+      <Header leads="back" title={columnTitle} end={<CardMenu card={card} onDeleted={leave} />} />
       <WorkCardBody key={cardId} card={card}>
         <SyncNotices />
       </WorkCardBody>

@@ -25,7 +25,7 @@ export function isFiltering({ lateOnly, labels, ownerIds }: BoardFilter): boolea
 }
 
 export function filterBoard(
-  tables: Tables,
+  tables: Pick<Tables, 'columns' | 'work-cards'>,
   { lateOnly, labels, ownerIds }: BoardFilter,
   now: number,
 ): ShownColumn[] {

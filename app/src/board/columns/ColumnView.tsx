@@ -110,7 +110,7 @@ export function ColumnView({
         columnId={id}
         onAdded={() => {
           revealsEnd.current = true;
-          setPassed(cards.length);
+          startTransition(() => setPassed(cards.length));
           adding.onAdded();
         }}
       />

@@ -1,5 +1,5 @@
 import { CAPS, newChecklistItem, retypedItem, ROW_CAPS, type WorkCard } from '@corkloom/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -9,9 +9,10 @@ import { TooLong } from '../TooLong';
 import { useDraft } from '../useDraft';
 import { ChecklistRow, useRowStyles } from './ChecklistRow';
 import { Part } from './Part';
+import { sameFields } from './sameFields';
 import { useSaveCard } from './useSaveCard';
 
-export function Checklist({ card }: { card: WorkCard }): ReactElement {
+export const Checklist = memo(function Rows({ card }: { card: WorkCard }): ReactElement {
   const { t } = useTranslation('board');
   const { id, projectId, checklist } = card;
   const ticked = checklist.filter(({ done }) => done).length;
@@ -26,7 +27,7 @@ export function Checklist({ card }: { card: WorkCard }): ReactElement {
       <NewItem card={card} />
     </Part>
   );
-}
+}, sameFields('checklist'));
 
 function NewItem({ card }: { card: WorkCard }): ReactElement {
   const styles = useRowStyles();

@@ -1,5 +1,5 @@
 import { BOARD_CAPS, creation, newId, type WorkCard } from '@corkloom/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -9,8 +9,9 @@ import { GrowingInput } from '../GrowingInput';
 import { TooLong } from '../TooLong';
 import { useBoardWrite } from '../useBoardWrite';
 import { useDraft } from '../useDraft';
+import { sameFields } from './sameFields';
 
-export function UpdateBox({
+export const UpdateBox = memo(function Box({
   card: { id, projectId },
   onSent,
 }: {
@@ -58,7 +59,7 @@ export function UpdateBox({
       />
     </View>
   );
-}
+}, sameFields());
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   box: {

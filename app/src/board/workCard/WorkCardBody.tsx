@@ -1,5 +1,5 @@
 import { isLate, lastColumnIdOf, type ChecklistItem, type WorkCard } from '@corkloom/core';
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useCallback, useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -37,6 +37,7 @@ export function WorkCardBody({
   const floor = Math.max(insets.bottom, PAGE_MARGIN);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   const revealsEnd = useRef(false);
+  const revealEnd = useCallback(() => void (revealsEnd.current = true), []);
   const replaced = { scopeId: projectId, resource: 'work-cards', record: card } as const;
 
   return (
@@ -66,7 +67,7 @@ export function WorkCardBody({
         offset={{ opened: floor - 8 }}
         style={[styles.column, { paddingBottom: floor }]}
       >
-        <UpdateBox card={card} onSent={() => (revealsEnd.current = true)} />
+        <UpdateBox card={card} onSent={revealEnd} />
       </KeyboardStickyView>
     </View>
   );

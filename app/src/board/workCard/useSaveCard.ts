@@ -7,7 +7,7 @@ type CardPatch = Patch<'work-cards'>;
 export function useSaveCard({
   id,
   projectId,
-}: WorkCard): (fields: CardPatch, base?: CardPatch) => boolean {
+}: Pick<WorkCard, 'id' | 'projectId'>): (fields: CardPatch, base?: CardPatch) => boolean {
   const write = useBoardWrite(projectId);
   return (fields, base) =>
     write(() => [{ ...update('work-cards', id, fields), base }], { unhurried: !!base });
