@@ -1,3 +1,4 @@
+import { BoardPage } from './BoardPage';
 import { CanvasPage, note } from './CanvasPage';
 import { button, expect, PHONE, signIn, test } from './fixtures';
 
@@ -66,4 +67,38 @@ test('projects are renamed and deleted, and their addresses survive a reload and
   await expect
     .poll(() => account.api('GET', '/projects'))
     .toMatchObject([{ name: '<b>Summer</b>' }]);
+});
+
+test('a project is found by name and duplicated whole, unless the plan has no room', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount({ plan: 'pro' });
+  const big = await account.api('POST', '/projects', { name: 'Café plan' });
+  const operations = Array.from({ length: 51 }, () => ({
+    action: 'create',
+    resource: 'strokes',
+    id: crypto.randomUUID(),
+    fields: { points: [[0, 0]] },
+  }));
+  await account.api('POST', `/projects/${big.id}/batch`, { operations });
+  await account.setPlan('free');
+  const board = await BoardPage.open(page, account, [['A', 'B'], [], ['C']]);
+
+  await button(page, 'Projects').click();
+  await button(page, 'Search projects').click();
+  await page.getByRole('searchbox', { name: 'Search projects' }).fill('CAFE');
+  await expect(page.getByRole('main').getByRole('listitem')).toHaveText([/Café plan/]);
+  await board.choose('Actions for Café plan', 'Duplicate project');
+  await expect(page.getByText('A copy would need 51 elements')).toBeVisible();
+  await button(page, 'Cancel').click();
+
+  await button(page, 'Close search').click();
+  await board.choose('Actions for Studio', 'Duplicate project');
+  await expect(page.getByRole('heading', { name: 'Studio (copy)' })).toBeVisible();
+  await expect.poll(() => account.api('GET', '/projects')).toHaveLength(3);
+  const copy = new BoardPage(page, account, page.url().split('/').at(-1));
+  await copy.expectSaved([['A', 'B'], [], ['C']]);
+  await copy.choose('Board menu', 'Duplicate project');
+  await expect(page).toHaveURL(/\/upgrade/);
 });

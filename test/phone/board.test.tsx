@@ -1,0 +1,95 @@
+import { creation, newId, startingColumns, update } from '@corkloom/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Client } from '../memory/Client';
+import { MemoryServer } from '../memory/MemoryServer';
+import { renderApp, settle } from './renderApp';
+
+let client, projectId, columnIds, cardId;
+const card = () => client.tables(projectId)['work-cards'][cardId];
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle(600);
+}
+
+async function openBoard(fields = {}) {
+  client = await Client.signIn(new MemoryServer());
+  [projectId, cardId] = [newId(), newId()];
+  client.write(
+    projectId,
+    creation('projects', projectId, { name: 'Studio', kind: 'board', blank: true }),
+  );
+  const columns = startingColumns('en');
+  columnIds = columns.map(({ id }) => id);
+  client.write(
+    projectId,
+    ...columns,
+    creation('work-cards', cardId, { title: 'Proof', columnId: columnIds[0], ...fields }),
+  );
+  await client.sync();
+  await renderApp(client, `projects/${projectId}`);
+}
+
+/** Jest lays nothing out, so here the columns are 100 wide and the card is 50 high. */
+View.prototype.getBoundingClientRect = function measure() {
+  const { testID } = this.props;
+  const left =
+    100 *
+    Math.max(
+      0,
+      columnIds.findIndex(id => testID.endsWith(id)),
+    );
+  return { left, right: left + (testID === 'board' ? 390 : 100), top: 0, bottom: 50, height: 50 };
+};
+
+test('a card turns late by itself, and a hold carries it to Done', async () => {
+  await openBoard({ dueAt: Date.now() + 300_000 });
+  expect(screen.queryByText('Late')).toBeNull();
+  await settle(300_001);
+  expect(screen.getByText('Late')).toBeOnTheScreen();
+
+  const play = jest.spyOn(client.services.device.haptics, 'play');
+  const [from, to] = [50, 250].map(absoluteX => ({ absoluteX, absoluteY: 20 }));
+  const carry = ending =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId(`hold-${columnIds[0]}`), [
+        { ...from, state: State.BEGAN },
+        { ...from, state: State.ACTIVE },
+        to,
+        { ...to, state: ending },
+      ]),
+    );
+  await carry(State.CANCELLED);
+  expect(card().columnId).toBe(columnIds[0]);
+  await carry(State.END);
+  expect(card()).toMatchObject({ columnId: columnIds[2], doneAt: expect.any(String) });
+  expect(play.mock.calls.flat()).toEqual(['lift', 'lift', 'tick', 'drop']);
+  expect(screen.queryByText('Late')).toBeNull();
+});
+
+test('typing is not disturbed by another writer, and leaving keeps the title and a half-typed update', async () => {
+  await openBoard({ ownerIds: [newId()] });
+  await press(/Proof/);
+  expect(screen.getByLabelText('Former member')).toBeOnTheScreen();
+  type('Description', 'Two');
+  await act(
+    async () =>
+      void client.write(projectId, update('work-cards', cardId, { description: 'Theirs' })),
+  );
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Two');
+  type('Description', 'Two sizes');
+  type('Write an update', 'Until noon');
+  for (const title of ['P', '', 'x'.repeat(201)]) type('Title', title);
+  expect(screen.getByText('Use at most 200 characters.')).toBeOnTheScreen();
+  await press('Back');
+  expect(card()).toMatchObject({ title: 'Proof', description: 'Two sizes' });
+
+  await press(/Proof/);
+  await press('Send update');
+  expect(Object.values(client.tables(projectId).updates)).toMatchObject([{ text: 'Until noon' }]);
+  expect(screen.getByLabelText('Write an update')).toHaveDisplayValue('');
+});
