@@ -118,6 +118,8 @@ test('a record made, edited and trimmed offline reaches another browser', async 
   await expect(row(elsewhere, 'Priya')).toContainText('+1 202 555 0147 priya@mill.example');
   await tab(elsewhere, 'Notes');
   await expect(field(elsewhere, 'Private notes')).toHaveValue('Ring twice');
+  await field(page, 'Private notes').fill('Knock');
+  await expect(field(elsewhere, 'Private notes')).toHaveValue('Knock');
   await tab(elsewhere, 'Payments');
   await expect(row(elsewhere, 'Site survey')).toContainText('KWD 1,250.000');
   await tab(elsewhere, 'Promises');

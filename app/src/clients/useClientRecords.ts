@@ -2,6 +2,7 @@ import {
   creation,
   deletion,
   invertChanges,
+  isEqual,
   newId,
   Refusal,
   update,
@@ -12,6 +13,7 @@ import {
 } from '@corkloom/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { usePrompts } from '../components/Prompts';
 import { useDescribeError } from '../i18n/useDescribeError';
 import { useServices } from '../services';
@@ -20,12 +22,33 @@ import { CLIENT_RECORDS } from '../store/recordsSlice';
 import { selectIsLoaded, selectTables } from '../store/selectors';
 import type { WriteResult } from '../sync/Outbox';
 
-/** A page that another covers keeps what it last showed, so that typing above it costs nothing here. */
+const TOUCHED_BY_TYPING = { notes: null, editedAt: null, updatedAt: null };
+
+function differOnlyInNotes(a: Tables, b: Tables): boolean {
+  if (!shallowEqual({ ...a, clients: null }, { ...b, clients: null })) return false;
+  const ids = Object.keys(a.clients);
+  return (
+    ids.length === Object.keys(b.clients).length &&
+    ids.every(
+      id =>
+        a.clients[id] === b.clients[id] ||
+        isEqual(
+          { ...a.clients[id], ...TOUCHED_BY_TYPING },
+          { ...b.clients[id], ...TOUCHED_BY_TYPING },
+        ),
+    )
+  );
+}
+
+/**
+ * Clients' notes in these tables may be stale: typing one redraws only its own tab, which reads the
+ * store. A page that another covers keeps what it last showed.
+ */
 export function useClientTables(): Tables {
   const isFocused = useIsFocused();
   return useAppSelector(
     state => selectTables(state, CLIENT_RECORDS),
-    (shown, next) => !isFocused || shown === next,
+    (shown, next) => !isFocused || shown === next || differOnlyInNotes(shown, next),
   );
 }
 

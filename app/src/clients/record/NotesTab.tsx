@@ -6,11 +6,16 @@ import { ReplacedValues } from '../../components/ReplacedValues';
 import { TextField } from '../../components/TextField';
 import { useSavedText } from '../../hooks/useSavedText';
 import { useServices } from '../../services';
+import { useAppSelector } from '../../store/hooks';
 import { CLIENT_RECORDS } from '../../store/recordsSlice';
+import { selectTables } from '../../store/selectors';
 
-export function NotesTab({ client }: { client: Client }): ReactElement {
+export function NotesTab(props: { client: Client }): ReactElement {
   const { t } = useTranslation(['clients', 'common']);
   const { workspace } = useServices();
+  const client = useAppSelector(
+    state => selectTables(state, CLIENT_RECORDS).clients[props.client.id] ?? props.client,
+  );
   const text = useSavedText(client.notes, (notes, base) => {
     const operation = { ...update('clients', client.id, { notes }), base: { notes: base } };
     return workspace.write(CLIENT_RECORDS, [operation], { unhurried: true }).ok;
