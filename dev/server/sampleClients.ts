@@ -59,8 +59,7 @@ function harbourCafe(): SampleClient {
       visits: [
         {
           at: time(-3, 10),
-          summary:
-            'Confirm sign colours\nPriya leans toward navy and cream, and wants to see both in daylight.',
+          summary: 'Confirm sign colours',
           followUpAt: time(0, Math.max(15, new Date().getHours() + 2)),
         },
       ],
