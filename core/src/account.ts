@@ -2,7 +2,19 @@ import { z } from 'zod';
 import type { Limits, PlanName } from './plans';
 import { nameField } from './records/fields';
 
-export const LANGUAGES = ['en', 'ar'] as const;
+export const LANGUAGES = [
+  'en',
+  'ar',
+  'es',
+  'fr',
+  'de',
+  'pt',
+  'it',
+  'tr',
+  'hi',
+  'ja',
+  'zh',
+] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;

@@ -3,7 +3,7 @@ import { PointersContext } from '@corkloom/app/src/canvas/context';
 import { Editor } from '@corkloom/app/src/canvas/editor/Editor';
 import { Pointers } from '@corkloom/app/src/canvas/tools/Pointers';
 import { PromptsProvider } from '@corkloom/app/src/components/Prompts';
-import { createI18n } from '@corkloom/app/src/i18n/i18n';
+import { ENGLISH } from '@corkloom/app/src/i18n/i18n';
 import { creation, newId } from '@corkloom/core';
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
@@ -21,7 +21,7 @@ test('a countdown that nobody sees signals its end once', async () => {
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   addTimer({ label: 'Long over', startedAt: 1 });
   render(
-    <I18nextProvider i18n={createI18n('en')}>
+    <I18nextProvider i18n={ENGLISH}>
       <PromptsProvider>
         <PointersContext value={new Pointers(editor)}>
           <CardWatchers />

@@ -1,28 +1,44 @@
-import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DirectionView } from '../components/DirectionView';
 import { useServices } from '../services';
 import { useAppSelector } from '../store/hooks';
 import { DirectionContext } from './direction';
-import { bestLanguage, createI18n } from './i18n';
+import { bestLanguage, ENGLISH, loadI18n } from './i18n';
 
-export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
+export function LanguageProvider({ children }: PropsWithChildren): ReactElement | null {
   const { device, workspace } = useServices();
   const language =
     useAppSelector(state => state.preferences.language) ??
     bestLanguage(device.locale.preferredLanguages());
-  const i18n = useMemo(() => createI18n(language), [language]);
-  const direction = i18n.dir(language);
+  const [i18n, setI18n] = useState(language === 'en' ? ENGLISH : null);
+
+  useEffect(() => {
+    let isWanted = true;
+    loadI18n(language).then(
+      loaded => isWanted && setI18n(loaded),
+      // A browser with no network keeps the language that it has.
+      () => setI18n(shown => shown ?? ENGLISH),
+    );
+    return () => void (isWanted = false);
+  }, [language]);
 
   useLayoutEffect(() => {
-    device.locale.apply(language, direction, () => workspace.flush());
-  }, [device, workspace, language, direction]);
+    if (i18n) device.locale.apply(i18n.language, i18n.dir(), () => workspace.flush());
+  }, [device, workspace, i18n]);
 
+  if (!i18n) return null;
   return (
     <I18nextProvider i18n={i18n}>
-      <DirectionContext value={direction}>
-        <DirectionView direction={direction} style={StyleSheet.absoluteFill}>
+      <DirectionContext value={i18n.dir()}>
+        <DirectionView direction={i18n.dir()} style={StyleSheet.absoluteFill}>
           {children}
         </DirectionView>
       </DirectionContext>

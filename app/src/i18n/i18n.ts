@@ -1,7 +1,8 @@
 import { LANGUAGES, type Language } from '@corkloom/core';
-import { createInstance, type i18n } from 'i18next';
-import { ar } from './locales/ar';
-import { en } from './locales/en';
+import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
+import moment from 'moment';
+import { loadLanguage } from './loadLanguage';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,7 +11,19 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ar: 'العربية' };
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  ar: 'العربية',
+  es: 'Español',
+  fr: 'Français',
+  de: 'Deutsch',
+  pt: 'Português',
+  it: 'Italiano',
+  tr: 'Türkçe',
+  hi: 'हिन्दी',
+  ja: '日本語',
+  zh: '简体中文',
+};
 
 export function bestLanguage(preferredTags: string[]): Language {
   const offered = preferredTags.flatMap(tag =>
@@ -19,16 +32,32 @@ export function bestLanguage(preferredTags: string[]): Language {
   return offered[0] ?? 'en';
 }
 
-export function createI18n(language: Language): i18n {
+function createI18n(language: Language, texts: ResourceLanguage): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en, ar },
+    resources: { en, [language]: texts },
     initAsync: false,
     // Text is only ever rendered as text.
     interpolation: { escapeValue: false },
   });
   return instance;
+}
+
+export const ENGLISH = createI18n('en', en);
+
+export async function loadI18n(language: Language): Promise<i18n> {
+  if (language === 'en') return ENGLISH;
+  const texts = await loadLanguage(language);
+  // Counts and amounts use Western digits in every language, so dates do too.
+  const postformat = (text: string): string => (language === 'ar' ? text.replace(/,/g, '،') : text);
+  moment.updateLocale(momentLocale(language), { postformat });
+  moment.locale('en');
+  return createI18n(language, texts);
+}
+
+export function momentLocale(language: string): string {
+  return { pt: 'pt-br', zh: 'zh-cn' }[language] ?? language;
 }

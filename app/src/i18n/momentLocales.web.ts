@@ -1,2 +1,0 @@
-// Vite takes moment's ES module, which has locale files of its own.
-import 'moment/dist/locale/ar';

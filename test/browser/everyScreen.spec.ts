@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import sharp from 'sharp';
+import en from '../../app/src/i18n/locales/en.json';
+import { expect, PHONE, signIn, test } from './fixtures';
+import { everyScreen, visit } from './screens';
+
+const textsOf = texts =>
+  typeof texts === 'string' ? [texts] : Object.values(texts).flatMap(textsOf);
+// Single words are left out, since the samples use some of them.
+const ENGLISH_PHRASES = textsOf(en).filter(text => text.includes(' '));
+
+async function seriousFindings(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test.describe.configure({ timeout: 300_000 });
+
+test('no screen has a serious accessibility finding', async ({ page, server, newAccount }) => {
+  const account = await newAccount({ plan: 'pro' });
+  const screens = await everyScreen(server, account);
+  await page.goto('/');
+  await page.getByLabel('Email').waitFor();
+  expect.soft(await seriousFindings(page), 'sign-in').toEqual([]);
+  await signIn(page, account);
+  for (const [name, screen] of Object.entries(screens)) {
+    await visit(page, screen);
+    expect.soft(await seriousFindings(page), name).toEqual([]);
+  }
+});
+
+test('acceptance 11 and 12: every screen is dark, Arabic and right to left', async ({
+  server,
+  newAccount,
+  newDevice,
+}) => {
+  const [account, page] = [await newAccount({ plan: 'pro' }), await newDevice(PHONE)];
+  const screens = await everyScreen(server, account);
+  await account.api('PATCH', '/me', { locale: 'ar', theme: 'dark' });
+  await signIn(page, account);
+  for (const [name, screen] of Object.entries(screens)) {
+    await visit(page, screen);
+    await expect.soft(page.getByRole('main'), name).toHaveCSS('direction', 'rtl');
+    const lines = (await page.locator('body').innerText()).split('\n');
+    expect
+      .soft(
+        lines.filter(line => ENGLISH_PHRASES.includes(line) && line !== 'Corkloom Pro'),
+        name,
+      )
+      .toEqual([]);
+    const { channels } = await sharp(await page.screenshot()).stats();
+    expect.soft(channels[1].mean, name).toBeLessThan(70);
+    expect.soft(await seriousFindings(page), name).toEqual([]);
+  }
+});
