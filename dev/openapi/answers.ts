@@ -12,7 +12,7 @@ export interface Answers extends Records {
   commit: core.Commit;
   changes: core.ChangePage;
   sharing: core.Sharing;
-  storedFile: core.StoredFile;
+  storedFile: { path: string; bytes: number };
   imported: Record<keyof core.Clip, number> & { skippedEdges: core.SkippedEdge[] };
   refusal: core.RefusalBody;
 }

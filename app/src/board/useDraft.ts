@@ -2,12 +2,6 @@ import { useServices } from '../services';
 import { useAppSelector } from '../store/hooks';
 import { viewChanged } from '../store/viewsSlice';
 
-declare module '../store/viewsSlice' {
-  interface ProjectView {
-    drafts?: Record<string, string>;
-  }
-}
-
 /** Text that is typed but not yet sent. It stays on this device, through leaving and restarting. */
 export function useDraft(projectId: string, key: string): [string, (text: string) => void] {
   const { store } = useServices().workspace;

@@ -7,6 +7,7 @@ export interface ProjectView {
   /** The world point in the middle of the screen, so that it suits any screen size. */
   camera?: { centre: Point; zoom: number };
   foldedIds?: string[];
+  drafts?: Record<string, string>;
 }
 
 const initialState: Record<string, ProjectView> = {};

@@ -40,7 +40,7 @@ export function partPayment(payment: Payment, part: number, paidAt: string): Ope
   const { id, clientId, description, amount, currency, dueAt } = payment;
   if (part === amount) return [update('payments', id, { paidAt })];
   return [
-    update('payments', id, { amount: amount - part }),
+    { ...update('payments', id, { amount: amount - part }), base: { amount } },
     creation('payments', newId(), { clientId, description, amount: part, currency, dueAt, paidAt }),
   ];
 }

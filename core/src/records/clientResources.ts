@@ -70,6 +70,7 @@ export const CLIENT_RESOURCES: Definitions<ClientRecords> = {
     ...ofClient,
     noun: 'payment',
     schema: paymentSchema,
+    summed: ['amount'],
     writable: Object.keys(paymentSchema.shape),
   },
   visits: {

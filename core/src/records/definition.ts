@@ -48,6 +48,8 @@ export interface ResourceDefinition<Shape = AnyRecord> {
   fixed: string[];
   /** Fields that are merged, and kept on the record when an unseen value is overwritten. */
   guarded: string[];
+  /** Numbers that an update with a `base` moves by the difference, so that changes add up. */
+  summed?: string[];
   references: Reference[];
   /** Created and deleted, but never changed. */
   appendOnly?: boolean;

@@ -145,7 +145,7 @@ class Write {
 
   private update(operation: UpdateOperation, stored: AnyRecord): boolean {
     const { resource, id, fields } = operation;
-    const { noun, schema, fixed, guarded, appendOnly } = RESOURCES[resource];
+    const { noun, schema, fixed, guarded, appendOnly, summed = [] } = RESOURCES[resource];
     if (appendOnly) throw new Refusal('invalid', `A ${noun} cannot be changed, only deleted.`);
     if (RESOURCES[resource].isSealed?.(stored))
       throw new Refusal('sealed', `This ${noun} is signed. It can only be deleted.`);
@@ -156,6 +156,11 @@ class Write {
     if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
 
     const wanted = this.takeGiven(resource, id, fields);
+    for (const field of summed) {
+      const [seen, mine] = [operation.base?.[field], wanted[field]];
+      if (typeof seen === 'number' && typeof mine === 'number')
+        wanted[field] = Number(current[field]) + mine - seen;
+    }
     const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
     const { values, ...kept } = guarded.length
       ? guardWords(
