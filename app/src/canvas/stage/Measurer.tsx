@@ -15,6 +15,8 @@ export function Measurer(): ReactElement | null {
     picture,
     ({ scene }) => scene.tables.cards[request?.id ?? typedId ?? ''],
   );
+  // A map that stayed would ask for a picture of its own, and those are paid for.
+  if (card?.kind === 'map' && !request) return null;
   return card ? <UnseenCard key={card.id} card={card} request={request} /> : null;
 }
 
