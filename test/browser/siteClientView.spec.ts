@@ -1,5 +1,6 @@
 import { runSql } from '../../dev/server/databases';
 import { PASSWORD } from '../support/accounts';
+import { Fingers } from './Fingers';
 import { button, expect, PHONE, signIn, test } from './fixtures';
 import {
   addAuthenticator,
@@ -119,7 +120,8 @@ test.describe('on a phone with no check of its own', () => {
     await signByFinger(page);
     await button(page, 'Close').click();
     await expect.poll(() => client.list('agreements')).toMatchObject([{ state: 'signed' }]);
-    await holdToLeave(page);
+    const { x, y } = await button(page, 'Hold to leave').boundingBox();
+    await (await Fingers.on(page)).hold({ x: x + 40, y: y + 20 }, 1_500);
     await tryPin(page, '2468');
 
     await enter(page);

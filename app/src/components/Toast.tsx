@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '../theme/layout';
 import { makeStyles } from '../theme/theme';
 import { Appear } from './Appear';
 import { Text } from './Text';
+import { useIsInOverlay } from './Topmost';
 import { Touchable } from './Touchable';
 
 export interface ToastMessage {
@@ -24,9 +26,13 @@ export function Toast({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action } = toast;
+  // A sheet has its form where a toast would stand.
+  const place = useIsInOverlay()
+    ? { top: insets.top + HEADER_HEIGHT }
+    : { bottom: insets.bottom + LIFT };
 
   return (
-    <View style={[styles.lane, !action && styles.untouchable, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.lane, !action && styles.untouchable, place]}>
       <Appear role="status" aria-live="polite" style={styles.toast}>
         <Text type="small" color="onInk" style={styles.message}>
           {message}

@@ -36,6 +36,12 @@ export function TopmostProvider({
   );
 }
 
+const InOverlayContext = createContext(false);
+
+export function useIsInOverlay(): boolean {
+  return useContext(InOverlayContext);
+}
+
 export function TopmostSlot(): ReactElement | null {
   const id = useId();
   const { content, ids, setIds } = useContext(SlotsContext) ?? {};
@@ -43,5 +49,9 @@ export function TopmostSlot(): ReactElement | null {
     setIds?.(others => [...others, id]);
     return () => setIds?.(all => all.filter(other => other !== id));
   }, [id, setIds]);
-  return ids?.at(-1) === id ? <SlotsContext value={null}>{content}</SlotsContext> : null;
+  return ids?.at(-1) === id ? (
+    <SlotsContext value={null}>
+      <InOverlayContext value>{content}</InOverlayContext>
+    </SlotsContext>
+  ) : null;
 }

@@ -1,6 +1,6 @@
 import { clamp, type Point } from '@corkloom/core';
 import { useRef } from 'react';
-import type { GestureResponderEvent, ViewProps, ViewStyle } from 'react-native';
+import type { NativeTouchEvent, ViewProps, ViewStyle } from 'react-native';
 
 /** Keeps a browser from taking the drag for scrolling or selecting. */
 export const TRACED = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
@@ -11,9 +11,9 @@ export const TRACED = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
  */
 export function useTrace(onPoint: (point: Point, isFirst: boolean) => void): ViewProps {
   const frame = useRef({ x: 0, y: 0, w: 1, h: 1 });
-  const report = ({ nativeEvent }: GestureResponderEvent, isFirst: boolean): void => {
+  const finger = useRef('');
+  const report = ({ pageX, pageY }: NativeTouchEvent, isFirst: boolean): void => {
     const { x, y, w, h } = frame.current;
-    const { pageX, pageY } = nativeEvent;
     onPoint({ x: clamp((pageX - x) / w, 0, 1), y: clamp((pageY - y) / h, 0, 1) }, isFirst);
   };
 
@@ -26,11 +26,15 @@ export function useTrace(onPoint: (point: Point, isFirst: boolean) => void): Vie
       // On Android, later locations are measured from whichever view is under the finger.
       const { pageX, pageY, locationX, locationY } = event.nativeEvent;
       Object.assign(frame.current, { x: pageX - locationX, y: pageY - locationY });
-      report(event, true);
+      finger.current = event.nativeEvent.identifier;
+      report(event.nativeEvent, true);
     },
     onResponderMove: event => {
       // A resting palm would pull the line toward itself.
-      if (event.nativeEvent.touches.length === 1) report(event, false);
+      const touch = event.nativeEvent.touches.find(
+        ({ identifier }) => identifier === finger.current,
+      );
+      if (touch) report(touch, false);
     },
   };
 }

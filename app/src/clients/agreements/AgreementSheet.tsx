@@ -86,7 +86,8 @@ export function AgreementSheet({
       onClose={() => void leave(onClose)}
     >
       <ScrollView contentContainerStyle={styles.page}>
-        {onDraft &&
+        {isSigned &&
+          onDraft &&
           shown.replaced.map(({ value, replacedAt }) => (
             <Notice
               key={replacedAt}
@@ -94,8 +95,7 @@ export function AgreementSheet({
               message={t('common:replaced.title')}
               action={{
                 label: t('common:show'),
-                onPress: () =>
-                  void leave(() => onDraft({ model: { ...shown, terms: value as string } })),
+                onPress: () => onDraft({ model: { ...shown, terms: value as string } }),
               }}
             />
           ))}

@@ -2,6 +2,8 @@ import type { Client } from '@corkloom/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { afterClosing } from '../../components/afterClosing';
+import { ReplacedValues } from '../../components/ReplacedValues';
+import { CLIENT_RECORDS } from '../../store/recordsSlice';
 import { AddOffer } from '../parts/AddOffer';
 import { AgreementList, useAgreementsOf } from './AgreementList';
 import { AgreementSheet } from './AgreementSheet';
@@ -16,6 +18,17 @@ export function AgreementsTab({ client }: { client: Client }): ReactElement {
   return (
     <>
       <AgreementList agreements={agreements} showsPending onOpen={setOpenId} />
+      {agreements
+        .filter(({ state, replaced }) => state === 'draft' && replaced.length > 0)
+        .map(draft => (
+          <ReplacedValues
+            key={draft.id}
+            scopeId={CLIENT_RECORDS}
+            resource="agreements"
+            record={draft}
+            field="terms"
+          />
+        ))}
       <AddOffer
         isEmpty={agreements.length === 0}
         icon="file-sign"
