@@ -59,6 +59,8 @@ export function LeaveButton({ lock }: { lock: Lock }): ReactElement {
         onPressIn={() => held.set(withTiming(1, FILLING))}
         onPressOut={() => held.set(withTiming(0))}
         onLongPress={() => void checkOwner()}
+        // A browser takes the lifting finger for a click beside the sheet, which would close it.
+        onTouchEnd={event => isAsking && event.preventDefault()}
         onPress={event =>
           isByPointer(event) ? toast(t('clientView.holdLonger')) : void checkOwner()
         }
