@@ -22,11 +22,13 @@ beforeEach(async () => {
 function draw(...points) {
   const pad = screen.getByLabelText('Signature pad');
   fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300, height: 140 } } });
-  points.forEach(([x, y], position) =>
+  const palm = { identifier: 1, pageX: 300, pageY: 630 };
+  points.forEach(([x, y], position) => {
+    const finger = { identifier: 0, locationX: x, locationY: y, pageX: x + 16, pageY: y + 500 };
     fireEvent(pad, position === 0 ? 'responderGrant' : 'responderMove', {
-      nativeEvent: { locationX: x, locationY: y, pageX: x + 16, pageY: y + 500, touches: [{}] },
-    }),
-  );
+      nativeEvent: { ...(position === 0 ? finger : palm), touches: [palm, finger] },
+    });
+  });
 }
 
 async function sign() {
