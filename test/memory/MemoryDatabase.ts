@@ -47,6 +47,9 @@ export class MemoryDatabase {
       theme: 'system',
       planEndsAt: null,
       trialUsed: false,
+      hasPassword: true,
+      localeChosen: false,
+      profileVersion: 0,
       storageBytes: 0,
     };
     this.users.set(user.id, user);

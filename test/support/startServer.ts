@@ -7,10 +7,11 @@ import { createDatabase, databaseUrl, dropDatabase } from '@corkloom/dev/server/
 import { createServer } from '@corkloom/server';
 
 /** The real server on a free port, with a database and a files folder that `stop` removes. */
-export async function startServer(options, port = 0) {
+export async function startServer({ restore = undefined, ...options }, port = 0) {
   const name = `corkloom_test_${randomUUID().replaceAll('-', '')}`;
   await createDatabase(name);
   const filesDir = await mkdtemp(path.join(tmpdir(), 'corkloom-'));
+  await restore?.(databaseUrl(name), filesDir);
   const app = await createServer({
     databaseUrl: databaseUrl(name),
     publicUrl: 'http://localhost',

@@ -88,7 +88,6 @@ export class Workspace {
     await this.stopSync();
     await this.keepTokens(tokens);
     await this.enter(user);
-    await this.cache.flush();
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
   }
 
@@ -134,7 +133,7 @@ export class Workspace {
       await this.forget([]);
     }
     this.store.dispatch(signedIn(user));
-    await this.startSync(user);
+    await Promise.all([this.cache.flush(), this.startSync(user)]);
   }
 
   private async forget(morePrefixes: string[]): Promise<void> {
