@@ -24,6 +24,9 @@ import { Live } from './Live';
 import { Signal } from './Signal';
 import { Typing } from './Typing';
 
+/** More than this cannot be routed within a frame, and wait for the drop. */
+const MOST_ARROWS_DODGING = 4;
+
 /** `selectMore` is the touch counterpart of holding Shift. */
 export type Tool = 'select' | 'selectMore' | 'hand' | 'arrow' | 'section' | 'pen' | 'eraser';
 
@@ -175,7 +178,7 @@ export class Editor {
 
   /** Draws arrows as they would run if these nodes were here. */
   previewRoutes(moved: ReadonlyMap<string, Rect>): void {
-    this.live.reroute(this.router.preview(moved), this.routes);
+    this.live.reroute(this.router.preview(moved, MOST_ARROWS_DODGING), this.routes);
   }
 
   private followStore(): void {

@@ -74,8 +74,11 @@ export class ArrowRouter {
     return this.routes;
   }
 
-  /** Only the routes that would differ if these nodes were here. Called on every frame of a drag. */
-  preview(moved: ReadonlyMap<string, Rect>): Routes {
+  /**
+   * Only the routes that would differ if these nodes were here. Called on every frame of a drag, so
+   * other nodes' arrows are left as they are if more than `mostPassing` come near.
+   */
+  preview(moved: ReadonlyMap<string, Rect>, mostPassing = Infinity): Routes {
     const nodes = new Map<string, RoutingNode>();
     moved.forEach((rect, id) => {
       const node = this.nodes.get(id);
@@ -88,7 +91,9 @@ export class ArrowRouter {
     };
     const routes = new Map<string, ArrowRoute>();
     const { staleIds, area } = this.effectOf(nodes);
-    new Revision(world, staleIds, area).routed.forEach((arrow, id) => {
+    const ownIds = new Set([...nodes.keys()].flatMap(id => [...world.linkIdsAt(id)]));
+    const plannedIds = staleIds.size - ownIds.size > mostPassing ? ownIds : staleIds;
+    new Revision(world, plannedIds, area).routed.forEach((arrow, id) => {
       if (arrow?.route && arrow.route !== this.routes.get(id)) routes.set(id, arrow.route);
     });
     return routes;
