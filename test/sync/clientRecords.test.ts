@@ -1,4 +1,12 @@
-import { CLIENT_RECORDS, creation, deletion, formatMoney, newId, update } from '@corkloom/core';
+import {
+  CLIENT_RECORDS,
+  creation,
+  deletion,
+  formatMoney,
+  newId,
+  signing,
+  update,
+} from '@corkloom/core';
 import { wordsIn } from '@corkloom/app/src/notSaved/wordsIn';
 import {
   selectIsLoaded,
@@ -156,4 +164,24 @@ it('sign the title and terms that were on the screen, and keep the other deviceâ
     state: 'signed',
     replaced: [{ value: 'Pine' }],
   });
+});
+
+it('keep a signature as an agreement of its own, when another device signed first', async () => {
+  const shown = { clientId: ada.id, title: 'Kitchen', terms: 'Oak' };
+  const { id } = elsewhere(creation('agreements', newId(), shown)).changes[0];
+  await reconnect();
+  await device.setOnline(false);
+  await withFile(ada.id, path => signing({ id, ...shown }, path, '2027-03-01T09:00:00.000Z'));
+  const signaturePath = newId();
+  server.files.set(signaturePath, 'Ink');
+  elsewhere(update('agreements', id, { terms: 'Pine', signaturePath }));
+  await reconnect();
+
+  device.workspace.retry(selectNotSaved(device.state)[0][0].refusal.groupId);
+  await reconnect();
+  expect(Object.values(onServer().agreements)).toMatchObject([
+    { terms: 'Pine', signaturePath },
+    { ...shown, state: 'signed', signedAt: '2027-03-01T09:00:00.000Z' },
+  ]);
+  expect(device.state.queue).toEqual([]);
 });

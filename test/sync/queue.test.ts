@@ -126,6 +126,37 @@ describe('offline', () => {
     await phone.sync();
     expect([Object.keys(onServer().arrows).length, phone.state.queue]).toEqual([1, []]);
   });
+
+  it('retries an arrow between two refused cards only after both', async () => {
+    const [from, to] = [note('From'), note('To')];
+    phone.write(projectId, from);
+    phone.write(projectId, to);
+    phone.write(projectId, creation('arrows', newId(), { fromCardId: from.id, toCardId: to.id }));
+    server.commit(
+      user.id,
+      projectId,
+      Array.from({ length: 49 }, () => note('Filler')),
+    );
+    await phone.setOnline(true);
+
+    user.plan = 'pro';
+    for (const [{ refusal }] of selectNotSaved(phone.state)) phone.workspace.retry(refusal.groupId);
+    await phone.sync();
+    expect([Object.keys(onServer().arrows).length, phone.state.queue]).toEqual([1, []]);
+  });
+
+  it('brings back a deleted section with the title that was typed into it', async () => {
+    const id = newId();
+    phone.write(projectId, creation('sections', id, { x: 40 }));
+    await phone.setOnline(true);
+    await phone.setOnline(false);
+    phone.write(projectId, update('sections', id, { title: 'Venue' }));
+    server.commit(user.id, projectId, [deletion('sections', id)]);
+    await phone.setOnline(true);
+    phone.workspace.retry(id);
+    await phone.sync();
+    expect(onServer().sections[id]).toMatchObject({ x: 40, title: 'Venue' });
+  });
 });
 
 it('applies a write once when its answer is lost', async () => {

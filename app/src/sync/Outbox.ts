@@ -8,6 +8,7 @@ import { limitHitChanged } from '../store/statusSlice';
 import type { Journal } from './Journal';
 import { requireRoomFor } from './limits';
 import { withProvenance } from './provenance';
+import { retried } from './retries';
 import { subjectOf } from './subject';
 
 export type WriteResult =
@@ -43,28 +44,8 @@ export class Outbox {
     }
   }
 
-  /** Queues a group from Not saved again. Words typed into a record that is gone bring it back. */
   retry(groupId: string): void {
-    const state = this.store.getState();
-    const order = nextOrder(state.queue);
-    const revived = new Set<string>();
-    const put = this.group(groupId).map(({ refusal, ...write }, position): QueuedWrite => {
-      const shown = selectTables(state, scopeIdOf(write));
-      const operations = write.operations.map((operation): Operation => {
-        const { resource, id } = operation;
-        const isGone = refusal?.code === 'deleted' && !shown[resource][id] && !revived.has(id);
-        if (operation.action !== 'update' || !isGone || !write.surroundings[id]) return operation;
-        revived.add(id);
-        return {
-          action: 'create',
-          resource,
-          id,
-          fields: { ...write.surroundings[id], ...operation.fields },
-        };
-      });
-      return { ...write, operations, order: order + position };
-    });
-    void this.journal.change({ put });
+    void this.journal.change({ put: retried(this.store.getState(), groupId) });
     this.onQueued({});
   }
 

@@ -22,8 +22,9 @@ export function withProvenance(
     if (operation.action !== 'update' || !record) return operation;
     const definition = RESOURCES[resource];
     const words = guardedFieldsIn(operation);
+    const isNaming = 'title' in operation.fields || 'label' in operation.fields;
     // All of a client record is typed in, its amounts and dates too.
-    if (words.length > 0 || definition.livesIn === 'account') {
+    if (words.length > 0 || isNaming || definition.livesIn === 'account') {
       const others = definition.writable.filter(field => !words.includes(field));
       surroundings[id] = pickFields(fieldsOf(record), others);
     }
