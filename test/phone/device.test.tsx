@@ -6,7 +6,7 @@ import BlobUtil from 'react-native-blob-util';
 import * as Keychain from 'react-native-keychain';
 import Restart from 'react-native-restart';
 
-const { secrets, lifecycle, locale, documents } = createPhoneDevice();
+const { secrets, lifecycle, locale, documents, tabs } = createPhoneDevice();
 const cancelled = Object.assign(new Error(), { code: Picker.errorCodes.OPERATION_CANCELED });
 const FILE = { name: 'خطة #1.canvas', mimeType: 'application/json', data: '{}', encoding: 'utf8' };
 
@@ -84,4 +84,17 @@ test('cancelling a picker is no failure, and anything else is', async () => {
   Picker.saveDocuments.mockRejectedValueOnce(cancelled).mockRejectedValueOnce(new Error('Full'));
   await expect(documents.save(FILE)).resolves.toBeUndefined();
   await expect(documents.save(FILE)).rejects.toThrow('Full');
+});
+
+test('tasks under one lock take turns, also after one has failed', async () => {
+  const ran = [];
+  let fail;
+  const first = tabs.exclusively('files', () => new Promise((_, reject) => (fail = reject)));
+  const second = tabs.exclusively('files', async () => ran.push('second'));
+  await tabs.exclusively('queue', async () => ran.push('other'));
+  expect(ran).toEqual(['other']);
+  fail(new Error('Full'));
+  await expect(first).rejects.toThrow('Full');
+  await second;
+  expect(ran).toEqual(['other', 'second']);
 });
