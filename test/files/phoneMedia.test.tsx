@@ -71,3 +71,9 @@ test('a document whose provider does not know its size is measured', async () =>
   disk.set('/cache/picked', 'Soup');
   expect(await phoneMedia.chooseFile()).toMatchObject({ name: 'Menu.pdf', bytes: 4 });
 });
+
+test('the picker’s copy of a photo goes once it has been shrunk', async () => {
+  disk.set('/tmp/a.png', 'Sketch');
+  await phoneMedia.shrink('file:///tmp/a.png');
+  expect(disk.has('/tmp/a.png')).toBe(false);
+});

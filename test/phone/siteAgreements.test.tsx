@@ -1,10 +1,14 @@
 import { phoneDocuments } from '@corkloom/app/src/device/phone/phoneDocuments';
+import { phoneFolder } from '@corkloom/app/src/device/phone/phoneFolder';
 import { deletion, newId, update } from '@corkloom/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import { disk } from '../files/fakeBlobUtil';
 import { press, SitePhone } from './sitePhone';
+
+jest.mock('react-native-blob-util', () => jest.requireActual('../files/fakeBlobUtil'));
 
 const WORDS = { title: 'Shop sign', terms: 'Pay half.' };
 const id = newId();
@@ -68,15 +72,18 @@ test('a signature outlives a full device and a draft deleted elsewhere', async (
   expect(site.records('agreements')).toMatchObject([{ ...WORDS, state: 'signed' }]);
 });
 
-test('the client’s copy goes to the share sheet as a PDF', async () => {
+test('the client’s copy goes to the share sheet as a PDF, which leaves with the account', async () => {
   site.app.services.device.documents = phoneDocuments;
   site.device.media.embed = async () => 'data:image/jpeg;base64,AAAA';
   generatePDF.mockResolvedValue({ filePath: '/my cache/Shop #1.pdf' });
+  disk.set('/my cache/Shop #1.pdf', 'PDF');
   await sign();
   await press('Share or print');
   expect(generatePDF.mock.lastCall[0].html).toMatch(/Harbour Café[^]*Pay half\.[^]*base64,AAAA/);
   expect(Share.open.mock.lastCall[0]).toMatchObject({
-    url: 'file:///my%20cache/Shop%20%231.pdf',
+    url: 'file:///cache/handed-out/Shop%20sign.pdf',
     failOnCancel: false,
   });
+  await phoneFolder('maya').clear();
+  expect([...disk]).toEqual([]);
 });

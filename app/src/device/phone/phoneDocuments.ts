@@ -12,6 +12,7 @@ import Share from 'react-native-share';
 import { LIGHT_COLORS } from '../../theme/colors';
 import type { Documents } from '../device';
 import type { FileLabel } from '../files';
+import { HANDED_OUT, makeFolder, removeIfThere } from './disk';
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -74,9 +75,12 @@ export const phoneDocuments: Documents = {
   async print({ name, html }) {
     // Android refuses a name of under three characters.
     const fileName = name.padEnd(3, '_');
-    // The PDF stays in the cache, since the app that takes it may read it much later.
     const { filePath } = await generatePDF({ html, fileName, bgColor: LIGHT_COLORS.card });
-    const url = `file://${filePath.split('/').map(encodeURIComponent).join('/')}`;
+    const path = `${HANDED_OUT}/${fileName}.pdf`;
+    await makeFolder(HANDED_OUT);
+    await removeIfThere(path);
+    await BlobUtil.fs.mv(filePath, path);
+    const url = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
     await Share.open({ url, type: 'application/pdf', failOnCancel: false });
   },
 };

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-native-blob-util';
 import { isFile, type Answer, type FileFolder, type Transfer } from '../files';
+import { HANDED_OUT, makeFolder, removeIfThere } from './disk';
 import { offerToSave, pathOf } from './phoneDocuments';
 
 async function answerTo(
@@ -12,15 +13,6 @@ async function answerTo(
   void task[direction]({ interval: 100 }, (done, total) => onProgress(Math.max(0, done / total)));
   const { status, headers } = (await task).info() as { status: number; headers: HeadersInit };
   return { status, contentType: new Headers(headers).get('content-type') ?? '' };
-}
-
-async function makeFolder(path: string): Promise<void> {
-  // Android rejects one that exists already. Any other failure shows in the write that follows.
-  await BlobUtil.fs.mkdir(path).catch(() => undefined);
-}
-
-async function removeIfThere(path: string): Promise<void> {
-  if (await BlobUtil.fs.exists(path)) await BlobUtil.fs.unlink(path);
 }
 
 /** Keeps files under Documents, which the system never empties. iOS moves it on each update. */
@@ -76,6 +68,7 @@ export function phoneFolder(name: string): FileFolder {
       }
     },
     remove: key => removeIfThere(at(key)),
-    clear: async () => void (await Promise.all([folder, openedFolder].map(removeIfThere))),
+    clear: async () =>
+      void (await Promise.all([folder, openedFolder, HANDED_OUT].map(removeIfThere))),
   };
 }

@@ -4,6 +4,7 @@ import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { CameraRefused, PICTURE_QUALITY, PICTURE_SIDE, shrunk, type Media } from '../files';
+import { removeIfThere } from './disk';
 import { localCopyOf, pathOf, pickDocument } from './phoneDocuments';
 
 // Android's picker drops the location only when it encodes again, which a quality below 1 forces.
@@ -51,6 +52,8 @@ export const phoneMedia: Media = {
       format: 'jpeg',
       quality: PICTURE_QUALITY,
     });
+    // The picker's copy of a photo, or the pad's of a signature, would outlive a sign-out.
+    await removeIfThere(pathOf(source)).catch(() => undefined);
     // Not the result's own size, which on Android is from before its orientation tag is applied.
     return { uri: jpeg.uri, bytes: jpeg.size, aspectRatio: displaySize.width / displaySize.height };
   },
