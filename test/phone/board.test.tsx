@@ -93,3 +93,13 @@ test('typing is not disturbed by another writer, and leaving keeps the title and
   expect(Object.values(client.tables(projectId).updates)).toMatchObject([{ text: 'Until noon' }]);
   expect(screen.getByLabelText('Write an update')).toHaveDisplayValue('');
 });
+
+test('a title that is too long to save is still there after leaving its field', async () => {
+  await openBoard();
+  fireEvent.press(screen.getByTestId(`work-card-${cardId}`));
+  await settle(600);
+  const pasted = 'Long '.repeat(50);
+  type('Title', pasted);
+  fireEvent(screen.getByLabelText('Title'), 'blur');
+  expect([screen.getByLabelText('Title').props.value, card().title]).toEqual([pasted, 'Proof']);
+});

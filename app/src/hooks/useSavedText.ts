@@ -19,6 +19,7 @@ export function useSavedText(
   return {
     value: draft?.text ?? stored,
     onChangeText: text => setDraft({ text, saved: save(text, base) ? text : base }),
-    onBlur: () => setDraft(null),
+    // Text that could not be saved stays, beside its error, to be put right.
+    onBlur: () => setDraft(left => (left?.text === left?.saved ? null : left)),
   };
 }
