@@ -185,3 +185,16 @@ it('keep a signature as an agreement of its own, when another device signed firs
   ]);
   expect(device.state.queue).toEqual([]);
 });
+
+it('keep the other version of the notes when that of the contacts is dismissed', async () => {
+  const edit = words =>
+    update('clients', ada.id, { notes: words, contacts: [{ id: 'a', name: words }] });
+  write(edit('Mine'));
+  elsewhere(edit('Theirs'));
+  await reconnect();
+  const kept = () => onServer().clients[ada.id].replaced;
+  const dismiss = kept().find(({ field }) => field === 'contacts').replacedAt;
+  write({ ...update('clients', ada.id, {}), dismiss });
+  await reconnect();
+  expect(kept()).toMatchObject([{ field: 'notes', value: 'Theirs' }]);
+});

@@ -52,7 +52,9 @@ export function guardWords(
         kept.field !== field ||
         !(isEqual(kept.value, value) || isEqual(kept.value, operation.base?.[field])),
     );
-    if (overwrote) replaced.push({ field, value: current[field], replacedAt: timestamp });
+    // Each is dismissed by this number, so two that one write keeps must not share it.
+    const replacedAt = Math.max(timestamp, ...replaced.map(kept => kept.replacedAt + 1));
+    if (overwrote) replaced.push({ field, value: current[field], replacedAt });
   }
   return { values, editedAt, replaced: replaced.slice(-MOST_KEPT_VALUES) };
 }
