@@ -27,9 +27,7 @@ beforeEach(() => {
   }));
 });
 
-test('a refused camera offers the gallery, whose picture is stored as a 2000 px JPEG', async () => {
-  request.mockResolvedValue('blocked');
-  launchCamera.mockResolvedValue({ errorCode: 'others' });
+async function openEmptyPicture() {
   const server = new MemoryFileServer();
   const client = await Client.signIn(server);
   client.device.folders.link = client.link;
@@ -41,6 +39,13 @@ test('a refused camera offers the gallery, whose picture is stored as a 2000 px 
     nativeEvent: { layout: { x: 0, y: 0, ...SCREEN } },
   });
   await settle(500);
+  return { server, cardOnServer: () => server.projects.get(projectId).tables.cards[id] };
+}
+
+test('a refused camera offers the gallery, whose picture is stored as a 2000 px JPEG', async () => {
+  request.mockResolvedValue('blocked');
+  launchCamera.mockResolvedValue({ errorCode: 'others' });
+  const { server, cardOnServer } = await openEmptyPicture();
 
   fireEvent.press(screen.getByLabelText('Take a photo'));
   await settle();
@@ -54,7 +59,7 @@ test('a refused camera offers the gallery, whose picture is stored as a 2000 px 
     format: 'jpeg',
     quality: 0.8,
   });
-  const { content } = server.projects.get(projectId).tables.cards[id];
+  const { content } = cardOnServer();
   expect(content).toMatchObject({ name: 'Sketch.jpg', aspectRatio: 0.75 });
   expect(server.files.get(content.path)).toBe('file:///tmp/b.jpg');
 });
@@ -76,4 +81,16 @@ test('the picker’s copy of a photo goes once it has been shrunk', async () => 
   disk.set('/tmp/a.png', 'Sketch');
   await phoneMedia.shrink('file:///tmp/a.png');
   expect(disk.has('/tmp/a.png')).toBe(false);
+});
+
+test('a picture that is ready only after its canvas was left still reaches its card', async () => {
+  const { server, cardOnServer } = await openEmptyPicture();
+  let finish;
+  ImageEditor.cropImage.mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
+  fireEvent.press(screen.getByLabelText('Choose a picture'));
+  await settle();
+  screen.unmount();
+  finish({ uri: 'file:///tmp/b.jpg', size: 17 });
+  await settle(1000);
+  expect(server.files.get(cardOnServer().content.path)).toBe('file:///tmp/b.jpg');
 });

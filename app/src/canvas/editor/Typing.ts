@@ -69,11 +69,12 @@ export class Typing {
     if (this.caretLine) this.editor.camera.reveal(this.caretLine);
   }
 
-  changeContent(id: string, content: object, { h }: ContentChange = {}): void {
+  /** False if it was refused. */
+  changeContent(id: string, content: object, { h }: ContentChange = {}): boolean {
     const node = this.card(id);
     const current = this.session.get();
     const session = current?.id === id ? current : null;
-    if (!node) return;
+    if (!node) return false;
     const change = {
       ...update('cards', id, { content }),
       base: { content: session?.draft ?? node.record.content },
@@ -85,9 +86,10 @@ export class Typing {
         unhurried: session !== null,
       })
     )
-      return;
+      return false;
     if (session) this.session.set({ ...session, draft: content });
     this.measure(id, group);
+    return true;
   }
 
   /** A section's title, or an arrow's label. False if it was refused. */

@@ -53,8 +53,7 @@ export function useFileCards(): FileCards {
         if (!card) return addCard(editor, made) !== undefined;
         const content = { ...card.content, ...made.content };
         const h = 'aspectRatio' in file ? pictureHeight(card.w, ratioOf(file)) : undefined;
-        editor.typing.changeContent(cardId, content, { h });
-        return editor.scene.tables.cards[cardId] !== card;
+        return editor.typing.changeContent(cardId, content, { h });
       });
     },
 
