@@ -1,4 +1,4 @@
-import { CAPS, creation, deletion, newId, PLAN_LIMITS, update } from '@corkloom/core';
+import { CAPS, copyContents, creation, deletion, newId, PLAN_LIMITS, update } from '@corkloom/core';
 import { selectNotSaved, selectUnsent } from '@corkloom/app/src/store/selectors';
 import fc from 'fast-check';
 import { Client } from '../memory/Client';
@@ -307,4 +307,30 @@ it('ends with what the device showed, whichever edits overtake an upload', async
     expect(essence(server.projects.get(projectId).tables)).toEqual(shown);
   });
   await fc.assert(property, { seed: 4, numRuns: 150 });
+});
+
+it('fetches a picture again once its copy has been swept', async () => {
+  const { id, path } = await attach();
+  const { files } = phone.workspace;
+  await files.cache.loadPicture(path, 'full');
+  phone.write(projectId, deletion('cards', id));
+  await phone.sync();
+  await files.sweep();
+  expect(files.cache.peek(path, 'full')).toBeUndefined();
+  await files.cache.loadPicture(path, 'full');
+  expect(copies()).toEqual(['Table plan']);
+});
+
+it('finds out before a copy is made whether its files fit, queued ones too', async () => {
+  const copyFits = () =>
+    phone.workspace.files.hasRoomToCopy(copyContents(phone.tables(projectId), user.id));
+  await attach();
+  phone.link.carry = async (request, handle) => {
+    if (isUpload(request)) throw new Error('No answer');
+    return { ...(await handle()), headers: { 'content-length': '10' } };
+  };
+  expect(await copyFits()).toBe(true);
+  await attach(chosenFile('Map'));
+  expect(await copyFits()).toBe(false);
+  expect(phone.state.status.limitHit).toMatchObject({ limit: 'storage' });
 });

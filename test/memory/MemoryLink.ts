@@ -52,7 +52,12 @@ export class MemoryLink {
     } catch (error) {
       throw new AxiosError(error.message, AxiosError.ERR_NETWORK, config);
     }
-    const response = { config, headers: {}, status: answer.status, data: answer.body };
+    const response = {
+      config,
+      headers: answer.headers ?? {},
+      status: answer.status,
+      data: answer.body,
+    };
     if (answer.status >= 400)
       throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, undefined, response);
     return response;

@@ -50,6 +50,7 @@ test('a file comes back byte for byte, under the id that the device gave it', as
   const { body, headers } = await read(stored);
   expect(body.equals(content)).toBe(true);
   expect(headers['content-length']).toBe('300000');
+  expect((await robin.call('HEAD', `/files/${id}`)).headers['content-length']).toBe('300000');
 });
 
 test('retries count once, even when they overlap', async () => {

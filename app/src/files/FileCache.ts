@@ -46,6 +46,7 @@ export class FileCache {
   async keepOnly(paths: ReadonlySet<string>): Promise<void> {
     const { folder } = this.parts;
     const others = (await folder.keys()).filter(key => !paths.has(key.replace(THUMBNAIL, '')));
+    for (const key of others) this.uris.delete(key);
     await Promise.all(others.map(key => folder.remove(key)));
   }
 

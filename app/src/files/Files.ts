@@ -8,6 +8,7 @@ import {
   RESOURCE_NAMES,
   RESOURCES,
   type AnyRecord,
+  type Operation,
 } from '@corkloom/core';
 import type { ChosenFile, Picture } from '../device/files';
 import type { AppState } from '../store/createStore';
@@ -18,7 +19,7 @@ import { limitHitChanged } from '../store/statusSlice';
 import { filesNamedBy } from '../sync/dependencies';
 import { subjectOf } from '../sync/subject';
 import { FileCache } from './FileCache';
-import { isPaidForByUser, refreshUsage, selectStorageUsed } from './quota';
+import { bytesOfFile, isPaidForByUser, refreshUsage, selectStorageUsed } from './quota';
 import type { UploaderParts } from './Uploader';
 
 function pathsInUse(state: AppState): Set<string> {
@@ -50,10 +51,11 @@ export class Files {
     file: ChosenFile | Picture,
     write: (path: string) => boolean,
   ): Promise<boolean> {
-    const { folder, journal, tabs, onChange } = this.parts;
+    const { store, folder, journal, tabs, onChange } = this.parts;
     if (file.bytes === 0) throw new Refusal('empty_file', 'The file is empty.');
     if (file.bytes > CAPS.fileBytes) throw new Refusal('too_large', 'The file is too large.');
-    await this.requireQuota(owner, file.bytes);
+    // Only the server knows how full someone else's plan is.
+    if (isPaidForByUser(store.getState(), owner)) await this.requireQuota(file.bytes);
 
     return tabs.exclusively('files', async () => {
       const path = newId();
@@ -65,6 +67,16 @@ export class Files {
       await queued;
       return isNamed;
     });
+  }
+
+  /** Whether the user's plan can hold copies of the files that these name. If not, Upgrade opens. */
+  async hasRoomToCopy(operations: Operation[]): Promise<boolean> {
+    const paths = [...new Set(filesNamedBy({ operations }))];
+    const sizes = await Promise.all(paths.map(path => bytesOfFile(this.parts, path)));
+    return this.requireQuota(sizes.reduce((sum, bytes) => sum + bytes, 0)).then(
+      () => true,
+      () => false,
+    );
   }
 
   /** Frees the copies of files that nothing on this device names any more. */
@@ -97,10 +109,8 @@ export class Files {
     };
   }
 
-  private async requireQuota(owner: FileOwner, added: number): Promise<void> {
+  private async requireQuota(added: number): Promise<void> {
     const { store } = this.parts;
-    // Only the server knows how full someone else's plan is.
-    if (!isPaidForByUser(store.getState(), owner)) return;
     const allowed = (): number => store.getState().session.user?.limits.storage ?? 0;
     const used = (): number => selectStorageUsed(store.getState());
     // The count may date from before something was deleted.

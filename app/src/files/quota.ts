@@ -27,3 +27,18 @@ export async function refreshUsage({ api, store }: UploaderParts): Promise<void>
     () => undefined,
   );
 }
+
+/** Zero without an answer. The server then has the last word. */
+export async function bytesOfFile({ api, store }: UploaderParts, path: string): Promise<number> {
+  const { queue, status } = store.getState();
+  const queued = queue.find(({ id }) => id === path)?.upload;
+  if (queued || status.connection === 'offline') return queued?.bytes ?? 0;
+  return api
+    .request<number>({
+      method: 'HEAD',
+      url: `/files/${path}`,
+      timeout: USAGE_TIMEOUT_MS,
+      transformResponse: (_body, headers) => Number(headers['content-length'] ?? 0),
+    })
+    .catch(() => 0);
+}

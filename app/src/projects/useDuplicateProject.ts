@@ -37,8 +37,10 @@ export function useDuplicateProject(projectId: string): () => Promise<void> {
       if (await confirm(question)) navigation.navigate('Upgrade', { limit: 'elements' });
       return;
     }
+    const contents = copyContents(selectTables(state, projectId), user.id);
+    if (!(await workspace.files?.hasRoomToCopy(contents))) return;
     const longest = CAPS.nameLength - t('duplicate.name', { name: '' }).length;
     const name = t('duplicate.name', { name: source.name.slice(0, longest) });
-    create({ name, kind: source.kind }, copyContents(selectTables(state, projectId), user.id));
+    create({ name, kind: source.kind }, contents);
   };
 }

@@ -1,7 +1,7 @@
 import { filesNamedIn, RESOURCES } from '@corkloom/core';
 import { isUpload, ownerIdOf, scopeIdOf, type QueuedWrite } from '../store/queueSlice';
 
-export function filesNamedBy({ operations }: QueuedWrite): string[] {
+export function filesNamedBy({ operations }: Pick<QueuedWrite, 'operations'>): string[] {
   return operations.flatMap(operation =>
     operation.action === 'delete' ? [] : filesNamedIn(operation.resource, operation.fields),
   );
