@@ -18,7 +18,7 @@ export function recordRoutes(resource: ResourceName): [string, Route][] {
     .filter(([name]) => !appendOnly && !fixed.includes(name))
     .map(([name, field]) => [name, z.optional(withoutDefault(field))] as const);
   const writes = { takesKey: true, answer: resource };
-  return Object.entries({
+  return Object.entries<Route>({
     [`GET /${resource}`]: {
       summary: 'List',
       query: z.object({ ...project, ...(listedBy && { [listedBy]: id }) }),

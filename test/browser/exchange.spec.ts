@@ -71,7 +71,7 @@ test('a file that is broken or too large imports nothing, and says why', async (
     ],
     [
       JSON.stringify({ nodes: Array.from({ length: 51 }, (_, id) => textNode(`n${id}`, 'Many')) }),
-      'The file has 51 elements.',
+      'Elements in the file: 51.',
     ],
   ]) {
     await canvas.importFile(fileOf(text));

@@ -18,9 +18,9 @@ const DATE_FORMATS = {
 
 export async function loadLanguage(language: Exclude<Language, 'en'>): Promise<ResourceLanguage> {
   const [texts] = await Promise.all([
-    import(`./locales/${language}.json`),
+    import(`./locales/${language}.json`) as Promise<{ default: ResourceLanguage }>,
     // Loading a locale makes it the global one, and stored dates must never be built in it.
     DATE_FORMATS[language]().then(() => moment.locale('en')),
   ]);
-  return texts.default as ResourceLanguage;
+  return texts.default;
 }

@@ -68,7 +68,7 @@ export class ProjectAccess {
   ): Promise<Project[]> {
     const rows = await prepared(
       queries,
-      `projects ${Object.keys(wanted)} ${locking}`,
+      `projects ${Object.keys(wanted).join()} ${locking}`,
       connection => {
         const isNamed =
           wanted.projectId === undefined

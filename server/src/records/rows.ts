@@ -41,7 +41,7 @@ export class Rows {
     const [placeField, placeId] = Object.entries(this.place)[0] as [string, string];
     const statement = prepared(
       this.queries,
-      `${resource} in ${placeField} by ${fields}`,
+      `${resource} in ${placeField} by ${fields.join()}`,
       queries => {
         const table = contentTable(resource);
         const columns = getTableColumns(table);
