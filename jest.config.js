@@ -34,6 +34,8 @@ const onPhone = platform => ({
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/app/src', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
+  // Its source, as Metro takes. A worklet in its CommonJS build captures all of react-native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: {
     '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/app/babel.config.js` }],
   },

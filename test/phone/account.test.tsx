@@ -1,4 +1,5 @@
 import { phoneProviderSignIn } from '@corkloom/app/src/auth/providers/phoneProviderSignIn';
+import { sessionExpired } from '@corkloom/app/src/store/sessionSlice';
 import { createLocalBilling } from '@corkloom/dev/app/localBilling';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { authorize } from 'react-native-app-auth';
@@ -104,4 +105,20 @@ test('a provider’s button sends the code to the server, and backing out says n
     { ticket: 'ticket', providerToken: 'code', codeVerifier: 'verifier', locale: 'en' },
   ]);
   expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
+});
+
+test('a device whose session has ended can be cleared, after a word about what is unsent', async () => {
+  const server = new MemoryServer();
+  const client = await Client.signIn(server);
+  await client.setOnline(false);
+  client.createProject();
+  client.workspace.store.dispatch(sessionExpired());
+  await client.restart();
+  await renderApp(client);
+  await tap('Sign out');
+  expect(screen.getByText(/^1 change/)).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await settle(1000);
+  const keys = await client.services.device.storage.getAllKeys();
+  expect(keys.filter(key => /^(records|queue)\//.test(key))).toEqual([]);
 });

@@ -103,3 +103,14 @@ test('a title that is too long to save is still there after leaving its field', 
   fireEvent(screen.getByLabelText('Title'), 'blur');
   expect([screen.getByLabelText('Title').props.value, card().title]).toEqual([pasted, 'Proof']);
 });
+
+test('restoring another version can be undone, and then both are there again', async () => {
+  await openBoard({ description: 'Theirs' });
+  await press(/Proof/);
+  const mine = update('work-cards', cardId, { description: 'Mine' });
+  await act(async () => void client.write(projectId, { ...mine, base: { description: '' } }));
+  await press('Restore');
+  expect(card()).toMatchObject({ description: 'Theirs', replaced: [] });
+  await press('Undo');
+  expect(card()).toMatchObject({ description: 'Mine', replaced: [{ value: 'Theirs' }] });
+});

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../components/Prompts';
 import { useServices } from '../services';
 
 /** Asks first, and says so when changes that the server never got would go. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(onConfirmed?: () => void): () => Promise<void> {
   const { t } = useTranslation('account');
   const { workspace } = useServices();
   const { confirm } = usePrompts();
-  const navigation = useNavigation();
   return async () => {
     // A file counts as the write that names it.
-    const count = workspace.store.getState().queue.filter(({ upload }) => !upload).length;
+    const count = (await workspace.unsavedWrites()).filter(({ upload }) => !upload).length;
     const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
     if (
       !(await confirm({
@@ -22,7 +20,7 @@ export function useSignOut(): () => Promise<void> {
       }))
     )
       return;
-    navigation.navigate('Projects', undefined, { pop: true });
+    onConfirmed?.();
     await workspace.signOut();
   };
 }

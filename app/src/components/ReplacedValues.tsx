@@ -1,10 +1,18 @@
-import type { Guarded, ResourceName, UpdateOperation } from '@corkloom/core';
+import {
+  fieldsOf,
+  pickFields,
+  type Guarded,
+  type ResourceName,
+  type UpdateOperation,
+} from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../services';
+import type { WriteResult } from '../sync/Outbox';
 import { makeStyles } from '../theme/theme';
 import { Button } from './Button';
+import { usePrompts } from './Prompts';
 import { Text } from './Text';
 
 interface ReplacedValuesProps {
@@ -27,8 +35,18 @@ export function ReplacedValues({
   const styles = useStyles();
   const { t } = useTranslation();
   const { workspace } = useServices();
-  const write = (change: Pick<UpdateOperation, 'fields' | 'dismiss'>): void =>
-    void workspace.write(scopeId, [{ action: 'update', resource, id: record.id, ...change }]);
+  const { toast } = usePrompts();
+  const write = (change: Pick<UpdateOperation, 'fields' | 'base' | 'dismiss'>): WriteResult =>
+    workspace.write(scopeId, [{ action: 'update', resource, id: record.id, ...change }]);
+
+  const restore = (value: unknown): void => {
+    const result = write({ fields: { [field]: value } });
+    const earlier = result.ok && result.before[resource][record.id];
+    if (!earlier) return;
+    // No value equals a null base, so the restored one is offered again.
+    const undo = { fields: pickFields(fieldsOf(earlier), [field]), base: { [field]: null } };
+    toast(t('replaced.restored'), { label: t('undo'), onPress: () => write(undo) });
+  };
 
   return record.replaced
     .filter(kept => kept.field === field)
@@ -44,10 +62,7 @@ export function ReplacedValues({
             label={t('replaced.dismiss')}
             onPress={() => write({ fields: {}, dismiss: replacedAt })}
           />
-          <Button
-            label={t('replaced.restore')}
-            onPress={() => write({ fields: { [field]: value } })}
-          />
+          <Button label={t('replaced.restore')} onPress={() => restore(value)} />
         </View>
       </View>
     ));

@@ -1,4 +1,5 @@
 import { THEME_CHOICES, type Language, type ThemeChoice } from '@corkloom/core';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
@@ -36,7 +37,8 @@ export function SettingsScreen(): ReactElement {
   const { workspace } = useServices();
   const { hasPassword } = useUser();
   const chosenTheme = useAppSelector(state => state.preferences.theme);
-  const signOut = useSignOut();
+  const navigation = useNavigation();
+  const signOut = useSignOut(() => navigation.navigate('Projects', undefined, { pop: true }));
   const [sheet, setSheet] = useState<keyof typeof SHEETS>();
   const OpenSheet = sheet && SHEETS[sheet];
 

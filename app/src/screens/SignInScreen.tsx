@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSignOut } from '../account/useSignOut';
 import { SignInForms } from '../auth/SignInForms';
 import { WelcomePicture } from '../auth/WelcomePicture';
 import { Notice } from '../components/Notice';
@@ -14,7 +15,8 @@ import { makeStyles } from '../theme/theme';
 
 export function SignInScreen(): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation(['auth', 'common', 'sync']);
+  const { t } = useTranslation(['auth', 'common', 'sync', 'account']);
+  const signOut = useSignOut();
   const { hasSidebar } = useLayoutClass();
   const expiredUser = useAppSelector(selectUser);
   const storageFault = useAppSelector(state => state.status.storageFault);
@@ -33,7 +35,13 @@ export function SignInScreen(): ReactElement {
               <Text color="greyText">{t('tagline')}</Text>
             </View>
             {storageFault && <Notice message={t(`sync:storageFault.${storageFault}`)} />}
-            {expiredUser && <Notice tone="plain" message={t('expired')} />}
+            {expiredUser && (
+              <Notice
+                tone="plain"
+                message={t('expired')}
+                action={{ label: t('account:signOut.action'), onPress: () => void signOut() }}
+              />
+            )}
             <SignInForms key={expiredUser?.id} email={expiredUser?.email ?? ''} />
           </View>
         </KeyboardAwareScrollView>

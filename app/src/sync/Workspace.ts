@@ -4,6 +4,7 @@ import type { Backend } from '../api/backend';
 import type { SyncDevice, Unsubscribe } from '../device/device';
 import type { Files } from '../files/Files';
 import { createStore, type AppStore, type PersistedStore } from '../store/createStore';
+import type { QueuedWrite } from '../store/queueSlice';
 import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
 import { Shelf } from '../store/Shelf';
 import { storageFaultChanged } from '../store/statusSlice';
@@ -89,6 +90,14 @@ export class Workspace {
     await this.keepTokens(tokens);
     await this.enter(user);
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
+  }
+
+  /** What the server never got. An expired session may have it only in storage. */
+  async unsavedWrites(): Promise<readonly QueuedWrite[]> {
+    const { queue, session } = this.store.getState();
+    if (this.sync || !session.user) return queue;
+    const { values } = await this.shelf.read(await this.shelf.keys(queuePrefix(session.user.id)));
+    return [...values.values()] as QueuedWrite[];
   }
 
   /** Clears the account from the device, unsent writes and files included. The screen asks first. */
