@@ -1,6 +1,7 @@
 import {
   Children,
   isValidElement,
+  useDeferredValue,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -8,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 const GAP = 16;
+const FIRST_TILES = 9;
 
 /** As many equal columns as fit. */
 export function TileGrid({
@@ -15,6 +17,8 @@ export function TileGrid({
   children,
 }: PropsWithChildren<{ leastTileWidth: number }>): ReactElement {
   const [width, setWidth] = useState(0);
+  // What lies below the first screenful is drawn after it.
+  const mostDrawn = useDeferredValue(Infinity, FIRST_TILES);
   const columns = Math.max(1, Math.floor(width / (leastTileWidth + GAP)));
   return (
     <View
@@ -25,6 +29,7 @@ export function TileGrid({
     >
       {Children.toArray(children)
         .filter(isValidElement)
+        .slice(0, mostDrawn)
         .map(tile => (
           <View
             key={tile.key}

@@ -15,7 +15,7 @@ export type WriteResult =
   { ok: true; before: Tables; changes: Change[] } | { ok: false; refusal: Refusal };
 
 export interface WriteOptions {
-  /** More of the same is likely, as in typing. It is stored at once, and sent after a moment. */
+  /** More of the same is likely, as in typing. It is stored at once, and may be sent after a moment. */
   unhurried?: boolean;
   /** The caller explains a limit itself, in place of the usual prompt. */
   quiet?: boolean;

@@ -41,6 +41,7 @@ export class Sync {
 
   /** The cache may have missed something. It is then fetched before anything is sent. */
   private isStale = true;
+  private hasHeldBack = false;
   private isWanted = false;
   private running?: Promise<void>;
   private sendTimer?: ReturnType<typeof setTimeout>;
@@ -108,9 +109,13 @@ export class Sync {
 
   private runShortly(): void {
     if (this.stopping.signal.aborted) return;
-    this.sendTimer ??= setTimeout(() => {
+    // The first of a run of edits goes at once, and the rest at intervals.
+    this.hasHeldBack = this.sendTimer !== undefined;
+    if (this.hasHeldBack) return;
+    void this.run();
+    this.sendTimer = setTimeout(() => {
       this.sendTimer = undefined;
-      void this.run();
+      if (this.hasHeldBack) this.runShortly();
     }, UNHURRIED_MS);
   }
 
