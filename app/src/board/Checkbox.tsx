@@ -1,5 +1,5 @@
-import type { KeyboardEvent, PropsWithChildren, ReactElement } from 'react';
-import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 
@@ -18,18 +18,11 @@ export function Checkbox({
   onPress,
   children,
 }: CheckboxProps): ReactElement {
-  // In a browser, React Native answers the space bar only on buttons.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    onPress();
-  };
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isTicked}
-      {...(Platform.OS === 'web' && { onKeyDown })}
       style={[styles.box, style]}
       onPress={onPress}
     >

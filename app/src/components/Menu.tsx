@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { afterClosing } from './afterClosing';
+import { MENU_KEYS } from './keys';
 import { Popover, type PopoverProps } from './Popover';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +28,7 @@ export function Menu({
   const shown = groups.map(group => group.filter(item => !!item)).filter(group => group.length > 0);
   return (
     <Popover {...popover}>
-      <View role="menu" aria-label={popover.label} style={styles.menu}>
+      <View {...MENU_KEYS} role="menu" aria-label={popover.label} style={styles.menu}>
         {shown.map((group, position) => (
           <Fragment key={position}>
             {position > 0 && <View role="separator" style={styles.line} />}
@@ -43,7 +44,7 @@ export function Menu({
                 }}
               >
                 <Icon name={icon} size={20} color={destructive ? 'red' : 'softText'} />
-                <Text color={destructive ? 'red' : 'text'} numberOfLines={1} style={styles.label}>
+                <Text color={destructive ? 'red' : 'text'} numberOfLines={2} style={styles.label}>
                   {label}
                 </Text>
                 {shortcut && (

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { makeStyles } from '../theme/theme';
+import { SPACE_PRESSES } from './keys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -26,6 +27,7 @@ export function Touchable({
   const styles = useStyles();
   return (
     <Pressable
+      {...(role !== 'button' && SPACE_PRESSES)}
       {...props}
       role={role}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [

@@ -1,5 +1,4 @@
 import { useRef, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { onPressStart, useCardHost } from './cardHost';
 
@@ -32,8 +31,5 @@ export type CardControlProps = TouchableProps & { onPress: () => void; 'aria-lab
 
 /** A button inside a card. */
 export function CardControl({ onPress, ...props }: CardControlProps): ReactElement {
-  // In a browser only a plain button answers to Space by itself.
-  const keys = Platform.OS === 'web' &&
-    props.role && { onKeyUp: ({ key }: KeyboardEvent) => key === ' ' && onPress() };
-  return <Touchable feedback="fade" {...props} {...keys} {...useCardPress(onPress)} />;
+  return <Touchable feedback="fade" {...props} {...useCardPress(onPress)} />;
 }

@@ -7,6 +7,7 @@ import { ChoicesSender } from '../../account/ChoicesSender';
 import { LimitWatcher } from '../../account/LimitWatcher';
 import { EntitlementWatcher } from '../../billing/EntitlementWatcher';
 import { RoomWatcher } from '../../billing/RoomWatcher';
+import { usePanelFocus } from '../../board/workCard/usePanelFocus';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useDirection } from '../../i18n/direction';
 import { ToggleMenuContext } from '../../navigation/menuContext';
@@ -49,6 +50,7 @@ export function Shell({
     return () => clearTimeout(timer);
   }, [drawer]);
 
+  const sidebar = <Sidebar route={route} onLeave={close} />;
   return (
     <ToggleMenuContext value={toggle}>
       <Drawer
@@ -68,11 +70,16 @@ export function Shell({
         overlayStyle={styles.veil}
         renderDrawerContent={() => (
           <View style={[styles.menu, hasSidebar && isShown && styles.divided]}>
-            {isShown && <Sidebar route={route} onLeave={close} />}
+            {isShown &&
+              (hasSidebar ? sidebar : <DrawerPanel onClose={close}>{sidebar}</DrawerPanel>)}
           </View>
         )}
       >
-        <View role="main" style={[styles.page, isShown && !hasSidebar && styles.pushedAside]}>
+        <View
+          role="main"
+          {...(Platform.OS === 'web' && { inert: drawer === 'open' && !hasSidebar })}
+          style={[styles.page, isShown && !hasSidebar && styles.pushedAside]}
+        >
           {children}
         </View>
       </Drawer>
@@ -81,6 +88,24 @@ export function Shell({
       <EntitlementWatcher />
       <ChoicesSender />
     </ToggleMenuContext>
+  );
+}
+
+function DrawerPanel({
+  onClose,
+  children,
+}: PropsWithChildren<{ onClose: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      {...usePanelFocus(onClose)}
+      role="dialog"
+      aria-modal={Platform.OS === 'web'}
+      aria-label={t('menu')}
+      style={useStyles().menu}
+    >
+      {children}
+    </View>
   );
 }
 
