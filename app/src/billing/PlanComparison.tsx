@@ -69,10 +69,10 @@ export function PlanComparison({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 12,
+    paddingVertical: 10,
     paddingStart: 16,
     paddingEnd: 8,
   },

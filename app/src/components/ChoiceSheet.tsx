@@ -76,7 +76,7 @@ export function ChoiceSheet({
               icon={choice.icon}
               label={choice.label}
               caption={choice.caption}
-              numberOfLines={1}
+              numberOfLines={2}
               style={[styles.row, isWide && position === marked && styles.marked]}
               onPress={() => choose(choice)}
             />

@@ -36,7 +36,7 @@ export function FullSheet(props: FullSheetProps): ReactElement {
       <Appear style={[styles.sheet, isWide ? [styles.dialog, { maxWidth: width }] : clear]}>
         <View style={styles.top}>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
-          <Text type="title" role="heading" numberOfLines={1} style={styles.title}>
+          <Text type="title" role="heading" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {actions}
@@ -52,5 +52,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   sheet: { flex: 1, width: '100%', backgroundColor: colors.card },
   dialog: { maxHeight: 860, borderRadius: 24, boxShadow: shadows.menu },
   top: { zIndex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, padding: 8 },
-  title: { flex: 1 },
+  title: { flex: 1, lineHeight: 24 },
 }));

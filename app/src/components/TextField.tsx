@@ -56,7 +56,9 @@ export function TextField({
           style={[
             TYPE.body,
             styles.input,
-            props.multiline ? styles.multiline : styles[direction],
+            props.multiline && styles.multiline,
+            // Paragraphs line up by their own script, which an empty field does not have yet.
+            !(props.multiline && props.value) && styles[direction],
             style,
           ]}
           onFocus={event => {

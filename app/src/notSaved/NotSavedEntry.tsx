@@ -78,11 +78,25 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
         </Text>
       )}
       <View style={[styles.row, styles.buttons]}>
-        <Button label={t('common:retry')} onPress={() => workspace.retry(groupId)} />
+        <Button
+          style={styles.button}
+          label={t('common:retry')}
+          onPress={() => workspace.retry(groupId)}
+        />
         {words !== '' && (
-          <Button look="well" label={t('common:copy')} onPress={() => copy(words)} />
+          <Button
+            look="well"
+            style={styles.button}
+            label={t('common:copy')}
+            onPress={() => copy(words)}
+          />
         )}
-        <Button look="danger" label={t('common:discard.action')} onPress={() => void discard()} />
+        <Button
+          look="danger"
+          style={styles.button}
+          label={t('common:discard.action')}
+          onPress={() => void discard()}
+        />
       </View>
     </View>
   );
@@ -98,6 +112,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   row: { flexDirection: 'row', gap: 8 },
   buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, maxWidth: 320 },
   reason: { flex: 1 },
   words: { paddingStart: 12, borderStartWidth: 3, borderColor: colors.line },
 }));

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { SyncNotices } from '../../components/SyncNotices';
 import { Text } from '../../components/Text';
-import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { HEADER_HEIGHT } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { fitAll, isAnythingIn } from '../actions/navigating';
 import { useEditor, useSignal, useSignalPart } from '../context';
-import { HAS_KEYBOARD } from './useCommands';
 
 /** What floats over the canvas to help: the first gestures, the way back to the content, and the state of sync. */
 export function Guidance(): ReactElement {
@@ -53,7 +51,7 @@ function WayBack(): ReactElement | null {
 function FirstGestures(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('canvas');
-  const hasMouse = useLayoutClass().isWide && HAS_KEYBOARD;
+  const hasMouse = Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
   const gestures = [
     ['gesture-double-tap', hasMouse ? t('empty.doubleClick') : t('empty.doubleTap')],
     ['arrow-top-right', t('empty.link')],

@@ -83,7 +83,7 @@ export function KindPicker(): ReactElement {
                 onPress={() => add(kind)}
               >
                 <Icon name={CARD_VIEWS[kind].icon} size={24} />
-                <Text type="tiny" color="softText" centred>
+                <Text type="tiny" color="softText" centred style={styles.name}>
                   {t(`kinds.${kind}`)}
                 </Text>
               </Touchable>
@@ -107,5 +107,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.menu,
   },
   cell: { width: '20%' },
+  name: { fontSize: 11 },
   tile: { minHeight: 68, alignItems: 'center', gap: 6, paddingVertical: 11, borderRadius: 18 },
 }));

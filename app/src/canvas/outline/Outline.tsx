@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Capsule } from '../../components/Capsule';
 import { EmptyState } from '../../components/EmptyState';
+import { Fade } from '../../components/Fade';
 import { IconButton } from '../../components/IconButton';
 import { SyncNotices } from '../../components/SyncNotices';
 import { Text } from '../../components/Text';
@@ -126,7 +127,8 @@ export function Outline(): ReactElement {
           />
         )}
       </KeyboardAwareScrollView>
-      <View style={[styles.bottom, { bottom: Math.max(insets.bottom, 12) + 10 }]}>
+      <View style={[styles.bottom, { paddingBottom: Math.max(insets.bottom, 12) + 10 }]}>
+        <Fade from="bottom" />
         {!isWide && (
           <Capsule>
             <IconButton
@@ -170,8 +172,11 @@ const useStyles = makeStyles(({ colors }) => ({
   list: { gap: 8, paddingTop: 4, paddingStart: 16, paddingEnd: 4 },
   bottom: {
     position: 'absolute',
-    start: 16,
-    end: 16,
+    start: 0,
+    end: 0,
+    bottom: 0,
+    padding: 16,
+    paddingTop: 28,
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },

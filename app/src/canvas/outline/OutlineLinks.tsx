@@ -28,10 +28,13 @@ export function OutlineLinks({
   return links.map(({ arrowId, node, label }) => (
     <Touchable key={arrowId} hitSlop={4} style={styles.link} onPress={() => follow(node.id)}>
       <Icon name="subdirectory-arrow-right" size={18} color="greyText" />
+      <Text type="caption" color="greyText">
+        {t('leadsTo')}
+      </Text>
+      {/* Apart, so that a name in another script than the interface's loses its end and not its start. */}
       <Text type="caption" color="greyText" numberOfLines={1} style={styles.words}>
-        {`${t('leadsTo')} `}
         <Text type="captionStrong" color="blue">
-          {isolate(wording.name(node))}
+          {wording.name(node)}
         </Text>
         {label ? ` · ${isolate(label)}` : ''}
       </Text>
@@ -49,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: 10,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

@@ -50,7 +50,7 @@ function LockedPage({ lock }: { lock: Lock }): ReactElement {
       <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
         <Fade />
         <View style={[styles.column, styles.headerLine]}>
-          <Text type="label" color="greyText" numberOfLines={1} style={styles.title}>
+          <Text type="label" color="greyText" numberOfLines={2} style={styles.title}>
             {t('clientView.name')}
           </Text>
           <LeaveButton lock={lock} />
@@ -102,7 +102,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   column: { width: '100%', maxWidth: READING_WIDTH, paddingHorizontal: PAGE_MARGIN },
-  headerLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  headerLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1, marginStart: 16 },
   scroll: { flexGrow: 1, alignItems: 'center' },
   content: { flexGrow: 1, gap: 20 },
