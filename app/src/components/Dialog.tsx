@@ -65,7 +65,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingStart: 20,
     paddingEnd: 12,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 9 },
   pinned: { paddingHorizontal: 20, paddingVertical: 6 },
   content: { padding: 20, paddingTop: 4, gap: 18 },
 }));

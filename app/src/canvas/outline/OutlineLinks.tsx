@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     borderRadius: 10,
   },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
 });
