@@ -43,6 +43,7 @@ test('the drawer takes the focus from the page, and Escape gives it back', async
     await page.keyboard.press('Tab');
     await expect(page.locator('main :focus')).toHaveCount(0);
   }
+  expect(await drawer.boundingBox()).toMatchObject({ x: 0 });
   await button(drawer, 'Projects').press('Escape');
   await expect(drawer).toBeHidden();
   await expect(button(page, 'Menu')).toBeFocused();

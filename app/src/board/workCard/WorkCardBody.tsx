@@ -6,6 +6,7 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReplacedValues } from '../../components/ReplacedValues';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
@@ -36,6 +37,7 @@ export function WorkCardBody({
   const keyboard = useKeyboardHeight();
   const floor = Math.max(insets.bottom, PAGE_MARGIN);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+  const animated = !useReducedMotion();
   const revealsEnd = useRef(false);
   const revealEnd = useCallback(() => void (revealsEnd.current = true), []);
   const replaced = { scopeId: projectId, resource: 'work-cards', record: card } as const;
@@ -48,7 +50,7 @@ export function WorkCardBody({
         bottomOffset={BOX_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => {
-          if (revealsEnd.current) scroll.current?.scrollToEnd();
+          if (revealsEnd.current) scroll.current?.scrollToEnd({ animated });
           revealsEnd.current = false;
         }}
       >

@@ -66,7 +66,7 @@ export function Outline(): ReactElement {
       rows.current
         .get(id)
         ?.measureLayout(content.current, (_x, y) =>
-          list.current?.scrollTo({ y: Math.max(0, y - 80) }),
+          list.current?.scrollTo({ y: Math.max(0, y - 80), animated: !editor.host.reducedMotion }),
         );
   };
   const renderEntry = ({ node, depth, leadsTo }: OutlineEntry): ReactElement => {

@@ -21,7 +21,6 @@ export function MissingPage({ kind }: { kind: 'firm' | 'client' }): ReactElement
           description={t('missing.description')}
         >
           <Button
-            look="well"
             label={t('missing.action')}
             onPress={() => navigation.dispatch(StackActions.popTo('Firms'))}
           />

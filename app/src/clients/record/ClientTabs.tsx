@@ -2,6 +2,7 @@ import type { Client } from '@corkloom/core';
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../components/Chip';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useDirection } from '../../i18n/direction';
@@ -46,10 +47,12 @@ export function ClientTabs({ client, now, tab, onChange }: ClientTabsProps): Rea
 
   // A browser counts a right-to-left strip's offset from its right edge.
   const origin = useDirection() === 'rtl' && Platform.OS === 'web' ? length : 0;
+  const animated = !useReducedMotion();
   const middle = middles[current];
   useEffect(() => {
-    if (middle) strip.current?.scrollTo({ x: middle - (origin ? origin - width / 2 : width / 2) });
-  }, [middle, origin, width]);
+    if (middle)
+      strip.current?.scrollTo({ x: middle - (origin ? origin - width / 2 : width / 2), animated });
+  }, [middle, origin, width, animated]);
 
   const chips = TAB_NAMES.map(name => (
     <Chip

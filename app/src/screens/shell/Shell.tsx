@@ -8,6 +8,7 @@ import { LimitWatcher } from '../../account/LimitWatcher';
 import { EntitlementWatcher } from '../../billing/EntitlementWatcher';
 import { RoomWatcher } from '../../billing/RoomWatcher';
 import { usePanelFocus } from '../../board/workCard/usePanelFocus';
+import { CLIPPED } from '../../canvas/stage/compositing';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useDirection } from '../../i18n/direction';
 import { ToggleMenuContext } from '../../navigation/menuContext';
@@ -110,7 +111,7 @@ function DrawerPanel({
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  shell: { overflow: 'hidden', backgroundColor: colors.drawer },
+  shell: { ...CLIPPED, backgroundColor: colors.drawer },
   drawer: { backgroundColor: colors.drawer },
   collapsed: { width: 0 },
   menu: { flex: 1 },
