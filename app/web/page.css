@@ -41,3 +41,10 @@ body,
 [data-testid='sheet'] > div {
   overflow: clip !important;
 }
+
+/* The drawer slides by a CSS transition of its own. */
+@media (prefers-reduced-motion: reduce) {
+  [style*='transition'] {
+    transition-duration: 0.01ms !important;
+  }
+}

@@ -82,6 +82,6 @@ export async function signIn(page, { email }, address = '/projects') {
   await page.goto(address);
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(PASSWORD);
-  await Promise.all([page.waitForResponse('**/api/projects'), button(page, 'Sign in').click()]);
+  await button(page, 'Sign in').click();
   await expect(page.getByLabel('Password')).toBeHidden();
 }

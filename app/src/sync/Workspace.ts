@@ -141,6 +141,10 @@ export class Workspace {
       if (previous) await this.forgetSentFiles(previous).catch(this.reportWriteFault);
       await this.forget([]);
     }
+    // Stored before it shows, so that a reload at that moment stays signed in.
+    await this.shelf
+      .write({ 'session/user': user, 'session/expired': false })
+      .catch(this.reportWriteFault);
     this.store.dispatch(signedIn(user));
     await Promise.all([this.cache.flush(), this.startSync(user)]);
   }

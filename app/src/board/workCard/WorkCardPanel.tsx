@@ -9,7 +9,7 @@ import { HEADER_HEIGHT, PAGE_MARGIN } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { CardMenu } from './CardMenu';
 import { MissingCard } from './MissingCard';
-import { usePanelFocus } from './usePanelFocus';
+import { usePanelFocus } from '../../hooks/usePanelFocus';
 import { useWorkCard } from './useWorkCard';
 import { WorkCardBody } from './WorkCardBody';
 

@@ -12,7 +12,7 @@ import { CardBody } from '../parts/CardBody';
 import { CardControl } from '../parts/CardControl';
 import { CardHostContext } from '../parts/cardHost';
 import { useCardLook } from '../parts/useCardLook';
-import { CLIPPED } from './compositing';
+import { CLIPPED } from '../../theme/compositing';
 import { PendingMark } from './PendingMark';
 import { useCanvasHost } from './useCanvasHost';
 
@@ -57,9 +57,9 @@ export const CardFrame = memo(function PlacedCard({
           {record.replaced.length > 0 && <OtherVersionChip node={node} />}
         </CardHostContext>
       </View>
-      {/* On the edge, where it hides no words. */}
+      {/* Above the card, where it hides no words. */}
       {isPending && (
-        <View style={[styles.onEdge, { left: rect.x, top: rect.y, width: rect.w }]}>
+        <View style={[styles.above, { left: rect.x, top: rect.y, width: rect.w }]}>
           <PendingMark />
         </View>
       )}
@@ -99,9 +99,9 @@ const useStyles = makeStyles(({ shadows }) => ({
   gauge: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
   carried: { boxShadow: shadows.lifted },
   chip: { position: 'absolute', right: 4, bottom: 4 },
-  onEdge: {
+  above: {
     position: 'absolute',
-    marginTop: -10,
+    marginTop: -24,
     paddingEnd: 10,
     alignItems: 'flex-end',
     pointerEvents: 'none',

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Dots } from '../../components/Dots';
 import { makeStyles } from '../../theme/theme';
 import type { View } from '../editor/Camera';
-import { OWN_LAYER } from './compositing';
+import { OWN_LAYER } from '../../theme/compositing';
 
 const WORLD_SPACING = 24;
 const DRAWN_SPACING = 18;

@@ -7,7 +7,7 @@ import { makeStyles } from '../../theme/theme';
 import { useEditor, useSignal, useSignalPart } from '../context';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { CardFrame } from './CardFrame';
-import { OWN_LAYER } from './compositing';
+import { OWN_LAYER } from '../../theme/compositing';
 import { SectionFrame } from './SectionFrame';
 import { titleRoom } from '../editor/headerLayout';
 

@@ -8,7 +8,7 @@ import { placedAt } from '../../theme/layout';
 import { sectionLook, useTheme } from '../../theme/theme';
 import { headerLayout } from '../editor/headerLayout';
 import { CardText } from '../parts/CardWords';
-import { CLIPPED } from './compositing';
+import { CLIPPED } from '../../theme/compositing';
 import { NameField } from './NameField';
 import { PendingMark } from './PendingMark';
 
@@ -24,6 +24,10 @@ export interface SectionProps {
 
 /** On screen. Below these no title could be read. */
 const LEGIBLE = { width: 30, scale: 0.22 };
+
+const LETTER_WIDTH = 7;
+/** The fold button, and enough of the summary to be read. */
+const LEAST_BESIDE_TITLE = 105;
 
 export function sectionBorder(detail: number): number {
   return Math.max(1, 0.7 / detail);
@@ -55,6 +59,7 @@ export const SectionHeader = memo(function PlacedHeader({
     w: rect.w - 2 * border,
     h: header.rect.h,
   };
+  const hasSummaryRoom = rect.w / scale - record.title.length * LETTER_WIDTH >= LEAST_BESIDE_TITLE;
   const titleStyle = [styles.title, { color, fontSize: 14 * scale, lineHeight: 20 * scale }];
   return (
     <View ref={frame} collapsable={false} style={[styles.header, placedAt(place)]}>
@@ -85,7 +90,7 @@ export const SectionHeader = memo(function PlacedHeader({
       )}
       {record.locked && <Icon name="lock-outline" size={14 * scale} tint={color} />}
       {isPending && !isTitleOnly && <PendingMark style={styles.chip} />}
-      {!isTitleOnly && !isEditing && (
+      {!isTitleOnly && !isEditing && hasSummaryRoom && (
         <CardText
           numberOfLines={1}
           style={[

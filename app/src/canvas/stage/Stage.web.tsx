@@ -2,7 +2,7 @@ import type { CSSProperties, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { placedAt } from '../../theme/layout';
-import { OWN_LAYER } from './compositing';
+import { OWN_LAYER } from '../../theme/compositing';
 import type { StageProps } from './stageTypes';
 
 // Contained, so that a change in one layer lays out and paints none of the others.
