@@ -48,3 +48,8 @@ body,
     transition-duration: 0.01ms !important;
   }
 }
+
+/* The row that is being typed in stays clear of the buttons that float over the list. */
+[data-testid='outline-scroller'] {
+  scroll-padding-bottom: 110px;
+}

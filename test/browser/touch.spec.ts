@@ -115,3 +115,19 @@ test('the outline ticks, edits, adds and refiles', async ({ page, newAccount }) 
       .map(({ content }) => content.text);
   await expect.poll(inFood).toEqual(['Tasting', 'Visit the barn']);
 });
+
+test('a note added in the outline is not hidden behind its buttons', async ({
+  page,
+  newAccount,
+}) => {
+  await CanvasPage.open(page, await newAccount());
+  await button(page, 'Outline').tap();
+  for (let count = 1; count <= 16; count++) {
+    await button(page, 'Add note').tap();
+    await expect(page.getByRole('textbox')).toBeFocused();
+    await page.keyboard.insertText(`Note ${count}`);
+    const { y, height } = await page.getByRole('textbox').boundingBox();
+    expect(y + height).toBeLessThan((await button(page, 'Done').boundingBox()).y);
+    await button(page, 'Done').tap();
+  }
+});

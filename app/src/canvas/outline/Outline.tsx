@@ -111,6 +111,7 @@ export function Outline(): ReactElement {
       </View>
       <KeyboardAwareScrollView
         ref={list}
+        testID="outline-scroller"
         bottomOffset={96}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scroll}
