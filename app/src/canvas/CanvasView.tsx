@@ -19,7 +19,6 @@ import { World } from './stage/World';
 import { Surface } from './surface/Surface';
 import { Pointers } from './tools/Pointers';
 import { useCamera } from './useCamera';
-import { CardWatchers } from './cards/CardWatchers';
 
 export interface CanvasViewProps {
   projectId: string;
@@ -52,7 +51,6 @@ export function CanvasView(props: CanvasViewProps): ReactElement {
         </View>
         {isOutlineOpen && <Outline />}
         <Measurer />
-        <CardWatchers />
       </View>
     </PointersContext>
   );

@@ -9,6 +9,7 @@ import { EntitlementWatcher } from '../../billing/EntitlementWatcher';
 import { RoomWatcher } from '../../billing/RoomWatcher';
 import { usePanelFocus } from '../../hooks/usePanelFocus';
 import { CLIPPED } from '../../theme/compositing';
+import { TimerWatcher } from '../../canvas/cards/TimerWatcher';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useDirection } from '../../i18n/direction';
 import { ToggleMenuContext } from '../../navigation/menuContext';
@@ -85,6 +86,7 @@ export function Shell({
         </View>
       </Drawer>
       <LimitWatcher />
+      <TimerWatcher />
       <RoomWatcher />
       <EntitlementWatcher />
       <ChoicesSender />

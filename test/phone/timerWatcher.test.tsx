@@ -1,9 +1,7 @@
-import { CardWatchers } from '@corkloom/app/src/canvas/cards/CardWatchers';
-import { PointersContext } from '@corkloom/app/src/canvas/context';
-import { Editor } from '@corkloom/app/src/canvas/editor/Editor';
-import { Pointers } from '@corkloom/app/src/canvas/tools/Pointers';
+import { TimerWatcher } from '@corkloom/app/src/canvas/cards/TimerWatcher';
 import { PromptsProvider } from '@corkloom/app/src/components/Prompts';
 import { ENGLISH } from '@corkloom/app/src/i18n/i18n';
+import { ServicesContext } from '@corkloom/app/src/services';
 import { creation, newId } from '@corkloom/core';
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
@@ -16,16 +14,14 @@ test('a countdown that nobody sees signals its end once', async () => {
   const projectId = client.createProject();
   const addTimer = content =>
     client.write(projectId, creation('cards', newId(), { kind: 'timer', content }));
-  const editor = new Editor({ ...client.services, projectId, reducedMotion: true });
-  editor.attach();
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   addTimer({ label: 'Long over', startedAt: 1 });
   render(
     <I18nextProvider i18n={ENGLISH}>
       <PromptsProvider>
-        <PointersContext value={new Pointers(editor)}>
-          <CardWatchers />
-        </PointersContext>
+        <ServicesContext value={client.services}>
+          <TimerWatcher />
+        </ServicesContext>
       </PromptsProvider>
     </I18nextProvider>,
   );
