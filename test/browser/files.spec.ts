@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { CanvasPage, card, moved } from './CanvasPage';
 import { Fingers } from './Fingers';
-import { button, expect, PHONE, test } from './fixtures';
+import { button, expect, PHONE, test, untilCached } from './fixtures';
 
 const MEGABYTE = 1024 * 1024;
 const PLAN = { name: 'Table plan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1') };
@@ -81,6 +81,7 @@ test('a chosen photo is shrunk, captioned, and seen in another browser, offline 
 
   const other = (await canvas.openOn(await newDevice())).page;
   await expectDrawn(picture(other), 640);
+  await untilCached(other);
   await cutOff(other);
   await other.reload();
   await expectDrawn(picture(other), 640);

@@ -85,3 +85,8 @@ export async function signIn(page, { email }, address = '/projects') {
   await button(page, 'Sign in').click();
   await expect(page.getByLabel('Password')).toBeHidden();
 }
+
+/** Fetched records show a moment before the browser has stored them. */
+export function untilCached(page) {
+  return page.waitForTimeout(1_000);
+}

@@ -1,5 +1,5 @@
 import { CanvasPage, note } from './CanvasPage';
-import { expect, test } from './fixtures';
+import { expect, test, untilCached } from './fixtures';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -14,6 +14,7 @@ test('after one visit the app starts with no network, and sends what was written
   const browser = await context.newCDPSession(page);
   expect((await browser.send('Page.getAppManifest')).errors).toEqual([]);
   await browser.send('Network.clearBrowserCache');
+  await untilCached(page);
   await context.setOffline(true);
   await page.reload();
 

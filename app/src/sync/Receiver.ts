@@ -12,6 +12,7 @@ interface ReceiverParts {
   api: ApiClient;
   connection: RealtimeConnection;
   stopped: AbortSignal;
+  storeNow: () => Promise<unknown>;
 }
 
 /** Brings the server's records into the cache, in timestamp order and without gaps. */
@@ -81,6 +82,8 @@ export class Receiver {
       // A first page names no deletions, so it cannot go over records that events brought meanwhile.
       const isOvertaken = since === 0 && this.cursorOf(scopeId) > 0;
       if (!isOvertaken) this.dispatch(pagePulled({ ...page, scopeId }));
+      // What has been seen once must open offline, however soon the page is closed.
+      if (since === 0) void this.parts.storeNow();
       isBehind = page.more || isOvertaken;
     }
   }

@@ -58,7 +58,7 @@ export class Sync {
       onCommit: commit => this.hear(commit),
     });
     this.journal = new Journal(userId, shelf, cache, device.tabs);
-    this.receiver = new Receiver({ ...shared, connection: this.connection });
+    this.receiver = new Receiver({ storeNow: cache.flush, ...shared, connection: this.connection });
     const sending = { ...shared, tabs: device.tabs, journal: this.journal };
     this.sender = new Sender({ ...sending, receiver: this.receiver });
     const folder = device.folder(userId);
