@@ -66,6 +66,12 @@ test.each([
       ? open.mock.lastCall[0]
       : screen.UNSAFE_getByType(DateTimePicker).props;
   expect(picker.mode).toBe(label.toLowerCase());
+  expect(picker).toMatchObject(
+    Platform.select({
+      ios: { locale: 'en' },
+      android: { is24Hour: true, negativeButton: { label: 'Cancel' } },
+    }),
+  );
   act(() => picker.onValueChange({}, new Date(2027, 2, 1, 23, 45)));
   expect(saved()).toMatchObject(content);
 });

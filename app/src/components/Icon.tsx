@@ -19,7 +19,7 @@ interface IconProps {
 }
 
 const DIRECTIONAL =
-  /^(chevron-(left|right)|arrow-(left|right)$|undo|redo|logout|send|format-list|subdirectory)/;
+  /^(chevron-(double-)?(left|right)|arrow-(left|right)$|undo|redo|logout|send|format-list|subdirectory)/;
 
 export function Icon({ name, size = 22, color = 'softText', tint }: IconProps): ReactElement {
   const { colors } = useTheme();

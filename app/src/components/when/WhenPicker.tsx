@@ -7,9 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { Popover, useAnchored } from '../Popover';
 import { Touchable } from '../Touchable';
-import type { WhenPickerProps } from './when';
-
-const STORED_AS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+import { STORED_AS, type WhenPickerProps } from './when';
 
 /** Android has a dialog of its own. On iOS the picker is a view, which a popover holds. */
 export function WhenPicker({
@@ -33,6 +31,10 @@ export function WhenPicker({
       return DateTimePickerAndroid.open({
         mode,
         value: current,
+        // The dialog speaks the device's language, so it is left no words of its own.
+        is24Hour: true,
+        positiveButton: { label: t('done') },
+        negativeButton: { label: t('cancel') },
         onValueChange: (_event, date) => save(date),
       });
     setPicked(current);

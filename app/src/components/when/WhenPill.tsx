@@ -1,24 +1,33 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { bestLanguage } from '../../i18n/i18n';
+import { useServices } from '../../services';
 import { TOUCH_TARGET } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { CalendarPicker } from './CalendarPicker';
 import type { WhenPickerProps } from './when';
 import { WhenPicker } from './WhenPicker';
 
-/** Shows a date or a time, and opens the platform's own picker. */
+/** Shows a date or a time, and opens a picker for it. */
 export function WhenPill(props: Omit<WhenPickerProps, 'children'>): ReactElement {
-  const { t } = useTranslation('cards');
+  const { t, i18n } = useTranslation('cards');
+  const { locale } = useServices().device;
   const styles = useStyles();
   const { label, wording, color = 'text', onClear } = props;
   const isClearable = !!onClear && !!wording;
+  // A platform's calendar keeps to the device's language and direction, whatever the app's are.
+  const isForeign =
+    props.mode === 'date' &&
+    i18n.language !== bestLanguage(locale.preferredLanguages().slice(0, 1));
+  const Picker = isForeign ? CalendarPicker : WhenPicker;
   return (
     <View style={styles.pill}>
       <View style={styles.fill} />
-      <WhenPicker {...props}>
+      <Picker {...props}>
         <Text
           aria-hidden
           type="label"
@@ -27,7 +36,7 @@ export function WhenPill(props: Omit<WhenPickerProps, 'children'>): ReactElement
         >
           {wording ?? label}
         </Text>
-      </WhenPicker>
+      </Picker>
       {isClearable && (
         <Touchable
           feedback="fade"

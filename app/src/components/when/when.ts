@@ -3,6 +3,8 @@ import type { ColorName } from '../../theme/colors';
 
 export type WhenMode = 'date' | 'time';
 
+export const STORED_AS: Record<WhenMode, string> = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
 export interface WhenFieldProps {
   /** Names the field, and stands in it while it is empty. */
   label: string;
