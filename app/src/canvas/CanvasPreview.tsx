@@ -6,7 +6,7 @@ import {
   type Size,
   type Tables,
 } from '@corkloom/core';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dots } from '../components/Dots';
 import { useAppSelector } from '../store/hooks';
@@ -28,22 +28,28 @@ function pictureOf(tables: Tables): { scene: Scene; routes: Routes } {
 
 /** Fills its parent with a small picture of a canvas's real contents. */
 export function CanvasPreview({ projectId }: { projectId: string }): ReactElement {
-  const picture = pictureOf(useAppSelector(state => selectTables(state, projectId)));
   const [size, setSize] = useState<Size>();
-  const bounds = picture.scene.bounds();
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ w: layout.width, h: layout.height })
-      }
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A page of previews is slow to draw, and must not hold up a tap.
+        if (layout.width > 0) startTransition(() => setSize({ w: layout.width, h: layout.height }));
+      }}
     >
       <Dots spacing={12} radius={0.8} />
-      {size && bounds && (
-        <View>
-          <Overview {...picture} size={size} shown={framing(bounds, size, 12, MOST_SCALE)} />
-        </View>
-      )}
+      {size && <Contents projectId={projectId} size={size} />}
+    </View>
+  );
+}
+
+function Contents({ projectId, size }: { projectId: string; size: Size }): ReactElement | null {
+  const picture = pictureOf(useAppSelector(state => selectTables(state, projectId)));
+  const bounds = picture.scene.bounds();
+  if (!bounds) return null;
+  return (
+    <View>
+      <Overview {...picture} size={size} shown={framing(bounds, size, 12, MOST_SCALE)} />
     </View>
   );
 }

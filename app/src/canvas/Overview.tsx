@@ -39,7 +39,7 @@ export const Overview = memo(function SmallCanvas({
       {lines !== '' && (
         <Path d={lines} fill="none" stroke={colors.arrow} strokeWidth={Math.min(1.1 / scale, 14)} />
       )}
-      <Ink strokes={Object.values(scene.tables.strokes)} leastWidth={0.8 / scale} />
+      <Ink strokes={Object.values(scene.tables.strokes)} detail={scale} leastWidth={0.8 / scale} />
     </Svg>
   );
 });

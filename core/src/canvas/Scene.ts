@@ -4,7 +4,7 @@ import type { Card } from '../records/card';
 import type { Section } from '../records/section';
 import type { Tables } from '../records/tables';
 import { boundsOf, clamp, rectOf, sameRect, toBox, type Rect } from './geometry';
-import { strokeShape } from './ink';
+import { strokeBounds } from './ink';
 import { gatherLinks } from './links';
 import {
   grownToHold,
@@ -157,7 +157,7 @@ export class Scene {
   bounds(): Rect | undefined {
     return (this.layout.bounds ??= boundsOf([
       ...this.childrenOf(null).map(({ rect }) => rect),
-      ...Object.values(this.tables.strokes).map(stroke => strokeShape(stroke).bounds),
+      ...Object.values(this.tables.strokes).map(stroke => strokeBounds(stroke)),
     ]));
   }
 

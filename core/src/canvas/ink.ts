@@ -4,6 +4,7 @@ import type { StrokeFields } from '../records/stroke';
 import {
   boundsOf,
   containsPoint,
+  distance,
   distanceToLine,
   inflate,
   type Point,
@@ -22,9 +23,10 @@ export function simplifyStroke(points: Point[], tolerance: number): StrokeFields
 
 /** How far from a point its rounding may begin. Without a bound, a drawn box would come out as a blob. */
 const ROUNDING_REACH = 10;
+const ROUGH_TOLERANCE = 2;
 
 function toward(from: Point, to: Point): string {
-  const share = Math.min(0.5, ROUNDING_REACH / (Math.hypot(to.x - from.x, to.y - from.y) || 1));
+  const share = Math.min(0.5, ROUNDING_REACH / (distance(from, to) || 1));
   return `${tenths(from.x + (to.x - from.x) * share)} ${tenths(from.y + (to.y - from.y) * share)}`;
 }
 
@@ -35,33 +37,50 @@ export function smoothPath(points: readonly Point[]): string {
       const [before, after] = [points[position - 1], points[position + 1]];
       const here = `${tenths(point.x)} ${tenths(point.y)}`;
       if (!before) return after ? `M${here}` : `M${here}h0.01`;
-      return after ? `L${toward(point, before)}Q${here} ${toward(point, after)}` : `L${here}`;
+      if (!after) return `L${here}`;
+      // Between near points one rounding ends where the next begins.
+      const straight =
+        distance(point, before) > 2 * ROUNDING_REACH || position === 1
+          ? `L${toward(point, before)}`
+          : '';
+      return `${straight}Q${here} ${toward(point, after)}`;
     })
     .join('');
 }
 
-export interface StrokeShape {
-  path: string;
-  bounds: Rect;
+/** A stroke never changes, so each thing that follows from it is worked out once. */
+function oncePerStroke<Value>(
+  make: (points: Rect[], width: number) => Value,
+): (stroke: StrokeFields) => Value {
+  const made = new WeakMap<StrokeFields['points'], Value>();
+  return ({ points, width }) => {
+    if (!made.has(points))
+      made.set(
+        points,
+        make(
+          points.map(([x, y]) => ({ x, y, w: 0, h: 0 })),
+          width,
+        ),
+      );
+    return made.get(points) as Value;
+  };
 }
 
-const shapes = new WeakMap<StrokeFields['points'], StrokeShape>();
+export const strokeBounds = oncePerStroke((points, width) =>
+  inflate(boundsOf(points) as Rect, width / 2),
+);
+export const strokePath = oncePerStroke(smoothPath);
 
-export function strokeShape({ points: pairs, width }: StrokeFields): StrokeShape {
-  let shape = shapes.get(pairs);
-  if (!shape) {
-    const points = pairs.map(([x, y]) => ({ x, y, w: 0, h: 0 }));
-    shape = {
-      path: smoothPath(points),
-      bounds: inflate(boundsOf(points) as Rect, width / 2),
-    };
-    shapes.set(pairs, shape);
-  }
-  return shape;
-}
+/** Within a few units of the true line, which from far out looks the same and is much quicker to paint. */
+export const roughStrokePath = oncePerStroke(
+  points =>
+    `M${simplify(points, ROUGH_TOLERANCE, true)
+      .map(({ x, y }) => `${x} ${y}`)
+      .join('L')}h0.01`,
+);
 
 export function strokeTouches(stroke: StrokeFields, point: Point, reach: number): boolean {
-  if (!containsPoint(inflate(strokeShape(stroke).bounds, reach), point)) return false;
+  if (!containsPoint(inflate(strokeBounds(stroke), reach), point)) return false;
   const points = stroke.points.map(([x, y]) => ({ x, y }));
   return distanceToLine(point, points) <= reach + stroke.width / 2;
 }

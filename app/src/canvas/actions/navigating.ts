@@ -6,7 +6,7 @@ import {
   OUTWARD,
   overlaps,
   SECTION_HEADER,
-  strokeShape,
+  strokeBounds,
   type ArrowEnd,
   type Point,
   type Rect,
@@ -27,7 +27,7 @@ export function boundsOfIds(editor: Editor, ids: Iterable<string>): Rect | undef
 export function isAnythingIn({ scene }: Editor, area: Rect): boolean {
   return (
     scene.within(area).length > 0 ||
-    Object.values(scene.tables.strokes).some(stroke => overlaps(strokeShape(stroke).bounds, area))
+    Object.values(scene.tables.strokes).some(stroke => overlaps(strokeBounds(stroke), area))
   );
 }
 

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual, type Arrow } from '@corkloom/core';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Capsule, CapsuleDivider } from '../../components/Capsule';
 import { restyle } from '../actions/arranging';
@@ -25,22 +26,49 @@ function quickCommands(editor: Editor): CommandName[] {
   return soleNode ? ['connect', 'wrap', 'duplicate', 'delete'] : ['wrap', 'duplicate', 'delete'];
 }
 
+interface Offer {
+  color: string | null;
+  /** Given when only arrows are selected. */
+  arrow?: Arrow;
+  canArrange: boolean;
+  quick: CommandName[];
+}
+
+function offerFor(editor: Editor): Offer {
+  const [node] = editor.selectedNodes;
+  const arrow = node ? undefined : editor.selectedLinks[0]?.arrows[0];
+  return {
+    color: (node?.record ?? arrow)?.color ?? null,
+    arrow,
+    canArrange: isAvailable(editor, 'grid'),
+    quick: quickCommands(editor).filter(name => isAvailable(editor, name)),
+  };
+}
+
 export function SelectionToolbar(): ReactElement {
+  const editor = useEditor();
+  useSignal(editor.picture);
+  useSignal(editor.selection);
+  return <Buttons {...offerFor(editor)} />;
+}
+
+/** Apart, so that a keystroke or a move, which changes none of them, does not draw them again. */
+const Buttons = memo(function OfferedButtons({
+  color,
+  arrow,
+  canArrange,
+  quick,
+}: Offer): ReactElement {
   const { t } = useTranslation(['canvas', 'common']);
   const editor = useEditor();
   const { items } = useCommands();
-  useSignal(editor.picture);
-  useSignal(editor.selection);
-  const [node] = editor.selectedNodes;
-  const arrow = node ? undefined : editor.selectedLinks[0]?.arrows[0];
-  const quick = quickCommands(editor).filter(name => isAvailable(editor, name));
 
   return (
     <Capsule role="toolbar" aria-label={t('selection')}>
       <ColorButton
-        color={(node?.record ?? arrow)?.color ?? null}
-        isLine={!node}
-        onChange={color => restyle(editor, { color })}
+        color={color}
+        isLine={!!arrow}
+        onChange={chosen => restyle(editor, { color: chosen })}
       />
       {arrow && (
         <PopoverButton
@@ -49,7 +77,7 @@ export function SelectionToolbar(): ReactElement {
           content={() => <ArrowStyleChoices arrow={arrow} />}
         />
       )}
-      {isAvailable(editor, 'grid') && (
+      {canArrange && (
         <MenuButton
           icon="auto-fix"
           label={t('tidy')}
@@ -69,4 +97,4 @@ export function SelectionToolbar(): ReactElement {
       />
     </Capsule>
   );
-}
+}, isEqual);

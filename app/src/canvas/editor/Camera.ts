@@ -1,13 +1,6 @@
-import {
-  centreOf,
-  clamp,
-  containsRect,
-  inflate,
-  type Point,
-  type Rect,
-  type Size,
-} from '@corkloom/core';
+import { centreOf, clamp, type Point, type Rect, type Size } from '@corkloom/core';
 import { Animation } from './Animation';
+import { mountedFor, type Motion, type Mounted } from './mounting';
 import { Signal } from './Signal';
 
 /** screen = world × zoom + (x, y) */
@@ -15,15 +8,7 @@ export interface View extends Point {
   zoom: number;
 }
 
-/** What is mounted, and in how much detail. It changes far less often than the view. */
-export interface Mounted {
-  area: Rect;
-  /** The zoom rounded down to a power of √2, and at most 1. */
-  detail: number;
-}
-
 const ZOOM = { least: 0.05, most: 4 };
-const MOUNT_MARGIN = 280;
 const REST_MS = 140;
 const FLIGHT_MS = 320;
 const GLIDE_DECAY_MS = 300;
@@ -31,7 +16,7 @@ const FIT_MARGIN = 20;
 
 export class Camera {
   readonly view = new Signal<View>({ x: 0, y: 0, zoom: 1 });
-  readonly motion = new Signal<'rest' | 'pan' | 'zoom'>('rest');
+  readonly motion = new Signal<Motion>('rest');
   /** The view when it last came to rest. */
   readonly resting = new Signal(this.view.get());
   readonly mounted = new Signal<Mounted | null>(null);
@@ -96,9 +81,10 @@ export class Camera {
 
   jumpTo(view: View): void {
     const isZooming = view.zoom !== this.zoom || this.motion.get() === 'zoom';
+    const isZoomingOut = view.zoom < this.zoom;
     this.view.set(view);
     this.motion.set(isZooming ? 'zoom' : 'pan');
-    this.remount();
+    this.remount(isZoomingOut);
     this.movedAt = Date.now();
     this.restTimer ??= setTimeout(this.checkRest, REST_MS);
   }
@@ -185,31 +171,15 @@ export class Camera {
     else this.settle();
   };
 
-  private remount(): void {
-    const now = this.mounted.get();
-    const visible = this.visible();
-    const margin = MOUNT_MARGIN / this.zoom;
-    const isMoving = now !== null && this.motion.get() !== 'rest';
-    // In motion detail falls half a step late, so that a pinch that wavers at a step mounts nothing.
-    const isKept = isMoving && detailAt(this.zoom * 2 ** 0.25) === now.detail;
-    const detail = isKept ? now.detail : detailAt(this.zoom);
-    const needed = isMoving ? visible : inflate(visible, margin / 2);
-    if (now?.detail === detail && containsRect(now.area, needed)) return;
-
-    let area = inflate(visible, margin);
-    // A zoom needs only what it will show before the next step, which going in is nothing more.
-    if (isMoving && detail !== now.detail) area = detail > now.detail ? visible : widened(visible);
-    this.mounted.set({ area, detail });
+  private remount(isZoomingOut = false): void {
+    const sight = {
+      visible: this.visible(),
+      zoom: this.zoom,
+      motion: this.motion.get(),
+      isZoomingOut,
+    };
+    this.mounted.set(mountedFor(this.mounted.get(), sight));
   }
-}
-
-function detailAt(zoom: number): number {
-  return Math.min(1, 2 ** (Math.floor(2 * Math.log2(zoom) + 1e-6) / 2));
-}
-
-/** Half as large again, which is a little more than one step of detail. */
-function widened({ x, y, w, h }: Rect): Rect {
-  return { x: x - w / 4, y: y - h / 4, w: w * 1.5, h: h * 1.5 };
 }
 
 function viewPinning(world: Point, screen: Point, zoom: number): View {

@@ -5,7 +5,7 @@ import {
   overlaps,
   routeScene,
   Scene,
-  strokeShape,
+  strokeBounds,
   type Rect,
   type Routes,
   type Tables,
@@ -38,9 +38,7 @@ function pictureOf(
     ): Record<string, T> =>
       Object.fromEntries(Object.entries(table).filter(([, record]) => keep(record)));
     const ids = new Set(whole.withContents([section.id]).map(({ id }) => id));
-    const strokes = only(tables.strokes, stroke =>
-      overlaps(strokeShape(stroke).bounds, section.extent),
-    );
+    const strokes = only(tables.strokes, stroke => overlaps(strokeBounds(stroke), section.extent));
     tables = {
       ...tables,
       strokes,
@@ -89,7 +87,7 @@ export function Snapshot({
           { width: Math.ceil(area.w * zoom), height: Math.ceil(area.h * zoom) },
         ]}
       >
-        <Stage view={view} extent={area} isPanning={false}>
+        <Stage view={view} extent={area}>
           <SceneLayers {...picture} detail={1} />
         </Stage>
       </View>

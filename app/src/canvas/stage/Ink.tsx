@@ -1,6 +1,7 @@
-import { strokeShape, type Stroke } from '@corkloom/core';
+import { roughStrokePath, strokePath, type Stroke } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
 import { lineColor, useTheme } from '../../theme/theme';
+import { UNREADABLE_DETAIL } from '../editor/mounting';
 import { Path } from './svgShapes';
 
 interface InkLineProps extends Pick<Stroke, 'color' | 'width'> {
@@ -26,16 +27,19 @@ export const InkLine = memo(function Line({ path, color, width, id }: InkLinePro
 
 export function Ink({
   strokes,
+  detail,
   leastWidth = 0,
 }: {
   strokes: readonly Stroke[];
+  detail: number;
   leastWidth?: number;
 }): ReactElement[] {
+  const pathOf = detail < UNREADABLE_DETAIL ? roughStrokePath : strokePath;
   return strokes.map(stroke => (
     <InkLine
       key={stroke.id}
       id={leastWidth ? undefined : stroke.id}
-      path={strokeShape(stroke).path}
+      path={pathOf(stroke)}
       color={stroke.color}
       width={Math.max(leastWidth, stroke.width)}
     />

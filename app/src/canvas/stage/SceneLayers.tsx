@@ -1,6 +1,7 @@
 import type { Link, Rect, Routes, Scene } from '@corkloom/core';
 import type { ReactElement, ReactNode } from 'react';
 import { titleRoom } from '../editor/headerLayout';
+import { UNREADABLE_DETAIL } from '../editor/mounting';
 import type { TypingSession } from '../editor/Typing';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { ArrowLabel, hasLabel } from './ArrowLabel';
@@ -13,6 +14,7 @@ import { SectionHeader } from './SectionHeader';
 import { Silhouettes } from './Silhouettes';
 import { WorldSvg, WorldViews } from './Stage';
 import { useMountedParts } from './useMountedParts';
+import { useWaitingCards } from './useWaitingCards';
 
 interface SceneLayersProps {
   scene: Scene;
@@ -27,8 +29,6 @@ interface SceneLayersProps {
   slots?: { sections: ReactNode; cards: ReactNode; marks: ReactNode };
 }
 
-/** Below this, a card's text is under five pixels high and cannot be read. */
-const UNREADABLE_DETAIL = 0.3;
 /** Up to this many cards cost little to draw in full, however small they are. */
 const MOST_UNREADABLE_CARDS = 100;
 const NONE: ReadonlySet<string> = new Set();
@@ -55,7 +55,8 @@ export function SceneLayers({
   const typedId = session?.place === 'canvas' ? session.id : undefined;
   // The card with the caret lies on top, and stays mounted wherever the view goes.
   const typedCard = scene.nodes.get(typedId ?? '');
-  const fullCards = isFar ? [] : cards;
+  const waiting = useWaitingCards(isFar ? [] : cards, leftOut);
+  const fullCards = isFar ? [] : cards.filter(card => !waiting.includes(card));
   const mountedCards =
     typedCard?.resource === 'cards'
       ? [...fullCards.filter(card => card !== typedCard), typedCard]
@@ -92,7 +93,7 @@ export function SceneLayers({
               />
             ),
         )}
-        {isFar && <Silhouettes nodes={cards} detail={detail} />}
+        <Silhouettes nodes={isFar ? cards : waiting} detail={detail} />
       </WorldSvg>
       <WorldViews>
         {/* Far out a title is taller than the gap above its section, so it goes over the cards there. */}
@@ -135,7 +136,7 @@ export function SceneLayers({
       </WorldViews>
       {strokes.length > 0 && (
         <WorldSvg>
-          <Ink strokes={strokes} />
+          <Ink strokes={strokes} detail={detail} />
         </WorldSvg>
       )}
       <WorldSvg>{slots?.marks}</WorldSvg>

@@ -25,13 +25,10 @@ const SVG_STYLE: CSSProperties = {
 /**
  * In a browser the inner element sets the scale at which the canvas is painted. It is as large as its
  * contents, which makes a pan ten times cheaper than with no size. The outer one moves that picture
- * without painting it again: by whole pixels in a pan, and shrinking it a little between the steps of a zoom.
+ * without painting it again: by whole pixels in a pan, and stretching it between the steps of a zoom.
  */
-export function Stage({ view, extent, isPanning, isZooming, children }: StageProps): ReactElement {
-  const painted = useDerivedValue(() => {
-    const { zoom } = view.get();
-    return isZooming ? 2 ** (Math.ceil(2 * Math.log2(zoom)) / 2) : zoom;
-  });
+export function Stage({ view, extent, mounted, isMoving, children }: StageProps): ReactElement {
+  const painted = useDerivedValue(() => mounted?.get()?.scale ?? view.get().zoom);
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: painted.get() }] }));
   const panned = useAnimatedStyle(() => {
     const { x, y, zoom } = view.get();
@@ -40,7 +37,7 @@ export function Stage({ view, extent, isPanning, isZooming, children }: StagePro
   });
   const origin = { transformOrigin: `${-extent.x}px ${-extent.y}px` };
   return (
-    <Animated.View style={[styles.placed, (isPanning || isZooming) && OWN_LAYER, panned]}>
+    <Animated.View style={[styles.placed, isMoving && OWN_LAYER, panned]}>
       <Animated.View style={[styles.placed, placedAt(extent), origin, zoomed]}>
         <View style={[styles.placed, { left: -extent.x, top: -extent.y }]}>{children}</View>
       </Animated.View>

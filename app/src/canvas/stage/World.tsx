@@ -47,13 +47,14 @@ export const World = memo(function CanvasWorld(): ReactElement {
 function MovingStage({ children }: PropsWithChildren): ReactElement {
   const { camera, picture } = useEditor();
   const view = useSharedSignal(camera.view);
-  const motion = useSignal(camera.motion);
+  const mounted = useSharedSignal(camera.mounted);
+  const isMoving = useSignalPart(camera.motion, motion => motion !== 'rest');
   const bounds = useSignalPart(picture, ({ scene }) => scene.bounds());
   const extent = useMemo(() => roundedOut(bounds ?? { x: 0, y: 0, w: 0, h: 0 }), [bounds]);
   return (
     <>
-      <Grid view={view} isMoving={motion !== 'rest'} />
-      <Stage view={view} extent={extent} isPanning={motion === 'pan'} isZooming={motion === 'zoom'}>
+      <Grid view={view} isMoving={isMoving} />
+      <Stage view={view} extent={extent} mounted={mounted} isMoving={isMoving}>
         {children}
       </Stage>
     </>

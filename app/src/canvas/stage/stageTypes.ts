@@ -2,11 +2,13 @@ import type { Rect } from '@corkloom/core';
 import type { PropsWithChildren } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { View } from '../editor/Camera';
+import type { Mounted } from '../editor/mounting';
 
 export interface StageProps extends PropsWithChildren {
   view: SharedValue<View>;
   /** Covers everything on the canvas. */
   extent: Rect;
-  isPanning: boolean;
-  isZooming?: boolean;
+  /** Left out, the canvas is painted at the view's own zoom. */
+  mounted?: SharedValue<Mounted | null>;
+  isMoving?: boolean;
 }

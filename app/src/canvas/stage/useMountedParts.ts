@@ -1,6 +1,6 @@
 import {
   overlaps,
-  strokeShape,
+  strokeBounds,
   type ArrowRoute,
   type CardNode,
   type Link,
@@ -46,7 +46,7 @@ export function useMountedParts(
   const strokes = useMemo(
     () =>
       Object.values(scene.tables.strokes)
-        .filter(stroke => !leftOut.has(stroke.id) && overlaps(strokeShape(stroke).bounds, area))
+        .filter(stroke => !leftOut.has(stroke.id) && overlaps(strokeBounds(stroke), area))
         .sort((a, b) => a.createdAt - b.createdAt),
     [scene.tables.strokes, area, leftOut],
   );

@@ -3,6 +3,7 @@ import {
   centreOf,
   drop,
   insertOnArrow,
+  isEqual,
   overlaps,
   restack,
   sectionUnder,
@@ -121,7 +122,7 @@ export function dragging(editor: Editor, start: Pointer): ToolState {
 
       live.lift(carriedIds);
       live.offset.set(offset);
-      live.hints.set({ guides, targetIds });
+      if (!isEqual(live.hints.get(), { guides, targetIds })) live.hints.set({ guides, targetIds });
       // An arrow that is about to take the card in holds still, where otherwise it would go round it.
       editor.previewRoutes(
         new Map(arrow ? [] : carried.map(({ id, rect }) => [id, translate(rect, offset)])),

@@ -12,7 +12,7 @@ import {
 import { sectionSchema } from '../../records/section';
 import { strokeSchema } from '../../records/stroke';
 import { boundsOf, translate, type Point, type Rect } from '../geometry';
-import { strokeShape } from '../ink';
+import { strokeBounds } from '../ink';
 import { sectionUnder } from '../membership';
 import type { Scene } from '../Scene';
 import type { Edit } from './Edit';
@@ -35,7 +35,7 @@ export function clipBounds({ sections, cards, strokes }: Clip): Rect | undefined
   return boundsOf([
     ...Object.values(sections),
     ...Object.values(cards),
-    ...Object.values(strokes).map(stroke => strokeShape(stroke).bounds),
+    ...Object.values(strokes).map(stroke => strokeBounds(stroke)),
   ]);
 }
 
