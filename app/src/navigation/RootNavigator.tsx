@@ -2,23 +2,25 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { ClientScreen } from '../screens/ClientScreen';
-import { FirmScreen } from '../screens/FirmScreen';
-import { FirmsScreen } from '../screens/FirmsScreen';
-import { NotSavedScreen } from '../screens/NotSavedScreen';
+import { later } from '../screens/later';
 import { ProjectScreen } from '../screens/ProjectScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
 import { Shell } from '../screens/shell/Shell';
-import { TodayScreen } from '../screens/TodayScreen';
-import { UpgradeScreen } from '../screens/UpgradeScreen';
-import { WorkCardScreen } from '../screens/WorkCardScreen';
 import { LINKING, type Routes } from './routes';
 import { TopPage } from './TopPage';
 import { useContainerLook } from './useContainerLook';
 import { useReminderTaps } from './useReminderTaps';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const TodayScreen = later('TodayPage');
+const FirmsScreen = later('FirmsPage');
+const WorkCardScreen = later('WorkCardScreen');
+const FirmScreen = later('FirmPage');
+const ClientScreen = later('ClientPage');
+const NotSavedScreen = later('NotSavedScreen');
+const SettingsScreen = later('SettingsScreen');
+const UpgradeScreen = later('UpgradeScreen');
 
 /** Opens on the client, if one is given, and otherwise where the address or link points. */
 export function RootNavigator({ clientId }: { clientId?: string }): ReactElement {

@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BoardView } from '../board/BoardView';
 import { CanvasView } from '../canvas/CanvasView';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -10,6 +9,9 @@ import { Page } from '../components/Page';
 import type { Routes } from '../navigation/routes';
 import { useFetchedProject, type OpenProject } from '../projects/useFetchedProject';
 import { useProjectActions } from '../projects/useProjectActions';
+import { later } from './later';
+
+const BoardView = later('BoardView');
 
 export function ProjectScreen({
   route,

@@ -1,3 +1,0 @@
-import { clientScreen } from '../clients/clientScreen';
-
-export const FirmsScreen = clientScreen('FirmsPage');
