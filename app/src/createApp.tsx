@@ -1,6 +1,4 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -32,17 +30,15 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <ServicesContext value={services}>
       <Provider store={workspace.store}>
-        <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ThemeProvider>
-                <LanguageProvider>
-                  <ClientViewGate>{clientId => <SessionGate clientId={clientId} />}</ClientViewGate>
-                </LanguageProvider>
-              </ThemeProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <ThemeProvider>
+              <LanguageProvider>
+                <ClientViewGate>{clientId => <SessionGate clientId={clientId} />}</ClientViewGate>
+              </LanguageProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </Provider>
     </ServicesContext>
   );

@@ -1,12 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDirection } from '../i18n/direction';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
+import { MaterialDesignIcons } from './glyphs';
 
 export type IconName = MaterialDesignIconsIconName;
 

@@ -1,21 +1,16 @@
 import {
   deleteNodes,
   drop,
-  fitToContents,
   LEAST_SIZE,
-  makeRoomFor,
   moveToSection,
   OUTWARD,
-  rearrange,
   resize,
   sameRect,
-  tidy,
   type ArrowStyle,
   type Edit,
   type Rect,
   type SceneNode,
   type Side,
-  type TidyShape,
 } from '@corkloom/core';
 import { preferred } from '../../store/preferencesSlice';
 import type { Editor } from '../editor/Editor';
@@ -58,17 +53,6 @@ export function nodesToTidy(editor: Editor): SceneNode[] {
   const [first] = nodes;
   if (nodes.length !== 1 || first?.resource !== 'sections') return nodes;
   return editor.scene.childrenOf(first.id).filter(({ record }) => !record.locked);
-}
-
-export function tidySelection(editor: Editor, shape: TidyShape): void {
-  const [first, second] = editor.movableNodes;
-  editSliding(editor, edit => {
-    rearrange(edit, tidy(edit.scene, nodesToTidy(editor), shape));
-    if (second || first?.resource !== 'sections') return makeRoomFor(edit, first?.parentId ?? null);
-    fitToContents(edit, first);
-    makeRoomFor(edit, first.id);
-  });
-  bringIntoView(editor, editor.selection.get());
 }
 
 export function fileInSection(editor: Editor, nodes: SceneNode[], sectionId: string | null): void {

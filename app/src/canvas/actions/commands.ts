@@ -16,17 +16,11 @@ import {
 import type { IconName } from '../../components/Icon';
 import { preferred } from '../../store/preferencesSlice';
 import type { Editor, Panel, Tool } from '../editor/Editor';
-import {
-  deleteSelection,
-  editSliding,
-  nodesToTidy,
-  setLocked,
-  tidySelection,
-  travel,
-} from './arranging';
+import { deleteSelection, editSliding, nodesToTidy, setLocked, travel } from './arranging';
 import { chooseTool } from './choosingTool';
 import { copyToClipboard, duplicateSelection, pasteFromClipboard } from './clipboard';
 import { addCard, wrapSelection } from './creating';
+import { tidySelection } from './lateTidying';
 import { editInPlace, fitAll, fitSelection, goToEnd, zoomTo } from './navigating';
 
 export interface Command {

@@ -1,15 +1,7 @@
-import {
-  CARD_KIND_NAMES,
-  CARD_KINDS,
-  centredOn,
-  sectionUnder,
-  type CardKindName,
-  type Point,
-} from '@corkloom/core';
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { CARD_KIND_NAMES, type CardKindName } from '@corkloom/core';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Appear } from '../../components/Appear';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -18,45 +10,7 @@ import { makeStyles } from '../../theme/theme';
 import { addCard } from '../actions/creating';
 import { CARD_VIEWS } from '../cards/views';
 import { useEditor } from '../context';
-
-interface DragOutProps extends PropsWithChildren {
-  kind: CardKindName;
-  onDragging?: (isDragging: boolean) => void;
-}
-
-/** Lets its child be dragged onto the canvas, where a card of this kind is made. */
-export function DragOut({ kind, onDragging, children }: DragOutProps): ReactElement {
-  const editor = useEditor();
-  const { camera, live } = editor;
-  const worldAt = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): Point =>
-    camera.toWorld({ x: absoluteX - camera.origin.x, y: absoluteY - camera.origin.y });
-
-  const drag = usePanGesture({
-    disableReanimated: true,
-    minDistance: 24,
-    onActivate: () => {
-      editor.host.device.haptics.play('lift');
-      onDragging?.(true);
-    },
-    onUpdate: event => {
-      const rect = centredOn(worldAt(event), CARD_KINDS[kind].size);
-      const section = sectionUnder(editor.scene, { resource: 'cards', rect });
-      live.hints.set({ box: { rect, kind: 'card' }, targetIds: section && [section.id] });
-    },
-    onDeactivate: event => {
-      live.clear();
-      onDragging?.(false);
-      if (event.canceled) return;
-      editor.panel.set(null);
-      addCard(editor, { kind, at: worldAt(event) });
-    },
-  });
-  return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
-  );
-}
+import { LateDragOut } from './LateDragOut';
 
 /** Every kind of card. A tap adds one in free space; a drag puts it where it is let go. */
 export function KindPicker(): ReactElement {
@@ -76,7 +30,7 @@ export function KindPicker(): ReactElement {
       <Appear role="group" aria-label={t('canvas:commands.addCard')} style={styles.picker}>
         {CARD_KIND_NAMES.map((kind, position) => (
           <View key={kind} style={styles.cell}>
-            <DragOut kind={kind} onDragging={setDragging}>
+            <LateDragOut kind={kind} onDragging={setDragging}>
               <Touchable
                 ref={position === 0 ? first : undefined}
                 style={styles.tile}
@@ -87,7 +41,7 @@ export function KindPicker(): ReactElement {
                   {t(`kinds.${kind}`)}
                 </Text>
               </Touchable>
-            </DragOut>
+            </LateDragOut>
           </View>
         ))}
       </Appear>

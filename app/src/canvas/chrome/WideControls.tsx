@@ -14,7 +14,8 @@ import { useEditor, useSignalPart } from '../context';
 import { CommandButton, ToolButton } from './buttons';
 import { Counter } from './Counter';
 import { FloatingToolbar } from './FloatingToolbar';
-import { DragOut, KindPicker } from './KindPicker';
+import { KindPicker } from './KindPicker';
+import { LateDragOut } from './LateDragOut';
 import { Minimap } from './Minimap';
 import { PenOptions, ToolHint } from './ToolOptions';
 
@@ -61,14 +62,14 @@ export function WideControls(): ReactElement {
           <ToolButton tool="hand" />
           <CapsuleDivider />
           {QUICK_KINDS.map(kind => (
-            <DragOut key={kind} kind={kind}>
+            <LateDragOut key={kind} kind={kind}>
               <IconButton
                 icon={CARD_VIEWS[kind].icon}
                 label={t(`cards:kinds.${kind}`)}
                 tooltipSide="above"
                 onPress={() => addCard(editor, { kind })}
               />
-            </DragOut>
+            </LateDragOut>
           ))}
           <CommandButton
             name="addCard"

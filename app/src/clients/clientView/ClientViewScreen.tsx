@@ -1,4 +1,4 @@
-import { Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,9 +66,7 @@ function LockedPage({ lock }: { lock: Lock }): ReactElement {
         >
           {client && !isSignedIn && <Notice tone="plain" message={t('clientView.sessionEnded')} />}
           {client ? (
-            <Suspense>
-              <LateRecord client={client} />
-            </Suspense>
+            <LateRecord client={client} />
           ) : (
             <EmptyState
               icon="lock-outline"

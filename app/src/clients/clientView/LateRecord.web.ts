@@ -1,11 +1,3 @@
-import { lazy } from 'react';
-import type { SharedRecord } from './SharedRecord';
+import { fetchedLater } from '../../components/fetchedLater';
 
-async function fetchRecord(): Promise<{ default: typeof SharedRecord }> {
-  return { default: (await import('./SharedRecord')).SharedRecord };
-}
-
-// Kept out of the first script, and fetched before the signal can go.
-setTimeout(() => void fetchRecord().catch(() => undefined));
-
-export const LateRecord = lazy(fetchRecord);
+export const LateRecord = fetchedLater(async () => (await import('./SharedRecord')).SharedRecord);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import type { PictureSource } from '../../../device/files';
-import { PictureViewer } from '../../../files/PictureViewer';
+import { LateViewer } from '../../../files/LateViewer';
 import { StoredPicture } from '../../../files/StoredPicture';
 import { useChooseFile } from '../../../files/useChooseFile';
 import { makeStyles } from '../../../theme/theme';
@@ -67,7 +67,7 @@ export function ImageCard(props: CardViewProps<'image'>): ReactElement {
         )}
       </View>
       <Caption {...props} />
-      {isViewing && <PictureViewer {...content} path={path} onClose={() => setViewing(false)} />}
+      {isViewing && <LateViewer {...content} path={path} onClose={() => setViewing(false)} />}
     </>
   );
 }

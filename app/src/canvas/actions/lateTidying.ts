@@ -1,0 +1,1 @@
+export { tidySelection } from './tidying';

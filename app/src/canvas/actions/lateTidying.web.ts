@@ -1,0 +1,8 @@
+import { fetchSoon } from '../../components/fetchedLater';
+import type * as tidying from './tidying';
+
+const fetchTidying = (): Promise<typeof tidying> => import('./tidying');
+fetchSoon(fetchTidying);
+
+export const tidySelection: typeof tidying.tidySelection = (editor, shape) =>
+  void fetchTidying().then(fetched => fetched.tidySelection(editor, shape));

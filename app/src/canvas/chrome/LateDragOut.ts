@@ -1,0 +1,1 @@
+export { DragOut as LateDragOut } from './DragOut';

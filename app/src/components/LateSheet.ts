@@ -1,0 +1,1 @@
+export { RisingSheet as LateSheet } from './RisingSheet';

@@ -1,0 +1,1 @@
+export { PictureViewer as LateViewer } from './PictureViewer';
