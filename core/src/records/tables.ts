@@ -19,11 +19,31 @@ export interface Change {
 
 export const EMPTY_TABLES = Object.fromEntries(RESOURCE_NAMES.map(name => [name, {}])) as Tables;
 
+type Table = Record<string, AnyRecord>;
+
+// Listing a large table's keys costs more than copying it, and most writes leave them as they were.
+const knownIds = new WeakMap<Table, string[]>();
+
+function idsOf(table: Table): string[] {
+  const ids = knownIds.get(table) ?? Object.keys(table);
+  knownIds.set(table, ids);
+  return ids;
+}
+
+function copyOf(table: Table): Table {
+  const copy: Table = {};
+  const ids = idsOf(table);
+  for (const id of ids) copy[id] = table[id] as AnyRecord;
+  knownIds.set(copy, ids);
+  return copy;
+}
+
 export function withChanges(tables: Tables, changes: readonly Change[]): Tables {
   if (changes.length === 0) return tables;
-  const copies: Partial<Record<ResourceName, Record<string, AnyRecord>>> = {};
+  const copies: Partial<Record<ResourceName, Table>> = {};
   for (const { resource, id, record } of changes) {
-    const table = (copies[resource] ??= { ...tables[resource] });
+    const table = (copies[resource] ??= copyOf(tables[resource]));
+    if (!record || !table[id]) knownIds.delete(table);
     if (record) table[id] = record;
     else delete table[id];
   }
@@ -32,7 +52,7 @@ export function withChanges(tables: Tables, changes: readonly Change[]): Tables 
 
 export function countToward(limit: LimitName, tables: Tables): number {
   return RESOURCE_NAMES.filter(name => RESOURCES[name].countsToward === limit).reduce(
-    (count, name) => count + Object.keys(tables[name]).length,
+    (count, name) => count + idsOf(tables[name]).length,
     0,
   );
 }
