@@ -86,7 +86,14 @@ export async function signIn(page, { email }, address = '/projects') {
   await expect(page.getByLabel('Password')).toBeHidden();
 }
 
-/** Fetched records show a moment before the browser has stored them. */
-export function untilCached(page) {
-  return page.waitForTimeout(1_000);
+/** Waits until the browser has stored the open project, which it shows a moment earlier. */
+export async function untilCached(page) {
+  const storedKeys = () =>
+    page.evaluate(async () => {
+      const resultOf = request =>
+        new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+      const database = await resultOf(indexedDB.open('corkloom'));
+      return resultOf(database.transaction('entries').objectStore('entries').getAllKeys());
+    });
+  await expect.poll(storedKeys).toContain(`records/${path.basename(page.url())}`);
 }

@@ -1,6 +1,9 @@
 import type { Storage } from 'redux-persist';
 import type { Shelf } from './Shelf';
 import type { StorageFault } from './statusSlice';
+import { throttled } from './throttled';
+
+const SAVE_INTERVAL_MS = 100;
 
 export type Slice = Record<string, unknown>;
 
@@ -19,6 +22,7 @@ export class SliceStorage implements Storage {
   private written: Slice;
   private wanted?: Slice;
   private writing = Promise.resolve(true);
+  private readonly saveSoon = throttled(() => void this.save(), SAVE_INTERVAL_MS);
 
   constructor(
     private readonly shelf: Shelf,
@@ -44,12 +48,13 @@ export class SliceStorage implements Storage {
     return this.layout?.join(slice) ?? slice;
   }
 
-  setItem(_key: string, slice: Slice): Promise<boolean> {
+  setItem(_key: string, slice: Slice): Promise<void> {
     this.wanted = { ...(this.layout?.split(slice) ?? slice), _persist: undefined };
-    return this.save();
+    this.saveSoon();
+    return Promise.resolve();
   }
 
-  removeItem(): Promise<boolean> {
+  removeItem(): Promise<void> {
     return this.setItem(this.name, {});
   }
 

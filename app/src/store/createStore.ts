@@ -33,8 +33,6 @@ export interface PersistedStore {
   flush: () => Promise<boolean>;
 }
 
-const SAVE_DELAY_MS = 100;
-
 export function createStore(shelf: Shelf): PersistedStore {
   const storages: SliceStorage[] = [];
 
@@ -58,7 +56,6 @@ export function createStore(shelf: Shelf): PersistedStore {
       storage,
       version: STORED_VERSION,
       timeout: 0,
-      throttle: SAVE_DELAY_MS,
       serialize: false,
       deserialize: false,
     };
