@@ -141,3 +141,6 @@ export type PasswordChange = z.output<typeof passwordChangeSchema>;
 export type AttemptRequest = z.output<typeof attemptRequestSchema>;
 export type SignInPlatform = AttemptRequest['platform'];
 export type ProviderSignInRequest = z.output<typeof providerSignInSchema>;
+
+/** The socket event that carries a User to the account's devices, after a change to the profile. */
+export const USER_CHANGE = 'user:change';

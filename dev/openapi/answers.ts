@@ -9,6 +9,8 @@ export interface Answers extends Records {
   attempt: core.ProviderAttempt;
   config: core.ServerConfig;
   health: { status: 'ok' };
+  deletion: { isDeleted: boolean };
+  gap: core.Gap;
   commit: core.Commit;
   changes: core.ChangePage;
   sharing: core.Sharing;

@@ -47,11 +47,21 @@ export const ROUTES: Record<string, Route> = {
   'GET /me': { summary: 'Read the account', answer: 'user' },
   'PATCH /me': { summary: 'Change the account', body: core.profileSchema, answer: 'user' },
   'DELETE /me': { summary: 'Delete the account', body: core.proofSchema },
+  'GET /deletions/{userId}': {
+    summary: 'Ask whether an account was deleted',
+    isPublic: true,
+    answer: 'deletion',
+  },
   'POST /me/password': { summary: 'Change the password', body: core.passwordChangeSchema },
   'POST /me/trial': { summary: 'Start the trial', answer: 'user' },
   'POST /me/receipts': { summary: 'Redeem a receipt', body: core.receiptSchema, answer: 'user' },
   'POST /batch': { summary: 'Write several client records as one', ...commits },
   'GET /changes': { summary: 'Read changes to client records', query: since, answer: 'changes' },
+  'GET /gaps': {
+    summary: 'Ask whether a restore has lost these timestamps',
+    query: z.object({ at: z.string() }),
+    answer: ['gap'],
+  },
   'POST /projects/{id}/batch': { summary: 'Write several records as one', ...commits },
   'GET /projects/{id}/changes': {
     summary: 'Read changes to a project',

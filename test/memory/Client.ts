@@ -1,5 +1,6 @@
-import { creation, newId } from '@corkloom/core';
-import { selectTables } from '@corkloom/app/src/store/selectors';
+import { creation, formatMoney, newId } from '@corkloom/core';
+import { wordsIn } from '@corkloom/app/src/notSaved/wordsIn';
+import { selectNotSaved, selectTables } from '@corkloom/app/src/store/selectors';
 import { Workspace } from '@corkloom/app/src/sync/Workspace';
 import { MemoryDevice } from './MemoryDevice';
 import { MemoryLink } from './MemoryLink';
@@ -27,6 +28,15 @@ export class Client {
 
   get state() {
     return this.workspace.store.getState();
+  }
+
+  /** The title of each entry in Not saved, and what its Copy button gives. */
+  get notSavedWords() {
+    const wording = {
+      money: money => formatMoney(money, 'en'),
+      date: (...parts) => parts.join(' '),
+    };
+    return selectNotSaved(this.state).map(writes => [writes[0].title, wordsIn(writes, wording)]);
   }
 
   async start() {

@@ -33,12 +33,14 @@ export class MemoryServer extends MemoryDatabase {
   private route({ method, path, query, body, token, key }) {
     const [resource, id, part] = path.slice(1).split('/');
     if (resource === 'config') return this.config;
+    if (resource === 'deletions') return { isDeleted: !this.users.has(id) };
     if (resource === 'auth' && method === 'POST') return this.authenticate(id, body);
     const userId = this.tokens.get(token);
     if (!userId) throw new Refusal('unauthorized', 'The token is wrong or expired.');
 
     if (resource === 'auth') return void this.tokens.delete(token);
     if (resource === 'me') return this.describe(Object.assign(this.users.get(userId), body).id);
+    if (resource === 'gaps') return [];
     const write = { key, fingerprint: JSON.stringify([method, path, body]) };
     if ((part ?? resource) === 'batch') {
       const { operations } = parseOrRefuse(batchSchema, body);

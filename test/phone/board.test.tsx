@@ -1,4 +1,4 @@
-import { creation, newId, startingColumns, update } from '@corkloom/core';
+import { creation, deletion, newId, startingColumns, update } from '@corkloom/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -94,7 +94,7 @@ test('typing is not disturbed by another writer, and leaving keeps the title and
   expect(screen.getByLabelText('Write an update')).toHaveDisplayValue('');
 });
 
-test('a title that is too long to save is still there after leaving its field', async () => {
+test('a title that is too long to save stays in its field, and then goes to Not saved', async () => {
   await openBoard();
   fireEvent.press(screen.getByTestId(`work-card-${cardId}`));
   await settle(600);
@@ -102,6 +102,26 @@ test('a title that is too long to save is still there after leaving its field', 
   type('Title', pasted);
   fireEvent(screen.getByLabelText('Title'), 'blur');
   expect([screen.getByLabelText('Title').props.value, card().title]).toEqual([pasted, 'Proof']);
+  for (const description of ['x'.repeat(50_001), 'Shortened']) type('Description', description);
+  expect(client.notSavedWords).toEqual([]);
+  await press('Back');
+  expect(client.notSavedWords).toEqual([['Proof', pasted]]);
+});
+
+test.each([
+  ['card', () => deletion('work-cards', cardId)],
+  ['board', () => deletion('projects', projectId)],
+])('a card’s drafts go to Not saved when the %s is deleted', async (_name, deleting) => {
+  await openBoard();
+  await press(/Proof/);
+  type('Write an update', 'Until noon');
+  type('Add an item', 'Ring Ines');
+  await press('Back');
+  expect(client.notSavedWords).toEqual([]);
+  client.link.server.commit(client.state.session.user.id, projectId, [deleting()]);
+  await settle();
+  expect(client.notSavedWords).toEqual([['Proof', 'Until noon\n\nRing Ines']]);
+  expect(client.state.views[projectId].drafts).toEqual({});
 });
 
 test('restoring another version can be undone, and then both are there again', async () => {

@@ -92,6 +92,63 @@ test('a form keeps what another device did meanwhile, and says if its record has
   expect(screen.getByText('It has been deleted.')).toBeOnTheScreen();
 });
 
+const elsewhere = ({ link, state }, operation) =>
+  link.server.commit(state.session.user.id, null, [operation]);
+
+test('a form’s words go to Not saved if its client is deleted, but not if it is saved or discarded', async () => {
+  const owner = await openClient('payments', payment('Shop sign', 100, 21));
+  await tap('button', 'Add a payment');
+  await fill({ Description: 'Saved', Amount: '12' });
+  await tap('button', 'Save');
+  await tap('button', 'Add a payment');
+  await fill({ Description: 'Discarded' });
+  await tap('button', 'Close');
+  await tap('button', 'Discard');
+  await tap('button', 'Add a payment');
+  await fill({ Description: 'Awning', Amount: '80.5' });
+  expect(owner.notSavedWords).toEqual([]);
+
+  elsewhere(owner, deletion('clients', clientId));
+  await tap('button', '1 change not saved');
+  expect(screen.getByText('Harbour Café · New payment')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  await tap('button', 'Copy');
+  expect(owner.device.clipboardText).toBe('Awning\n80.5');
+});
+
+test('a form’s words outlast a session that expires under it', async () => {
+  const owner = await openClient('contacts');
+  await tap('button', 'Add a contact');
+  await fill({ Name: 'Priya' });
+  const { tokens, refreshTokens, users } = owner.link.server;
+  for (const known of [tokens, refreshTokens]) known.clear();
+  await act(() => owner.sync());
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  await act(() => owner.workspace.signIn('signin', [...users.values()][0]));
+  await settle();
+  expect(owner.notSavedWords).toEqual([['Harbour Café · New contact', 'Priya']]);
+});
+
+test('a record of a deleted client offers Retry only once that client is back', async () => {
+  const owner = await openClient('payments');
+  await act(async () => {
+    await owner.setOnline(false);
+    owner.write(CLIENT_RECORDS, payment('Shop sign', 100, 21));
+    elsewhere(owner, deletion('clients', clientId));
+    await owner.setOnline(true);
+  });
+  await tap('button', '1 change not saved');
+  expect(screen.getByText(/^What it belongs to was deleted/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  elsewhere(owner, creation('clients', clientId, { firmId, name: 'Harbour Café' }));
+  await tap('button', 'Retry');
+  expect(Object.values(owner.tables(CLIENT_RECORDS).payments)).toMatchObject([
+    { description: 'Shop sign' },
+  ]);
+  expect(owner.state.queue).toEqual([]);
+});
+
 test('a promise is missed by itself when its time passes', async () => {
   const dueAt = new Date(Date.now() + 5 * 60_000).toISOString();
   await openClient('promises', creation('promises', newId(), { clientId, text: 'Proof', dueAt }));

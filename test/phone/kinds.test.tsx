@@ -1,4 +1,5 @@
-import { CARD_KIND_NAMES, creation, newId } from '@corkloom/core';
+import { preferred } from '@corkloom/app/src/store/preferencesSlice';
+import { CARD_KIND_NAMES, creation, localDay, newId } from '@corkloom/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking, Platform, TextInput, View } from 'react-native';
@@ -17,6 +18,7 @@ async function showCard(kind, content) {
   await settle(200);
   const row = screen.getByTestId(`outline-${id}`);
   return {
+    client,
     card: within(row),
     edit: () => fireEvent.press(row),
     saved: () => client.tables(projectId).cards[id].content,
@@ -42,6 +44,20 @@ test('the return key adds a checklist row, and Backspace removes a blank one', a
     nativeEvent: { key: 'Backspace' },
   });
   expect(saved().items).toMatchObject([{ text: 'Tent' }]);
+});
+
+test.each([
+  [1, 'tomorrow', '明日'],
+  [-1, 'yesterday', '昨日'],
+  [2, 'in 2 days', '2日後'],
+])('a date that is %d days ahead reads “%s”', async (days, english, japanese) => {
+  const date = new Date();
+  const { client } = await showCard('date', {
+    date: localDay(date.setDate(date.getDate() + days)),
+  });
+  expect(screen.getAllByText(english)).not.toEqual([]);
+  act(() => void client.workspace.store.dispatch(preferred({ language: 'ja' })));
+  expect(await screen.findAllByText(japanese)).not.toEqual([]);
 });
 
 test('a link in a note says so when no app opens it', async () => {

@@ -15,9 +15,10 @@ const PRIVATE = [OK, 404, 404, 404, 401];
 const EACH_THEIR_OWN = [OK, OK, OK, OK, 401];
 
 /** Routes that name nothing but the caller's account need no row. They are closed unless listed as public. */
-const OF_THE_ACCOUNT = /^\w+ \/(auth|me|billing)(\/|$)/;
+const OF_THE_ACCOUNT = /^\w+ \/(auth|me|billing|gaps)(\/|$)/;
 const PUBLIC = [
   'GET /config',
+  'GET /deletions/:userId',
   'GET /health',
   ...['attempts', 'code', 'refresh', 'reset', 'signin', 'signup'].map(name => `POST /auth/${name}`),
 ];

@@ -1,18 +1,24 @@
 import { createSocketRealtime } from '@corkloom/app/src/api/socketRealtime';
+import { Client } from '../memory/Client';
+import { MemoryDevice } from '../memory/MemoryDevice';
 import { MemoryLink } from '../memory/MemoryLink';
+import { callerAt } from '../server/harness';
+import { PASSWORD } from '../support/accounts';
 
-async function forward(url, { method, path, query, body, token, key }) {
-  const response = await fetch(`${url}/api${path}?${new URLSearchParams(query)}`, {
+function formOf({ contents, ...fields }) {
+  const form = new FormData();
+  for (const [field, value] of Object.entries(fields)) form.set(field, value);
+  form.set('file', new Blob([contents]));
+  return form;
+}
+
+function forward(url, { method, path, query, body, token, key }) {
+  return callerAt(url, token)(
     method,
-    headers: {
-      'Content-Type': 'application/json',
-      Authorization: `Bearer ${token}`,
-      ...(key && { 'Idempotency-Key': key }),
-    },
-    body: JSON.stringify(body),
-  });
-  const text = await response.text();
-  return { status: response.status, body: text && JSON.parse(text) };
+    `${path}?${new URLSearchParams(query)}`,
+    path === '/files' ? formOf(body) : body,
+    key && { 'Idempotency-Key': key },
+  );
 }
 
 /** A link that can be made to fail in the same ways, to the real server and its real sockets. */
@@ -25,4 +31,13 @@ export class RealLink extends MemoryLink {
         onCommit: commit => this.isOnline && this.realtime.carry(() => handlers.onCommit(commit)),
       });
   }
+}
+
+/** A new device, signed in at the real server. */
+export async function deviceAt(url, email) {
+  const client = await new Client(new RealLink(url), new MemoryDevice()).start();
+  client.device.folders.link = client.link;
+  await client.workspace.signIn('signin', { email, password: PASSWORD });
+  await client.sync();
+  return client;
 }

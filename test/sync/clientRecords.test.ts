@@ -1,13 +1,4 @@
-import {
-  CLIENT_RECORDS,
-  creation,
-  deletion,
-  formatMoney,
-  newId,
-  signing,
-  update,
-} from '@corkloom/core';
-import { wordsIn } from '@corkloom/app/src/notSaved/wordsIn';
+import { CLIENT_RECORDS, creation, deletion, newId, signing, update } from '@corkloom/core';
 import {
   selectIsLoaded,
   selectNotSaved,
@@ -27,11 +18,6 @@ const withFile = (clientId, naming) =>
   device.workspace.files.add({ clientId }, chosenFile(), path => write(naming(path)).ok);
 const photograph = clientId =>
   withFile(clientId, beforePath => creation('photo-pairs', newId(), { clientId, beforePath }));
-const copyOf = writes =>
-  wordsIn(writes, {
-    money: money => formatMoney(money, 'en'),
-    date: (...parts) => parts.join(' '),
-  });
 
 async function reconnect() {
   do await device.setOnline(true).then(() => new Promise(setImmediate));
@@ -134,7 +120,7 @@ it('wait in Not saved under the client’s name, with all that was entered', asy
 
   const [group, ...others] = selectNotSaved(device.state);
   expect([group[0].title, others]).toEqual(['Bo', []]);
-  expect(copyOf(group).split('\n\n')).toEqual([
+  expect(device.notSavedWords[0][1].split('\n\n')).toEqual([
     'Bo\nGate code 12\nDi · Site · +441632960123',
     '$1,234.50\ndueAt 2027-03-01',
     'Measured',

@@ -1,6 +1,8 @@
 import { CLIENT_RECORDS, creation, deletion, isEqual, newId, update } from '@corkloom/core';
+import { preferred } from '@corkloom/app/src/store/preferencesSlice';
 import { selectProjects } from '@corkloom/app/src/store/selectors';
 import { Client } from '../memory/Client';
+import { chosenFile } from '../memory/MemoryFiles';
 import { MemoryLink } from '../memory/MemoryLink';
 import { MemoryServer } from '../memory/MemoryServer';
 import { fillAccount } from './fullAccount';
@@ -9,6 +11,7 @@ let server, user, client, storage, projectId;
 const note = text => creation('cards', newId(), { content: { text } });
 const textsIn = ({ cards }) => Object.values(cards).map(({ content }) => content.text);
 const onServer = () => textsIn(server.projects.get(projectId).tables);
+const pause = () => new Promise(setImmediate);
 const signInAs = ({ email, password }) =>
   client.workspace.signIn('signin', { email, password }).then(() => client.sync());
 
@@ -55,7 +58,61 @@ describe('the session', () => {
   });
 });
 
+describe('an account that was deleted elsewhere', () => {
+  const traces = () => JSON.stringify([...storage.values, ...client.device.folders.files]);
+  beforeEach(async () => {
+    await client.setOnline(false);
+    await client.workspace.files.add(
+      { projectId },
+      chosenFile('Private file'),
+      () => client.write(projectId, note('Private words')).ok,
+    );
+    server.tokens.clear();
+    server.refreshTokens.clear();
+  });
+
+  it('is cleared when the device is next online', async () => {
+    server.users.delete(user.id);
+    await client.setOnline(true).then(pause);
+    expect([client.state.session.user, client.device.tokens]).toEqual([null, null]);
+    expect(traces()).not.toMatch(/Private|example\.test/);
+  });
+
+  it.each([
+    ['its session had expired before', () => undefined],
+    ['someone else has signed in since', () => signInAs(server.addUser())],
+  ])('is cleared if %s', async (_case, meanwhile) => {
+    await client.setOnline(true).then(pause);
+    await meanwhile();
+    expect(traces()).toMatch(/Private words.*Private file/);
+    server.users.delete(user.id);
+    client.device.emit('wake');
+    await pause();
+    expect(traces()).not.toMatch(/Private/);
+    expect(client.state.session.user?.id).toBe([...server.users.keys()][0]);
+  });
+});
+
 describe('storage', () => {
+  it('takes the first change at once, and the last of a run soon after', async () => {
+    await client.close();
+    jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+    await client.start();
+    await jest.advanceTimersByTimeAsync(1_000);
+    const storedAfter = async (ms, theme) => {
+      client.workspace.store.dispatch(preferred({ theme }));
+      await jest.advanceTimersByTimeAsync(ms);
+      return JSON.parse(storage.values.get('preferences/theme')).value;
+    };
+    const stored = [
+      await storedAfter(10, 'dark'),
+      await storedAfter(10, 'light'),
+      await storedAfter(100, 'system'),
+    ];
+    jest.useRealTimers();
+    expect(stored).toEqual(['dark', 'dark', 'system']);
+  });
+
   it('says when it is full, and stores the write once there is room', async () => {
     await client.setOnline(false);
     storage.isFull = true;
@@ -201,6 +258,20 @@ describe('two tabs', () => {
     await other.close();
     await client.setOnline(true);
     expect(onServer()).toEqual(['Left behind']);
+  });
+
+  it('put words in Not saved only once the tab that held them has let go', async () => {
+    const [dropped, left] = [other.workspace.holdWords(), other.workspace.holdWords()];
+    dropped.keep('New firm', 'Saved after all');
+    left.keep('New visit', 'Oak');
+    left.keep('New visit', 'Oak, not ash');
+    await pause();
+    expect([client, other].map(tab => tab.notSavedWords)).toEqual([[], []]);
+    dropped.drop();
+    await other.close();
+    left.release();
+    await pause();
+    expect(client.notSavedWords).toEqual([['New visit', 'Oak, not ash']]);
   });
 
   it('sign out together', async () => {

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { Client } from '../memory/Client';
-import { MemoryDevice } from '../memory/MemoryDevice';
 import { MemoryServer } from '../memory/MemoryServer';
-import { createAccount, PASSWORD } from '../support/accounts';
+import { createAccount } from '../support/accounts';
 import { startServer } from '../support/startServer';
-import { RealLink } from './RealLink';
+import { deviceAt } from './RealLink';
 import { play, script } from './simulation';
 
 const runs = (variable, usual) => ({
@@ -36,12 +35,7 @@ it(
     const server = await startServer({ mailer: { send: async mail => mails.push(mail) } });
     const property = fc.asyncProperty(script, async steps => {
       const { email } = await createAccount({ ...server, mails });
-      const signIn = async () => {
-        const client = await new Client(new RealLink(server.url), new MemoryDevice()).start();
-        await client.workspace.signIn('signin', { email, password: PASSWORD });
-        return client;
-      };
-      await play(await three(signIn), steps);
+      await play(await three(() => deviceAt(server.url, email)), steps);
     });
     await fc.assert(property, runs('REAL_SEEDS', 4)).finally(() => server.stop());
   },

@@ -12,6 +12,7 @@ import { Text } from '../components/Text';
 import { useForm } from '../hooks/useForm';
 import { useServices } from '../services';
 import { useUser } from '../store/hooks';
+import { selectIsSignedIn } from '../store/selectors';
 import { ProofField } from './ProofField';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -29,7 +30,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       await workspace.api.request({ method: 'DELETE', url: '/me', data });
       onClose();
       // The screens are gone already if sync was first to find the session ended.
-      if (!workspace.store.getState().session.expired)
+      if (selectIsSignedIn(workspace.store.getState()))
         navigation.navigate('Projects', undefined, { pop: true });
       await workspace.signOut();
       toast(t('deletion.done'));

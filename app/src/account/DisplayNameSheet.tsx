@@ -6,6 +6,7 @@ import { FormFailure } from '../components/FormFailure';
 import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
 import { useForm } from '../hooks/useForm';
+import { useSheetClosing } from '../hooks/useKeptWords';
 import { useUser } from '../store/hooks';
 import { useAccountChange } from './useAccountChange';
 
@@ -17,8 +18,9 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
     initialValues: { displayName: useUser().displayName },
     onSubmit: data => changeAccount({ method: 'PATCH', url: '/me', data }).then(onClose),
   });
+  const close = useSheetClosing(t('name.title'), form, onClose);
   return (
-    <Sheet title={t('name.title')} hasUnsavedInput={form.dirty} onClose={onClose}>
+    <Sheet title={t('name.title')} hasUnsavedInput={form.dirty} onClose={close}>
       <TextField
         autoFocus
         selectTextOnFocus

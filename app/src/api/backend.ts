@@ -1,3 +1,4 @@
+import { CLIENT_RECORDS } from '@corkloom/core';
 import axios, { type AxiosInstance } from 'axios';
 import type { Realtime } from './realtime';
 import { createSocketRealtime } from './socketRealtime';
@@ -13,4 +14,9 @@ export function backendAt(serverUrl: string): Backend {
     http: axios.create({ baseURL: `${serverUrl}/api`, timeout: 30_000 }),
     realtime: createSocketRealtime(serverUrl),
   };
+}
+
+/** What `/batch` and `/changes` follow, for a project or for CLIENT_RECORDS. */
+export function placeUrl(placeId: string): string {
+  return placeId === CLIENT_RECORDS ? '' : `/projects/${placeId}`;
 }

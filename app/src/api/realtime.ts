@@ -1,4 +1,4 @@
-import type { Commit, JoinAnswer } from '@corkloom/core';
+import type { Commit, JoinAnswer, User } from '@corkloom/core';
 import type { Presence } from './Presence';
 
 export interface RealtimeHandlers {
@@ -6,6 +6,7 @@ export interface RealtimeHandlers {
   /** The connection opened or dropped, or a project's members changed. Rooms and events may be missing. */
   onInterruption(): void;
   onCommit(commit: Commit): void;
+  onUserChange(user: User): void;
 }
 
 export interface RealtimeConnection {

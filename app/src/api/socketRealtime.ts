@@ -1,9 +1,11 @@
 import {
   COMMIT_EVENTS,
   MEMBER_CHANGE,
+  USER_CHANGE,
   type Commit,
   type JoinAnswer,
   type Peer,
+  type User,
 } from '@corkloom/core';
 import { io } from 'socket.io-client';
 import { Presence } from './Presence';
@@ -37,6 +39,7 @@ export function createSocketRealtime(serverUrl: string): Realtime {
       for (const event of COMMIT_EVENTS)
         socket.on(event, (commit: Commit) => handlers.onCommit(commit));
       socket.on(MEMBER_CHANGE, () => handlers.onInterruption());
+      socket.on(USER_CHANGE, (user: User) => handlers.onUserChange(user));
       socket.on('presence:update', (peer: Peer) => presence.heard(peer));
       socket.on('presence:gone', (peer: Peer) => presence.lost(peer));
 

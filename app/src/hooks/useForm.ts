@@ -1,8 +1,9 @@
 import { useFormik, type FormikErrors, type FormikProps, type FormikValues } from 'formik';
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import type { UnsavedWords } from './useKeptWords';
 
 interface FormOptions<Values, Parsed> {
   /** The same schema that the server checks with. */
@@ -20,10 +21,8 @@ export interface FieldBinding {
   onChangeText: (text: string) => void;
 }
 
-export interface Form<Values> extends Pick<
-  FormikProps<Values>,
-  'values' | 'dirty' | 'isSubmitting'
-> {
+export interface Form<Values>
+  extends UnsavedWords, Pick<FormikProps<Values>, 'values' | 'dirty' | 'isSubmitting'> {
   /** Why the last submission failed. */
   failure: unknown;
   submit: () => void;
@@ -50,6 +49,8 @@ export function useForm<Values extends FormikValues, Parsed>(
   const { schema, initialValues, onSubmit, describeIssue } = options;
   const { t } = useTranslation();
   const [failure, setFailure] = useState<unknown>();
+  const [typedIn] = useState(() => new Set<string>());
+  const saved = useRef(false);
   const formik = useFormik({
     initialValues,
     validate: values => {
@@ -62,9 +63,12 @@ export function useForm<Values extends FormikValues, Parsed>(
     },
     onSubmit: async values => {
       try {
+        // Set first, since saving closes the form before it returns.
+        saved.current = true;
         await onSubmit(schema.parse(values));
         setFailure(undefined);
       } catch (error) {
+        saved.current = false;
         setFailure(error);
       }
     },
@@ -79,13 +83,22 @@ export function useForm<Values extends FormikValues, Parsed>(
     dirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     failure,
+    words: [...typedIn]
+      .filter(name => formik.values[name] !== formik.initialValues[name])
+      .map(name => String(formik.values[name]))
+      .join('\n'),
+    isSaved: useCallback(() => saved.current, []),
     submit: () => void (formik.isSubmitting || formik.submitForm()),
     set,
     errorOf,
     field: name => ({
       value: String(formik.values[name]),
       error: errorOf(name),
-      onChangeText: text => set(name, text),
+      onChangeText(text) {
+        typedIn.add(name);
+        saved.current = false;
+        set(name, text);
+      },
     }),
   };
 }

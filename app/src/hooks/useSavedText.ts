@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useKeptWords } from './useKeptWords';
 
 interface SavedText {
   value: string;
@@ -16,6 +17,7 @@ export function useSavedText(
 ): SavedText {
   const [draft, setDraft] = useState<{ text: string; saved: string } | null>(null);
   const base = draft?.saved ?? stored;
+  useKeptWords({ words: draft && draft.text !== draft.saved ? draft.text : '' });
   return {
     value: draft?.text ?? stored,
     onChangeText: text => setDraft({ text, saved: save(text, base) ? text : base }),

@@ -42,3 +42,9 @@ test('the first of the device’s languages that is offered is used', () => {
   expect(bestLanguage(['sv-SE', 'zh-Hans-CN', 'de'])).toBe('zh');
   expect(bestLanguage(['sv-SE'])).toBe('en');
 });
+
+test('a usage meter’s noun agrees with the number that is allowed', async () => {
+  const t = (await loadI18n('en')).getFixedT('en', 'clients');
+  const labels = [1, 3].map(count => t('usage.firms', { used: 1, count }));
+  expect(labels).toEqual(['1/1 firm', '1/3 firms']);
+});

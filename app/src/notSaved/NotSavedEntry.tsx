@@ -12,6 +12,7 @@ import { useServices } from '../services';
 import { useAppSelector } from '../store/hooks';
 import { isUpload, type QueuedWrite } from '../store/queueSlice';
 import { selectProject, selectUser } from '../store/selectors';
+import { obstacleToRetry } from '../sync/retries';
 import { makeStyles } from '../theme/theme';
 import { UnsentFile } from './UnsentFile';
 import { wordsIn } from './wordsIn';
@@ -29,6 +30,7 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
     const project = first && selectProject(state, first.placeId);
     return !!project && project.ownerId !== selectUser(state)?.id;
   });
+  const obstacle = useAppSelector(state => first?.refusal && obstacleToRetry(state, first.refusal));
   if (!first?.refusal) return null;
 
   const { code, limit, groupId } = first.refusal;
@@ -41,9 +43,9 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   });
   const uploads = writes.filter(isUpload);
   const recordIds = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id)));
-  const count = recordIds.size || uploads.length;
+  const count = recordIds.size || uploads.length || 1;
   const ownReason = limit === 'storage' ? limit : code;
-  const reason = limit && isGuest ? 'ownersPlan' : ownReason;
+  const reason = obstacle ?? (limit && isGuest ? 'ownersPlan' : ownReason);
   const discard = async (): Promise<void> => {
     const question = {
       title: t('notSaved.discardTitle'),
@@ -78,11 +80,13 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
         </Text>
       )}
       <View style={[styles.row, styles.buttons]}>
-        <Button
-          style={styles.button}
-          label={t('common:retry')}
-          onPress={() => workspace.retry(groupId)}
-        />
+        {!obstacle && (
+          <Button
+            style={styles.button}
+            label={t('common:retry')}
+            onPress={() => workspace.retry(groupId)}
+          />
+        )}
         {words !== '' && (
           <Button
             look="well"

@@ -32,9 +32,11 @@ export function UnsentFile({
         <Text type="label" numberOfLines={2}>
           {name}
         </Text>
-        <Text type="caption" color="greyText">
-          {byteSize(bytes)}
-        </Text>
+        {bytes > 0 && (
+          <Text type="caption" color="greyText">
+            {byteSize(bytes)}
+          </Text>
+        )}
       </View>
       <OpenFileButton path={path} name={name} mimeType={mimeType} />
     </View>

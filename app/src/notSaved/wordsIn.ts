@@ -63,5 +63,6 @@ export function wordsIn(writes: QueuedWrite[], wording: Wording): string {
     if (!card) return joined(linesOf(fields, wording), '\n');
     return !fileNames.includes(cardText(card)) && cardMarkdown(card);
   });
-  return joined(paragraphs, '\n\n');
+  // Each open tab may have rescued the same draft.
+  return joined([...paragraphs, ...new Set(writes.map(({ words }) => words))], '\n\n');
 }

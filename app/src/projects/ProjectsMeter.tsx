@@ -10,7 +10,7 @@ export function ProjectsMeter({ trailing }: { trailing: ReactNode }): ReactEleme
   const { t } = useTranslation('projects');
   const used = useAppSelector(selectOwnedProjectCount);
   const allowed = useUser().limits.projects;
-  const label = t('usage', { used, allowed });
+  const label = t('usage', { used, count: allowed });
   return (
     <View style={styles.meter}>
       <View style={styles.words}>

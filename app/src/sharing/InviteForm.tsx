@@ -16,15 +16,10 @@ interface InviteFormProps {
   /** The address of the last invite. */
   sentTo?: string;
   onSent: (email: string) => void;
-  onTypingChange: (isTyping: boolean) => void;
+  onTyped: (words: string) => void;
 }
 
-export function InviteForm({
-  sharing,
-  sentTo,
-  onSent,
-  onTypingChange,
-}: InviteFormProps): ReactElement {
+export function InviteForm({ sharing, sentTo, onSent, onTyped }: InviteFormProps): ReactElement {
   const { t } = useTranslation('sharing');
   const { isWide } = useLayoutClass();
   const [objection, setObjection] = useState<string>();
@@ -44,7 +39,7 @@ export function InviteForm({
   });
   const field = form.field('email');
 
-  useEffect(() => onTypingChange(form.dirty), [onTypingChange, form.dirty]);
+  useEffect(() => onTyped(form.words), [onTyped, form.words]);
 
   return (
     <View style={styles.form}>

@@ -5,6 +5,7 @@ import { afterClosing } from '../components/afterClosing';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { useSheetClosing } from '../hooks/useKeptWords';
 import { InviteForm } from './InviteForm';
 import { PeopleList } from './PeopleList';
 import { useParting } from './useParting';
@@ -27,9 +28,11 @@ export function PeopleSheet({ projectId, onClose }: PeopleSheetProps): ReactElem
   const navigation = useNavigation();
   const sharing = useSharing(projectId);
   const { leave } = useParting(sharing);
-  const [isTyping, setTyping] = useState(false);
+  const [typed, setTyped] = useState('');
   const [sent, setSent] = useState<string[]>([]);
   const obstacle = obstacleToInviting(sharing);
+  const words = obstacle ? '' : typed;
+  const close = useSheetClosing(t('title'), { words }, onClose);
 
   const upgrade = (): void => {
     onClose();
@@ -37,7 +40,7 @@ export function PeopleSheet({ projectId, onClose }: PeopleSheetProps): ReactElem
   };
 
   return (
-    <Sheet title={t('title')} width={480} hasUnsavedInput={isTyping && !obstacle} onClose={onClose}>
+    <Sheet title={t('title')} width={480} hasUnsavedInput={!!words} onClose={close}>
       {sharing.isOffline && <Notice tone="plain" icon="cloud-off-outline" message={t('offline')} />}
       {obstacle ? (
         <Notice tone="plain" message={t(`obstacles.${obstacle}`)} />
@@ -47,7 +50,7 @@ export function PeopleSheet({ projectId, onClose }: PeopleSheetProps): ReactElem
           sharing={sharing}
           sentTo={sent.at(-1)}
           onSent={email => setSent([...sent, email])}
-          onTypingChange={setTyping}
+          onTyped={setTyped}
         />
       )}
       {obstacle === 'free' && <Button label={t('upgrade')} onPress={upgrade} />}

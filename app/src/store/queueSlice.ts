@@ -13,6 +13,11 @@ interface Upload {
   isPicture: boolean;
 }
 
+/** Why something is in Not saved: it was refused, lost by a restore, or typed and never saved. */
+export interface Reason extends Pick<RefusalBody, 'limit' | 'details'> {
+  code: RefusalBody['code'] | 'lost' | 'unfinished';
+}
+
 export interface QueuedWrite {
   /** Also its Idempotency-Key. */
   id: string;
@@ -30,9 +35,13 @@ export interface QueuedWrite {
   /** It may have reached the server, so it can no longer change. */
   attempted: boolean;
   /** Set once it is in Not saved. Writes that depend on a refused one share its `groupId`. */
-  refusal?: RefusalBody & { groupId: string };
+  refusal?: Reason & { groupId: string };
   /** Makes this the upload of a file, whose path is `id`. It then has no operations. */
   upload?: Upload;
+  /** Makes this text that was typed but never saved. It then has no operations. */
+  words?: string;
+  /** A field still shows the words, so Not saved does not. */
+  isHeld?: boolean;
 }
 
 export type QueuedUpload = QueuedWrite & { upload: Upload };

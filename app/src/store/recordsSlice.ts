@@ -21,11 +21,15 @@ export interface Scope {
 /** One scope for each project's contents, by its id, one for the list of projects and one for client records. */
 export type RecordsState = Readonly<Record<string, Scope>>;
 
+type ScopePage = ChangePage & { scopeId: string };
+
 export const PROJECT_LIST = 'projects';
 export { CLIENT_RECORDS };
 
 export const projectsListed = createAction<Project[]>('records/projectsListed');
-export const pagePulled = createAction<ChangePage & { scopeId: string }>('records/pagePulled');
+export const pagePulled = createAction<ScopePage>('records/pagePulled');
+/** A whole scope, which may be older than the one held. */
+export const scopeReplaced = createAction<ScopePage>('records/scopeReplaced');
 /** A commit that directly follows its scope's cursor. */
 export const commitApplied = createAction<Commit>('records/commitApplied');
 
@@ -75,5 +79,9 @@ export function recordsReducer(state: RecordsState = {}, action: UnknownAction):
   if (commitApplied.match(action)) return withCommit(state, action.payload);
   if (projectsListed.match(action)) return withList(state, action.payload);
   if (pagePulled.match(action)) return withPage(state, action.payload.scopeId, action.payload);
+  if (scopeReplaced.match(action)) {
+    const { scopeId, changes, timestamp } = action.payload;
+    return { ...state, [scopeId]: advanced(undefined, changes, timestamp) };
+  }
   return accountForgotten.match(action) ? {} : state;
 }

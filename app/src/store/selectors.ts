@@ -21,7 +21,9 @@ export const selectUnsent = createSelector(selectQueue, queue =>
 
 /** The Not saved list. Each group is a refused write followed by those that depend on it. */
 export const selectNotSaved = createSelector(selectQueue, (queue): QueuedWrite[][] => {
-  const groupIds = new Set(queue.flatMap(write => write.refusal?.groupId ?? []));
+  const groupIds = new Set(
+    queue.flatMap(({ refusal, isHeld }) => (refusal && !isHeld ? refusal.groupId : [])),
+  );
   return [...groupIds].map(groupId => queue.filter(write => write.refusal?.groupId === groupId));
 });
 

@@ -5,8 +5,10 @@ import type { Shelf } from '../store/Shelf';
 import { storageFaultChanged, type StorageFault } from '../store/statusSlice';
 import type { TabMessage } from './tabMessage';
 
+export const QUEUES = 'queue/';
+
 export function queuePrefix(userId: string): string {
-  return `queue/${userId}/`;
+  return `${QUEUES}${userId}/`;
 }
 
 /** Keeps one account's queue the same in the store, on the device and in other tabs. */

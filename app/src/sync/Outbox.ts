@@ -45,7 +45,7 @@ export class Outbox {
   }
 
   retry(groupId: string): void {
-    void this.journal.change({ put: retried(this.store.getState(), groupId) });
+    void this.journal.change(retried(this.store.getState(), groupId));
     this.onQueued({});
   }
 

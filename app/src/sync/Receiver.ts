@@ -1,18 +1,20 @@
 import type { ChangePage, Commit, Project, ServerConfig, User } from '@corkloom/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { isRefusal, type ApiClient } from '../api/ApiClient';
+import { placeUrl } from '../api/backend';
 import type { RealtimeConnection } from '../api/realtime';
 import type { AppStore } from '../store/createStore';
 import { CLIENT_RECORDS, commitApplied, pagePulled, projectsListed } from '../store/recordsSlice';
 import { userFetched } from '../store/sessionSlice';
 import { configFetched } from '../store/configSlice';
+import type { Salvager } from './Salvager';
 
 interface ReceiverParts {
   store: AppStore;
   api: ApiClient;
   connection: RealtimeConnection;
   stopped: AbortSignal;
-  storeNow: () => Promise<unknown>;
+  salvager: Salvager;
 }
 
 /** Brings the server's records into the cache, in timestamp order and without gaps. */
@@ -50,14 +52,20 @@ export class Receiver {
     const open = projects.find(({ id }) => id === this.openProjectId);
     if (open) await this.follow(open);
     await Promise.all([
-      this.pull(CLIENT_RECORDS, '/changes'),
+      this.pull(CLIENT_RECORDS),
       ...projects.filter(project => project !== open).map(project => this.follow(project)),
     ]);
   }
 
   private async listProjects(): Promise<Project[]> {
     const { listCommits } = this;
-    const projects = await this.parts.api.request<Project[]>({ url: '/projects' });
+    const { api, salvager } = this.parts;
+    const [projects, gaps] = await Promise.all([
+      api.request<Project[]>({ url: '/projects' }),
+      salvager.findGaps(),
+    ]);
+    // First, since the list and the pulls would write over what the server has lost.
+    for (const gap of gaps) await salvager.salvage(gap, projects);
     if (listCommits !== this.listCommits) return this.listProjects();
     this.dispatch(projectsListed(projects));
     return projects;
@@ -68,22 +76,21 @@ export class Receiver {
     const joined = await this.parts.connection.join(id);
     if ((joined?.ok ? joined.timestamp : updatedAt) <= this.cursorOf(id)) return;
     try {
-      await this.pull(id, `/projects/${id}/changes`);
+      await this.pull(id);
     } catch (error) {
       if (!isRefusal(error, 'not_found')) throw error;
       await this.listProjects();
     }
   }
 
-  private async pull(scopeId: string, url: string): Promise<void> {
+  private async pull(scopeId: string): Promise<void> {
+    const url = `${placeUrl(scopeId)}/changes`;
     for (let isBehind = true; isBehind && !this.parts.stopped.aborted;) {
       const since = this.cursorOf(scopeId);
       const page = await this.parts.api.request<ChangePage>({ url, params: { since } });
       // A first page names no deletions, so it cannot go over records that events brought meanwhile.
       const isOvertaken = since === 0 && this.cursorOf(scopeId) > 0;
       if (!isOvertaken) this.dispatch(pagePulled({ ...page, scopeId }));
-      // What has been seen once must open offline, however soon the page is closed.
-      if (since === 0) void this.parts.storeNow();
       isBehind = page.more || isOvertaken;
     }
   }

@@ -1,6 +1,6 @@
-import { Refusal, type RefusalBody } from '@corkloom/core';
+import { Refusal } from '@corkloom/core';
 import type { AppStore } from '../store/createStore';
-import { projectIdOf, type QueuedWrite } from '../store/queueSlice';
+import { projectIdOf, type QueuedWrite, type Reason } from '../store/queueSlice';
 import { selectUnsent } from '../store/selectors';
 import { limitHitChanged } from '../store/statusSlice';
 import type { Journal } from './Journal';
@@ -29,7 +29,7 @@ export class Refuser {
     return count >= MOST_SERVER_ERRORS;
   }
 
-  async refuse(write: QueuedWrite, reason: RefusalBody): Promise<void> {
+  async refuse(write: QueuedWrite, reason: Reason): Promise<void> {
     const { store, journal, stopped } = this.parts;
     this.serverErrors.delete(write.id);
     const { limit, details } = reason;

@@ -6,14 +6,18 @@ import { Files } from '../files/Files';
 import { Uploader } from '../files/Uploader';
 import type { PersistedStore } from '../store/createStore';
 import { progressMade } from '../store/progressSlice';
+import { userFetched } from '../store/sessionSlice';
 import type { Shelf } from '../store/Shelf';
 import { connectionChanged, type Connection } from '../store/statusSlice';
+import { throttled } from '../store/throttled';
 import { Backoff } from './Backoff';
 import { Journal } from './Journal';
 import { Outbox } from './Outbox';
 import { Receiver } from './Receiver';
+import { Salvager } from './Salvager';
 import { Sender } from './Sender';
 import type { TabMessage } from './tabMessage';
+import { WordKeeper } from './WordKeeper';
 
 const UNHURRIED_MS = 250;
 const SLOW_MS = 1_500;
@@ -32,19 +36,19 @@ export class Sync {
   readonly journal: Journal;
   readonly receiver: Receiver;
   readonly files: Files;
+  readonly wordKeeper: WordKeeper;
   private readonly sender: Sender;
   private readonly uploader: Uploader;
   private readonly connection: RealtimeConnection;
   private readonly stopping = new AbortController();
   private readonly backoff = new Backoff(this.stopping.signal, () => void this.refresh());
+  private readonly runShortly = throttled(() => void this.run(), UNHURRIED_MS);
   private readonly subscriptions: Unsubscribe[];
 
   /** The cache may have missed something. It is then fetched before anything is sent. */
   private isStale = true;
-  private hasHeldBack = false;
   private isWanted = false;
   private running?: Promise<void>;
-  private sendTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     userId: string,
@@ -56,13 +60,16 @@ export class Sync {
       token: () => api.token(),
       onInterruption: () => void this.refresh(),
       onCommit: commit => this.hear(commit),
+      onUserChange: user => cache.store.dispatch(userFetched(user)),
     });
     this.journal = new Journal(userId, shelf, cache, device.tabs);
-    this.receiver = new Receiver({ storeNow: cache.flush, ...shared, connection: this.connection });
-    const sending = { ...shared, tabs: device.tabs, journal: this.journal };
-    this.sender = new Sender({ ...sending, receiver: this.receiver });
     const folder = device.folder(userId);
-    const uploading = { ...sending, folder, onChange: () => void this.run() };
+    const sending = { ...shared, tabs: device.tabs, journal: this.journal, folder };
+    const salvager = new Salvager(sending);
+    this.receiver = new Receiver({ ...shared, salvager, connection: this.connection });
+    this.sender = new Sender({ ...sending, receiver: this.receiver });
+    this.wordKeeper = new WordKeeper(sending);
+    const uploading = { ...sending, onChange: () => void this.run() };
     this.uploader = new Uploader(uploading, () => void this.refresh());
     this.files = new Files(uploading);
     this.outbox = new Outbox(cache.store, this.journal, folder, ({ unhurried }) =>
@@ -84,7 +91,6 @@ export class Sync {
 
   stop(): Promise<void> {
     this.stopping.abort();
-    clearTimeout(this.sendTimer);
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.connection.close();
     return this.journal.close();
@@ -105,18 +111,6 @@ export class Sync {
     // That tab may close before it has sent what it queued.
     if (message.type === 'queue')
       void this.journal.load(message.changedIds).then(() => this.runShortly());
-  }
-
-  private runShortly(): void {
-    if (this.stopping.signal.aborted) return;
-    // The first of a run of edits goes at once, and the rest at intervals.
-    this.hasHeldBack = this.sendTimer !== undefined;
-    if (this.hasHeldBack) return;
-    void this.run();
-    this.sendTimer = setTimeout(() => {
-      this.sendTimer = undefined;
-      if (this.hasHeldBack) this.runShortly();
-    }, UNHURRIED_MS);
   }
 
   private run(): Promise<void> {

@@ -8,10 +8,11 @@ import type { QueuedWrite } from '../store/queueSlice';
 import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
 import { Shelf } from '../store/Shelf';
 import { storageFaultChanged } from '../store/statusSlice';
-import { queuePrefix } from './Journal';
+import { Belongings } from './Belongings';
 import type { WriteOptions, WriteResult } from './Outbox';
 import { Sync } from './Sync';
 import type { TabMessage } from './tabMessage';
+import type { Hold } from './WordKeeper';
 
 const SIGN_OUT_TIMEOUT_MS = 4_000;
 
@@ -22,6 +23,7 @@ export class Workspace {
   /** Resolves when what the device holds has been read. */
   readonly ready: Promise<void>;
   private readonly shelf: Shelf;
+  private readonly belongings: Belongings;
   private readonly cache: PersistedStore;
   private readonly subscriptions: Unsubscribe[];
   private sync?: Sync;
@@ -31,17 +33,21 @@ export class Workspace {
     private readonly device: SyncDevice,
   ) {
     this.shelf = new Shelf(device.storage);
+    this.belongings = new Belongings(this.shelf, device);
     this.cache = createStore(this.shelf);
     this.store = this.cache.store;
     this.api = new ApiClient(backend.http, device, () => {
       void this.stopSync();
       this.store.dispatch(sessionExpired());
+      void this.clearDeletedAccounts();
     });
     this.ready = this.cache.rehydrated.then(async () => {
       const { user, expired } = this.store.getState().session;
       if (user && !expired) await this.startSync(user);
+      void this.clearDeletedAccounts();
     });
     this.subscriptions = [
+      device.lifecycle.onWake(() => void this.ready.then(() => this.clearDeletedAccounts())),
       device.lifecycle.onLeave(() => void this.flush()),
       device.tabs.listen(message => void this.hearTab(message as TabMessage)),
     ];
@@ -60,6 +66,10 @@ export class Workspace {
         refusal: new Refusal('unauthorized', 'Nobody is signed in.'),
       }
     );
+  }
+
+  holdWords(): Hold | undefined {
+    return this.sync?.wordKeeper.hold();
   }
 
   retry(groupId: string): void {
@@ -87,17 +97,16 @@ export class Workspace {
       data,
     });
     await this.stopSync();
+    const isHeir = await this.inherit(user);
     await this.keepTokens(tokens);
-    await this.enter(user);
+    await this.enter(user, isHeir);
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
   }
 
   /** What the server never got. An expired session may have it only in storage. */
   async unsavedWrites(): Promise<readonly QueuedWrite[]> {
     const { queue, session } = this.store.getState();
-    if (this.sync || !session.user) return queue;
-    const { values } = await this.shelf.read(await this.shelf.keys(queuePrefix(session.user.id)));
-    return [...values.values()] as QueuedWrite[];
+    return this.sync || !session.user ? queue : this.belongings.queueOf(session.user.id);
   }
 
   /** Clears the account from the device, unsent writes and files included. The screen asks first. */
@@ -109,10 +118,7 @@ export class Workspace {
     await this.api
       .request({ method: 'DELETE', url: '/auth/session', timeout: SIGN_OUT_TIMEOUT_MS })
       .catch(() => undefined);
-    await this.keepTokens(null);
-    this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
-    await this.device.folder(user.id).clear().catch(this.reportWriteFault);
-    await this.forget([queuePrefix(user.id)]);
+    await this.clearAccount(user.id);
   }
 
   async flush(): Promise<void> {
@@ -134,32 +140,57 @@ export class Workspace {
     else this.store.dispatch(accountForgotten());
   }
 
-  private async enter(user: User): Promise<void> {
+  /** Someone whose account was lost in a restore signs up again, and takes over what it left here. */
+  private async inherit({ id, email }: User): Promise<boolean> {
+    const previous = this.store.getState().session.user;
+    if (previous?.email !== email || previous.id === id || (await this.isDeleted(previous.id)))
+      return false;
+    await this.belongings.handOver(previous.id, id).catch(this.reportWriteFault);
+    return true;
+  }
+
+  private async enter(user: User, isHeir = false): Promise<void> {
     // Another account's records and files go. Its queue stays in storage for when it signs in again.
     const previous = this.store.getState().session.user;
-    if (previous?.id !== user.id) {
-      if (previous) await this.forgetSentFiles(previous).catch(this.reportWriteFault);
-      await this.forget([]);
+    if (previous?.id !== user.id && !isHeir) {
+      if (previous) await this.belongings.dropSentFiles(previous.id).catch(this.reportWriteFault);
+      await this.forget();
     }
-    // Stored before it shows, so that a reload at that moment stays signed in.
-    await this.shelf
-      .write({ 'session/user': user, 'session/expired': false })
-      .catch(this.reportWriteFault);
     this.store.dispatch(signedIn(user));
     await Promise.all([this.cache.flush(), this.startSync(user)]);
   }
 
-  private async forget(morePrefixes: string[]): Promise<void> {
-    this.store.dispatch(accountForgotten());
-    await this.cache.flush();
-    await this.shelf.clear(['records/', 'views/', ...morePrefixes]).catch(this.reportWriteFault);
+  /** Asks after each account that has something here but no session. Only the server's word clears one. */
+  private async clearDeletedAccounts(): Promise<void> {
+    const userIds = new Set(await this.belongings.ownerIds().catch(() => []));
+    const { user, expired } = this.store.getState().session;
+    if (user && expired) userIds.add(user.id);
+    else if (user) userIds.delete(user.id);
+    await Promise.allSettled(
+      [...userIds].map(async userId => {
+        if (await this.isDeleted(userId)) await this.clearAccount(userId);
+      }),
+    );
   }
 
-  private async forgetSentFiles({ id }: User): Promise<void> {
-    const folder = this.device.folder(id);
-    const queued = await this.shelf.keys(queuePrefix(id));
-    const sent = (await folder.keys()).filter(key => !queued.includes(queuePrefix(id) + key));
-    await Promise.all(sent.map(key => folder.remove(key)));
+  private async isDeleted(userId: string): Promise<boolean> {
+    const url = `/deletions/${userId}`;
+    return (await this.api.anonymous<{ isDeleted: boolean }>({ url })).isDeleted;
+  }
+
+  private async clearAccount(userId: string): Promise<void> {
+    if (userId === this.store.getState().session.user?.id) {
+      await this.keepTokens(null);
+      this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
+      await this.forget();
+    }
+    await this.belongings.clear(userId).catch(this.reportWriteFault);
+  }
+
+  private async forget(): Promise<void> {
+    this.store.dispatch(accountForgotten());
+    await this.cache.flush();
+    await this.shelf.clear(['records/', 'views/']).catch(this.reportWriteFault);
   }
 
   private async keepTokens(tokens: Tokens | null): Promise<void> {
@@ -176,6 +207,7 @@ export class Workspace {
     const sync = new Sync(user.id, { cache, shelf, api, device, realtime: this.backend.realtime });
     this.sync = sync;
     await sync.journal.load();
+    sync.wordKeeper.start();
     void sync.refresh();
     // What cannot be freed now is tried again at the next start.
     sync.files.sweep().catch(() => undefined);

@@ -1,5 +1,5 @@
-import { newId, RESOURCES, type Commit, type Operation, type RefusalBody } from '@corkloom/core';
-import type { QueuedWrite } from '../store/queueSlice';
+import { newId, RESOURCES, type Commit, type Operation } from '@corkloom/core';
+import type { QueuedWrite, Reason } from '../store/queueSlice';
 import { idsMadeBy, idsNeededBy } from './dependencies';
 
 export function guardedFieldsIn(operation: Operation): string[] {
@@ -16,7 +16,7 @@ export function guardedFieldsIn(operation: Operation): string[] {
 export function refusedGroup(
   refused: QueuedWrite,
   later: QueuedWrite[],
-  reason: RefusalBody,
+  reason: Reason,
 ): QueuedWrite[] {
   const unborn = new Set<unknown>();
   const group: QueuedWrite[] = [];

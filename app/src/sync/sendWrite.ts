@@ -1,7 +1,7 @@
 import type { Commit, Project } from '@corkloom/core';
 import { isRefusal, type ApiClient } from '../api/ApiClient';
+import { placeUrl } from '../api/backend';
 import type { QueuedWrite } from '../store/queueSlice';
-import { CLIENT_RECORDS } from '../store/recordsSlice';
 
 /** Stands for a timestamp that a bare record does not tell, and so makes the device fetch. */
 const UNKNOWN = -1;
@@ -11,7 +11,7 @@ export async function sendWrite(
   { id: key, placeId, operations }: QueuedWrite,
 ): Promise<Commit> {
   const headers = { 'Idempotency-Key': key };
-  const url = placeId === CLIENT_RECORDS ? '' : `/projects/${placeId}`;
+  const url = placeUrl(placeId);
   const [operation] = operations;
   if (operation?.resource !== 'projects') {
     return api.request<Commit>({

@@ -25,6 +25,19 @@ export interface ChangePage {
   more: boolean;
 }
 
+/**
+ * The time between a database's last write and a start of the server. A timestamp from inside it
+ * belongs to a write that the database has lost, as by a restore from a backup.
+ */
+export interface Gap {
+  after: number;
+  before: number;
+}
+
+export function liesIn({ after, before }: Gap, timestamp: number): boolean {
+  return after < timestamp && timestamp < before;
+}
+
 export type JoinAnswer =
   { ok: true; timestamp: number } | { ok: false; code: string; message: string };
 

@@ -16,8 +16,8 @@ function resolveField(
   check: Check,
 ): Merged {
   const [seen, mine, theirs] = [base?.[field], fields[field], current[field]];
-  const sawTheirs =
-    seen === undefined ? (current.editedAt[field] ?? 0) <= basedOn : isEqual(theirs, seen);
+  const writtenAt = current.editedAt[field] ?? Number(current.createdAt);
+  const sawTheirs = seen === undefined ? writtenAt <= basedOn : isEqual(theirs, seen);
   if (sawTheirs) return { value: mine, overwrote: false };
 
   const checkedBase = seen === undefined ? undefined : check(field, seen);

@@ -1,10 +1,13 @@
 import { Module } from '@nestjs/common';
+import { RealtimeModule } from '../realtime/realtime.module';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
 import { AccountEvents } from './accountEvents';
+import { DeletionsController } from './deletions.controller';
 
 @Module({
-  controllers: [AccountController],
+  imports: [RealtimeModule],
+  controllers: [AccountController, DeletionsController],
   providers: [AccountEvents, AccountService],
   exports: [AccountEvents, AccountService],
 })

@@ -2,8 +2,10 @@ import { planInForce, type ProfileChange, type User } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { DATABASE, type Database } from '../database/database';
-import { projects, users } from '../database/schema';
+import { deletedAccounts, projects, users } from '../database/schema';
+import { digest } from '../digest';
 import { ServerOptions } from '../options';
+import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { requireUser } from './requireUser';
 
 @Injectable()
@@ -11,6 +13,7 @@ export class AccountService {
   constructor(
     @Inject(DATABASE) private readonly database: Database,
     private readonly options: ServerOptions,
+    private readonly realtime: RealtimeGateway,
   ) {}
 
   async describe(userId: string): Promise<User> {
@@ -49,6 +52,14 @@ export class AccountService {
         profileVersion: sql`${users.profileVersion} + 1`,
       })
       .where(eq(users.id, userId));
-    return this.describe(userId);
+    const user = await this.describe(userId);
+    this.realtime.announceUser(user);
+    return user;
+  }
+
+  async isDeleted(userId: string): Promise<boolean> {
+    return (
+      (await this.database.$count(deletedAccounts, eq(deletedAccounts.idHash, digest(userId)))) > 0
+    );
   }
 }

@@ -2,7 +2,15 @@ import { deletion, eventNameFor } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import { DATABASE, type Database } from '../database/database';
-import { blobs, emailCodes, projects, providerAttempts, users } from '../database/schema';
+import {
+  blobs,
+  deletedAccounts,
+  emailCodes,
+  projects,
+  providerAttempts,
+  users,
+} from '../database/schema';
+import { digest } from '../digest';
 import { BlobStore } from '../files/blobStore.service';
 import { MembersService } from '../members/members.service';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
@@ -30,6 +38,7 @@ export class DeletionService {
         ended: await this.sessions.endAll(transaction, userId),
       };
       await transaction.delete(users).where(eq(users.id, userId));
+      await transaction.insert(deletedAccounts).values({ idHash: digest(userId) });
       await transaction.delete(emailCodes).where(eq(emailCodes.email, email));
       await transaction
         .delete(providerAttempts)

@@ -1,4 +1,10 @@
-import { parseOrRefuse, type Commit, type JoinAnswer } from '@corkloom/core';
+import {
+  parseOrRefuse,
+  USER_CHANGE,
+  type Commit,
+  type JoinAnswer,
+  type User,
+} from '@corkloom/core';
 import {
   ConnectedSocket,
   MessageBody,
@@ -77,6 +83,10 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   announce(audience: string[], event: string, commit: Commit): void {
     this.courier.deliver(audience, event, commit);
     this.server.serverSideEmit(RELAY, audience, event, JSON.stringify(commit));
+  }
+
+  announceUser(user: User): void {
+    this.server.to(rooms.user(user.id)).emit(USER_CHANGE, user);
   }
 
   /** Empties a deleted project's room, since anyone may now make a project with its id. */

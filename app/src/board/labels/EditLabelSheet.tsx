@@ -7,6 +7,7 @@ import { usePrompts } from '../../components/Prompts';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useForm } from '../../hooks/useForm';
+import { useSheetClosing } from '../../hooks/useKeptWords';
 import { isolate } from '../../i18n/direction';
 import { useBoardWrite } from '../useBoardWrite';
 
@@ -47,8 +48,9 @@ export function EditLabelSheet({
     if (await confirm(question)) replace(null);
   };
 
+  const close = useSheetClosing(t('labels.edit'), form, onClose);
   return (
-    <Sheet title={t('labels.edit')} hasUnsavedInput={form.dirty} onClose={onClose}>
+    <Sheet title={t('labels.edit')} hasUnsavedInput={form.dirty} onClose={close}>
       <TextField
         label={t('common:name')}
         enterKeyHint="done"

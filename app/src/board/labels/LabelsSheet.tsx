@@ -16,6 +16,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { useSheetClosing } from '../../hooks/useKeptWords';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { isolate } from '../../i18n/direction';
 import { useAppSelector } from '../../store/hooks';
@@ -56,6 +57,9 @@ export function LabelsSheet({
       typed,
     );
 
+  const words = labels.some(({ name }) => matchesQuery(name, typed)) ? '' : typed;
+  const close = useSheetClosing(title, { words }, onClose);
+
   let error: string | undefined;
   if (isNew && labels.length >= BOARD_CAPS.labels)
     error = t('labels.tooMany', { most: BOARD_CAPS.labels });
@@ -71,11 +75,7 @@ export function LabelsSheet({
   };
 
   return (
-    <Sheet
-      title={title}
-      hasUnsavedInput={isNew && !labels.some(({ name }) => matchesQuery(name, typed))}
-      onClose={onClose}
-    >
+    <Sheet title={title} hasUnsavedInput={!!words} onClose={close}>
       {isEditable && (
         <TextField
           label={t('labels.find')}

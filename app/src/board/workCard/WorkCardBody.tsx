@@ -9,6 +9,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReplacedValues } from '../../components/ReplacedValues';
+import { SubjectContext } from '../../hooks/useKeptWords';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
@@ -56,11 +57,13 @@ export function WorkCardBody({
       >
         <View style={[styles.column, styles.parts, { paddingTop: insets.top + HEADER_HEIGHT }]}>
           {children}
-          <CardWords card={card} isLate={late} />
-          <ReplacedValues {...replaced} field="title" />
-          <ReplacedValues {...replaced} field="description" />
-          <CardFacts card={card} isLate={late} />
-          <Checklist card={card} />
+          <SubjectContext value={card.title}>
+            <CardWords card={card} isLate={late} />
+            <ReplacedValues {...replaced} field="title" />
+            <ReplacedValues {...replaced} field="description" />
+            <CardFacts card={card} isLate={late} />
+            <Checklist card={card} />
+          </SubjectContext>
           <ReplacedValues {...replaced} field="checklist" describe={listed} />
           <Thread projectId={projectId} cardId={id} />
         </View>

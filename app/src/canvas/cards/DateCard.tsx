@@ -15,6 +15,8 @@ import { partsOf } from './pieces/CardField';
 import { CardLabel } from './pieces/CardLabel';
 import { useCardStyles } from './pieces/cardStyles';
 
+const NAMED_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
 export function DateCard(props: CardViewProps<'date'>): ReactElement {
   const { t } = useTranslation('cards');
   const [styles, shared] = [useStyles(), useCardStyles()];
@@ -26,10 +28,10 @@ export function DateCard(props: CardViewProps<'date'>): ReactElement {
 
   // Rounded, because a day on which the clocks change is not 24 hours long.
   const days = Math.round(day?.diff(today, 'days', true) ?? 0);
-  const distance =
-    days === 0
-      ? t('date.today')
-      : t(days > 0 ? 'date.ahead' : 'date.past', { count: Math.abs(days) });
+  const name = NAMED_DAYS[days + 1];
+  const distance = name
+    ? t(`date.${name}`)
+    : t(days > 0 ? 'date.ahead' : 'date.past', { count: Math.abs(days) });
   const year = day && day.year() !== today.year() && day.format('YYYY');
   const lines = [
     day ? distance : t('date.empty'),

@@ -8,7 +8,7 @@ import { useUser } from '../../store/hooks';
 export function Usage({ limit, used }: { limit: 'firms' | 'clients'; used: number }): ReactElement {
   const { t } = useTranslation('clients');
   const allowed = useUser().limits[limit];
-  const label = t(`usage.${limit}`, { used, allowed });
+  const label = t(`usage.${limit}`, { used, count: allowed });
   return (
     <View style={styles.usage}>
       <Text type="caption" color="greyText">

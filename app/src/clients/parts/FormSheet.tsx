@@ -6,10 +6,11 @@ import { FormFailure } from '../../components/FormFailure';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useSheetClosing, type UnsavedWords } from '../../hooks/useKeptWords';
 
 interface FormSheetProps extends PropsWithChildren {
   title: string;
-  form: { dirty: boolean; failure: unknown; submit: () => void };
+  form: UnsavedWords & { dirty: boolean; failure: unknown; submit: () => void };
   /** A button beside Save. */
   secondary?: ReactNode;
   /** Tells whether the record has gone. */
@@ -20,11 +21,12 @@ interface FormSheetProps extends PropsWithChildren {
 export function FormSheet(props: FormSheetProps): ReactElement {
   const { title, form, secondary, onDelete, onClose, children } = props;
   const { t } = useTranslation();
+  const close = useSheetClosing(title, form, onClose);
   const remove = async (): Promise<void> => {
-    if (await onDelete?.()) onClose();
+    if (await onDelete?.()) close();
   };
   return (
-    <Sheet title={title} hasUnsavedInput={form.dirty} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={form.dirty} onClose={close}>
       {children}
       <FormFailure form={form} />
       <View style={styles.line}>

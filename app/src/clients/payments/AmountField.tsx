@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
+import type { FieldBinding } from '../../hooks/useForm';
 import { useWording } from '../useWording';
 
 export interface AmountValues {
@@ -17,9 +18,8 @@ interface AmountFieldProps {
   label: string;
   form: {
     values: AmountValues;
-    set: ((name: 'amount', value: string) => void) &
-      ((name: 'meant', value: number | null) => void);
-    errorOf: (name: 'amount') => string | undefined;
+    set: (name: 'meant', value: number | null) => void;
+    field: (name: 'amount') => FieldBinding;
     submit: () => void;
   };
   /** Says back what a readable amount will do. */
@@ -50,7 +50,7 @@ export function AmountField({ form, describe, ...input }: AmountFieldProps): Rea
           digits: minorDigits(currency),
         })
       : undefined;
-  const error = form.errorOf('amount');
+  const { error, onChangeText } = form.field('amount');
 
   return (
     <View>
@@ -63,7 +63,7 @@ export function AmountField({ form, describe, ...input }: AmountFieldProps): Rea
         error={error && (wording ?? error)}
         onChangeText={text => {
           if (meant !== null) form.set('meant', null);
-          form.set('amount', text);
+          onChangeText(text);
         }}
         onSubmitEditing={form.submit}
       />

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Page } from '../../components/Page';
 import { PendingChip } from '../../components/PendingChip';
+import { SubjectContext } from '../../hooks/useKeptWords';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useNow } from '../../hooks/useNow';
 import type { Routes } from '../../navigation/routes';
@@ -44,25 +45,27 @@ export function ClientPage({
           onOpen={clientId => navigation.setParams({ clientId })}
         />
       )}
-      <Page
-        key={client.id}
-        leads="back"
-        title={client.name}
-        subtitle={<PendingChip id={client.id} />}
-        end={<ClientMenu client={client} />}
-        floating={add && <AddButton {...add} />}
-      >
-        <BalanceCard client={client} now={now} />
-        <DueFollowUps client={client} />
-        <FloatingAddContext value={setAdd}>
-          <ClientTabs
-            client={client}
-            now={now}
-            tab={params.tab}
-            onChange={tab => navigation.setParams({ tab })}
-          />
-        </FloatingAddContext>
-      </Page>
+      <SubjectContext value={client.name}>
+        <Page
+          key={client.id}
+          leads="back"
+          title={client.name}
+          subtitle={<PendingChip id={client.id} />}
+          end={<ClientMenu client={client} />}
+          floating={add && <AddButton {...add} />}
+        >
+          <BalanceCard client={client} now={now} />
+          <DueFollowUps client={client} />
+          <FloatingAddContext value={setAdd}>
+            <ClientTabs
+              client={client}
+              now={now}
+              tab={params.tab}
+              onChange={tab => navigation.setParams({ tab })}
+            />
+          </FloatingAddContext>
+        </Page>
+      </SubjectContext>
     </View>
   );
 }

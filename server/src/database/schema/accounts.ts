@@ -28,6 +28,9 @@ export const users = pgTable('users', {
   createdAt: bigint({ mode: 'number' }).notNull(),
 });
 
+/** All that outlives an account, so that a device which was away learns to clear it. */
+export const deletedAccounts = pgTable('deleted_accounts', { idHash: text().primaryKey() });
+
 const ofUserColumns = {
   userId: uuid()
     .notNull()

@@ -48,6 +48,11 @@ export const writeReceipts = pgTable(
   table => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
 );
 
+export const gaps = pgTable('gaps', {
+  after: bigint({ mode: 'number' }).notNull(),
+  before: bigint({ mode: 'number' }).primaryKey(),
+});
+
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** Socket.IO's adapter passes large events between processes through this table. */
