@@ -7,6 +7,7 @@ import { openDatabase } from './database/database';
 import { bodies } from './http/bodies';
 import { RefusalFilter } from './http/refusal.filter';
 import { noStore, securityHeaders } from './http/securityHeaders';
+import { SteadyExpressAdapter } from './http/steadyExpress.adapter';
 import { webApp } from './http/webApp';
 import type { ServerOptions } from './options';
 import { PostgresIoAdapter } from './realtime/postgresIo.adapter';
@@ -17,11 +18,8 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   const database = await openDatabase(options.databaseUrl);
   const server = await NestFactory.create<NestExpressApplication>(
     AppModule.using(options, database),
-    {
-      bodyParser: false,
-      logger: ['error', 'warn'],
-      forceCloseConnections: true,
-    },
+    new SteadyExpressAdapter(),
+    { bodyParser: false, logger: ['error', 'warn'] },
   );
   server.set('trust proxy', options.trustedProxies ?? 0);
   // Node's five minutes would end a large upload on a slow connection every time.

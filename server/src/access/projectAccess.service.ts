@@ -2,6 +2,7 @@ import { planInForce, Refusal, type Invite, type Person, type Project } from '@c
 import { Inject, Injectable } from '@nestjs/common';
 import { and, desc, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { DATABASE, type Database, type Queries } from '../database/database';
+import { wholeRow } from '../database/json';
 import { prepared } from '../database/prepared';
 import { invites, projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
@@ -76,7 +77,7 @@ export class ProjectAccess {
             : eq(projects.id, sql.placeholder('projectId'));
         const query = connection
           .select({
-            project: projects,
+            project: wholeRow(projects),
             owner: { id: users.id, displayName: users.displayName, email: users.email },
             payer: { plan: users.plan, planEndsAt: users.planEndsAt },
             collaborators,

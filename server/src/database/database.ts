@@ -1,17 +1,22 @@
 import { userInfo } from 'node:os';
 import { Logger } from '@nestjs/common';
-import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import type { AnyPgColumn, PgDatabase, PgInsertBase, PgTable } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn, PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { DatabaseError, defaults, Pool, type PoolClient } from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
-import { runsOn } from './prepared';
 
 export const DATABASE = Symbol('Database');
-export type Database = NodePgDatabase & { $client: Pool };
+export type Database = Queries & {
+  $client: Pool;
+  transaction<T>(
+    work: (transaction: Queries) => Promise<T>,
+    mode?: Required<Pick<PgTransactionConfig, 'isolationLevel' | 'accessMode'>>,
+  ): Promise<T>;
+};
 /** The database, or a transaction on it. */
-export type Queries = PgDatabase<NodePgQueryResultHKT>;
+export type Queries = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
 
 const CONFIG = { casing: 'snake_case' } as const;
 const MIGRATION_LOCK = 7_201_001;
@@ -42,37 +47,35 @@ export async function openDatabase(url: string): Promise<Database> {
   return Object.assign(drizzle(pool, CONFIG), { transaction: transactionsOn(pool) });
 }
 
-/** Drizzle's own never returns a connection whose BEGIN fails, so each outage would shrink the pool. */
+/**
+ * Drizzle's own never returns a connection whose BEGIN fails, so each outage would shrink the pool.
+ * These also keep one session for each connection, and with it the statements prepared there.
+ */
 function transactionsOn(pool: Pool): Database['transaction'] {
-  const sessions = new WeakMap<PoolClient, NodePgDatabase>();
-  return async (work, config) => {
+  const sessions = new WeakMap<PoolClient, Queries>();
+  return async (work, mode) => {
     const client = await pool.connect();
     const session = sessions.get(client) ?? drizzle(client, CONFIG);
     sessions.set(client, session);
-    return session
-      .transaction(transaction => work(runsOn(transaction, session)), config)
-      .finally(() => client.release());
+    try {
+      await client.query(
+        mode ? `begin isolation level ${mode.isolationLevel} ${mode.accessMode}` : 'begin',
+      );
+      const result = await work(session);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
+    } finally {
+      client.release();
+    }
   };
 }
 
 /** Like `inArray`, with one parameter however many ids there are. */
 export function isOneOf(column: AnyPgColumn, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)})`;
-}
-
-/** Inserts whole rows from one JSON parameter, which is far cheaper than a parameter for each value. */
-export function insertion(
-  queries: Queries,
-  table: PgTable,
-  rows: object[] | Placeholder,
-): PgInsertBase<PgTable, NodePgQueryResultHKT> {
-  const shape = Object.entries(getTableColumns(table)).map(
-    ([field, column]) => `"${field}" ${column.getSQLType()}`,
-  );
-  const json = Array.isArray(rows) ? JSON.stringify(rows) : rows;
-  return queries
-    .insert(table)
-    .select(sql`select * from json_to_recordset(${json}) as given(${sql.raw(shape.join())})`);
 }
 
 export function isUniqueViolation(error: unknown): boolean {

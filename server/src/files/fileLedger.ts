@@ -1,6 +1,7 @@
 import { Refusal, requireRoom } from '@corkloom/core';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { insertion, isOneOf, type Queries } from '../database/database';
+import { isOneOf, type Queries } from '../database/database';
+import { insertion } from '../database/json';
 import { blobs, files, users, type FileState } from '../database/schema';
 import type { FileOwners, Quota } from './fileOwners.service';
 import type { FileOwner, NamingChange } from './naming';

@@ -4,6 +4,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt, ne, or, sql } from 'drizzle-orm';
 import type { Caller } from '../auth/caller';
 import { DATABASE, type Database, type Queries } from '../database/database';
+import { wholeRow } from '../database/json';
 import { prepared } from '../database/prepared';
 import { sessions } from '../database/schema';
 import { digest } from '../digest';
@@ -43,12 +44,13 @@ export class SessionsService {
   async identify(token: unknown): Promise<Caller> {
     if (typeof token !== 'string') throw signInAgain();
     const tokenHash = digest(token);
-    const [session] = await prepared(this.database, 'find session', queries =>
+    const [found] = await prepared(this.database, 'find session', queries =>
       queries
-        .select()
+        .select({ session: wholeRow(sessions) })
         .from(sessions)
         .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
     ).execute({ tokenHash });
+    const session = found?.session;
     if (!session || session.tokenExpiresAt <= Date.now()) throw signInAgain();
     if (session.formerRefreshHash)
       await this.database

@@ -11,9 +11,11 @@ import {
   type Tables,
 } from '@corkloom/core';
 import type { Queries } from '../database/database';
+import { inserting, replacing, type Step } from '../database/steps';
+import { contentTable } from '../records/contentTables';
 import { Rows } from '../records/rows';
 import type { Holder } from './holders';
-import type { RecordKey, Scope, WorkingSet } from './scope';
+import { idsOf, type RecordKey, type Scope, type WorkingSet } from './scope';
 
 /** The record that an operation is about, and those that it refers to. */
 function keysNamedBy(operation: Operation): RecordKey[] {
@@ -33,7 +35,7 @@ export class ContentsScope implements Scope {
   private buried: RecordKey[] = [];
 
   constructor(
-    transaction: Queries,
+    private readonly transaction: Queries,
     private readonly holder: Holder,
   ) {
     this.rows = new Rows(transaction, holder.place);
@@ -70,46 +72,43 @@ export class ContentsScope implements Scope {
     };
   }
 
-  async save(before: Tables, changes: Change[], timestamp: number): Promise<void> {
-    await this.holder.advance(before, changes, timestamp);
-    for (const resource of this.resources) {
+  requireRoom(before: Tables, changes: Change[]): Promise<void> | void {
+    return this.holder.requireRoom(before, changes);
+  }
+
+  stepsToSave(before: Tables, changes: Change[], timestamp: number): Step[] {
+    const after = withChanges(before, changes);
+    const revived = this.buried.filter(({ resource, id }) => after[resource][id]);
+    const steps = [this.holder.advance(before, changes, timestamp)];
+    for (const resource of new Set(changes.map(change => change.resource))) {
       const own = changes.filter(change => change.resource === resource);
       const records = own.flatMap(({ record }) => record ?? []);
-      await this.rows.insert(
-        resource,
-        records.filter(({ id }) => !before[resource][id]),
-      );
-      await this.rows.replace(
-        resource,
-        records.filter(({ id }) => before[resource][id]),
-      );
-      await this.rows.bury(
-        resource,
-        own.filter(({ record }) => !record).map(({ id }) => id),
-        timestamp,
-      );
+      const created = records.filter(({ id }) => !before[resource][id]);
+      const updated = records.filter(({ id }) => before[resource][id]);
+      const deletedIds = own.filter(({ record }) => !record).map(({ id }) => id);
+      const revivedIds = idsOf(revived, resource);
+      const table = contentTable(resource);
+      if (created.length > 0) steps.push(inserting(this.transaction, table, created));
+      if (updated.length > 0) steps.push(replacing(this.transaction, table, updated));
+      if (deletedIds.length > 0) steps.push(...this.rows.burying(resource, deletedIds, timestamp));
+      if (revivedIds.length > 0) steps.push(this.rows.removingTombstones(resource, revivedIds));
     }
-    const after = withChanges(before, changes);
-    await this.rows.removeTombstones(this.buried.filter(({ resource, id }) => after[resource][id]));
+    return steps;
   }
 
   async current(keys: RecordKey[], whole: ResourceName[] = []): Promise<Tables> {
     const found: Change[] = [];
     for (const resource of this.resources) {
-      const ids = keys.filter(key => key.resource === resource).map(({ id }) => id);
-      found.push(
-        ...(await (whole.includes(resource)
-          ? this.rows.all(resource)
-          : this.rows.matching(resource, { id: ids }))),
-      );
+      const id = idsOf(keys, resource);
+      if (whole.includes(resource)) found.push(...(await this.rows.all(resource)));
+      else if (id.length > 0) found.push(...(await this.rows.matching(resource, { id })));
     }
     return withChanges(EMPTY_TABLES, found);
   }
 
   /** Everything that deleting these records would delete or detach. */
   private async dependantsOf(doomed: RecordKey[]): Promise<Change[]> {
-    const idsOf = (keys: RecordKey[], resource: ResourceName): string[] =>
-      keys.filter(key => key.resource === resource).map(({ id }) => id);
+    if (doomed.length === 0) return [];
     const found: Change[] = [];
     // A resource is listed after those that it refers to, so one pass follows a chain of deletions.
     for (const resource of this.resources) {

@@ -8,12 +8,13 @@ import {
   type ProjectKind,
   type Tables,
 } from '@corkloom/core';
-import { eq, sql } from 'drizzle-orm';
-import type { Queries } from '../database/database';
-import { prepared } from '../database/prepared';
+import { count, eq } from 'drizzle-orm';
+import { isOneOf, type Queries } from '../database/database';
 import { accountClocks, clients, firms, projects } from '../database/schema';
+import { step, type Step } from '../database/steps';
 import { rooms } from '../realtime/rooms';
 import { accountTimestamp, type Place } from '../records/place';
+import type { Scope } from './scope';
 
 /** What differs between writing in a project and writing an account's client records. */
 export interface Holder {
@@ -22,8 +23,9 @@ export interface Holder {
   /** The timestamp of the last write here. */
   timestamp: number;
   room: string;
-  /** Checks the plan's limits, before the changes are stored, and takes on their timestamp. */
-  advance(before: Tables, changes: Change[], timestamp: number): Promise<void>;
+  requireRoom: Scope['requireRoom'];
+  /** Takes on the timestamp of the changes. */
+  advance(before: Tables, changes: Change[], timestamp: number): Step;
 }
 
 export function projectHolder(transaction: Queries, project: Project): Holder {
@@ -32,19 +34,22 @@ export function projectHolder(transaction: Queries, project: Project): Holder {
     kind: project.kind,
     timestamp: project.updatedAt,
     room: rooms.project(project.id),
-    async advance(before, changes, updatedAt) {
+    requireRoom(before, changes) {
       const growth = growthToward('elements', before, changes);
       requireRoom('elements', project.elementLimit, project.elementCount, growth);
-      const count = project.elementCount + growth.added - growth.removed;
-      await prepared(transaction, 'advance project', queries =>
-        queries
+    },
+    advance(before, changes, updatedAt) {
+      const { added, removed } = growthToward('elements', before, changes);
+      const elementCount = project.elementCount + added - removed;
+      return step('advance project', { id: project.id, updatedAt, elementCount }, given =>
+        transaction
           .update(projects)
           .set({
-            updatedAt: sql.placeholder('updatedAt').getSQL(),
-            elementCount: sql.placeholder('count').getSQL(),
+            updatedAt: given('updatedAt').getSQL(),
+            elementCount: given('elementCount').getSQL(),
           })
-          .where(eq(projects.id, sql.placeholder('id'))),
-      ).execute({ id: project.id, updatedAt, count });
+          .where(eq(projects.id, given('id'))),
+      );
     },
   };
 }
@@ -59,20 +64,33 @@ export async function accountHolder(
     kind: 'account',
     timestamp: await accountTimestamp(transaction, ownerId),
     room: rooms.user(ownerId),
-    async advance(before, changes, updatedAt) {
+    async requireRoom(before, changes) {
       const growth = growthToward('firms', before, changes);
       if (growth.added > 0) {
         const used = await transaction.$count(firms, eq(firms.ownerId, ownerId));
         requireRoom('firms', limits.firms, used, growth);
       }
-      for (const [firmId, ofFirm] of growthOfFirms(before, changes)) {
-        const used = await transaction.$count(clients, eq(clients.firmId, firmId));
+      const ofFirms = growthOfFirms(before, changes);
+      if (ofFirms.size === 0) return;
+      const sizes = await transaction
+        .select({ firmId: clients.firmId, used: count() })
+        .from(clients)
+        .where(isOneOf(clients.firmId, [...ofFirms.keys()]))
+        .groupBy(clients.firmId);
+      for (const [firmId, ofFirm] of ofFirms) {
+        const used = sizes.find(size => size.firmId === firmId)?.used ?? 0;
         requireRoom('clients', limits.clients, used, ofFirm);
       }
-      await transaction
-        .insert(accountClocks)
-        .values({ ownerId, updatedAt })
-        .onConflictDoUpdate({ target: accountClocks.ownerId, set: { updatedAt } });
     },
+    advance: (_before, _changes, updatedAt) =>
+      step('advance account', { ownerId, updatedAt }, given =>
+        transaction
+          .insert(accountClocks)
+          .values({ ownerId: given('ownerId'), updatedAt: given('updatedAt') })
+          .onConflictDoUpdate({
+            target: accountClocks.ownerId,
+            set: { updatedAt: given('updatedAt').getSQL() },
+          }),
+      ),
   };
 }

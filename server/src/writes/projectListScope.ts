@@ -14,6 +14,7 @@ import { eq } from 'drizzle-orm';
 import type { ProjectAccess } from '../access/projectAccess.service';
 import type { Queries } from '../database/database';
 import { projects } from '../database/schema';
+import { deleting, inserting, replacing, type Step } from '../database/steps';
 import { rooms } from '../realtime/rooms';
 import type { Scope, WorkingSet } from './scope';
 
@@ -54,18 +55,18 @@ export class ProjectListScope implements Scope {
     };
   }
 
-  async save(before: Tables, changes: Change[]): Promise<void> {
+  async requireRoom(before: Tables, changes: Change[]): Promise<void> {
     const owned = await this.transaction.$count(projects, eq(projects.ownerId, this.user.id));
     requireRoom('projects', this.limits.projects, owned, growthToward('projects', before, changes));
-    for (const { id, record } of changes) {
-      if (!record) await this.transaction.delete(projects).where(eq(projects.id, id));
-      else if (before.projects[id])
-        await this.transaction
-          .update(projects)
-          .set(record as Project)
-          .where(eq(projects.id, id));
-      else await this.transaction.insert(projects).values(record as Project);
-    }
+  }
+
+  stepsToSave(before: Tables, changes: Change[]): Step[] {
+    const { transaction } = this;
+    return changes.map(({ id, record }) => {
+      if (record)
+        return (before.projects[id] ? replacing : inserting)(transaction, projects, [record]);
+      return deleting(transaction, projects, [id]);
+    });
   }
 
   async current(): Promise<Tables> {

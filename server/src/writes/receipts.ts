@@ -1,18 +1,10 @@
 import { Refusal, type Commit } from '@corkloom/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { prepared } from '../database/prepared';
 import { writeReceipts } from '../database/schema';
+import { inserting, type Step } from '../database/steps';
 import type { Scope } from './scope';
 import type { Writer } from './writer';
-
-const GIVEN = {
-  userId: sql.placeholder('userId'),
-  key: sql.placeholder('key'),
-  fingerprint: sql.placeholder('fingerprint'),
-  receipt: sql.placeholder('receipt'),
-  createdAt: sql.placeholder('createdAt'),
-};
 
 /** The answer to a write that was committed before, with its records as they are now. */
 export async function replay(
@@ -21,12 +13,10 @@ export async function replay(
   scope: Scope,
 ): Promise<Commit | undefined> {
   if (!idempotency) return undefined;
-  const [found] = await prepared(transaction, 'find receipt', queries =>
-    queries
-      .select()
-      .from(writeReceipts)
-      .where(and(eq(writeReceipts.userId, GIVEN.userId), eq(writeReceipts.key, GIVEN.key))),
-  ).execute({ userId, ...idempotency });
+  const [found] = await transaction
+    .select()
+    .from(writeReceipts)
+    .where(and(eq(writeReceipts.userId, userId), eq(writeReceipts.key, idempotency.key)));
   if (!found) return undefined;
   if (found.fingerprint !== idempotency.fingerprint) {
     throw new Refusal('key_reused', 'This Idempotency-Key was used for a different request.');
@@ -40,17 +30,17 @@ export async function replay(
   return { ...receipt, changes };
 }
 
-export async function keepReceipt(
+/** A key has one receipt, so this step makes a write that comes again fail as a whole. */
+export function keepingReceipt(
   transaction: Queries,
   { userId, idempotency }: Writer,
   commit: Commit,
-): Promise<void> {
-  if (!idempotency) return;
+): Step[] {
+  if (!idempotency) return [];
   const receipt = {
     ...commit,
     changes: commit.changes.map(({ resource, id }) => ({ resource, id })),
   };
-  await prepared(transaction, 'keep receipt', queries =>
-    queries.insert(writeReceipts).values(GIVEN),
-  ).execute({ userId, ...idempotency, receipt, createdAt: Date.now() });
+  const row = { userId, receipt, createdAt: commit.timestamp, ...idempotency };
+  return [inserting(transaction, writeReceipts, [row])];
 }

@@ -1,6 +1,11 @@
 import type { Change, Fields, Operation, ResourceName, Tables } from '@corkloom/core';
+import type { Step } from '../database/steps';
 
 export type RecordKey = Omit<Change, 'record'>;
+
+export function idsOf(keys: RecordKey[], resource: ResourceName): string[] {
+  return keys.filter(key => key.resource === resource).map(({ id }) => id);
+}
 
 /** What the write rules need to know before they run. */
 export interface WorkingSet {
@@ -16,8 +21,9 @@ export interface WorkingSet {
 /** A locked part of the database, whose writes happen one at a time. */
 export interface Scope {
   load(operations: readonly Operation[]): Promise<WorkingSet>;
-  /** Checks the plan's limits, then stores the changes. */
-  save(before: Tables, changes: Change[], timestamp: number): Promise<void>;
+  /** Checks the plan's limits. */
+  requireRoom(before: Tables, changes: Change[]): Promise<void> | void;
+  stepsToSave(before: Tables, changes: Change[], timestamp: number): Step[];
   /** The records as they are now: those with these keys, and all of the `whole` resources. */
   current(keys: RecordKey[], whole?: ResourceName[]): Promise<Tables>;
 }

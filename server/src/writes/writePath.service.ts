@@ -22,6 +22,7 @@ import {
   type Queries,
 } from '../database/database';
 import { blobs } from '../database/schema';
+import { runAsOne } from '../database/steps';
 import { BlobStore } from '../files/blobStore.service';
 import { FileLedger } from '../files/fileLedger';
 import { FileOwners, type Quota } from '../files/fileOwners.service';
@@ -31,7 +32,7 @@ import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { ContentsScope } from './contentsScope';
 import { accountHolder, projectHolder } from './holders';
 import { ProjectListScope } from './projectListScope';
-import { keepReceipt, replay } from './receipts';
+import { keepingReceipt, replay } from './receipts';
 import type { Scope } from './scope';
 import type { Writer } from './writer';
 
@@ -49,7 +50,7 @@ interface Write {
 
 interface Written {
   commit: Commit;
-  afterCommit?: () => Promise<void>;
+  afterCommit: () => Promise<void>;
 }
 
 /** Ends a write that turns out to touch files, whose lock it had to take before the project's. */
@@ -59,7 +60,7 @@ class NeedsQuota extends Error {
   }
 }
 
-/** Every write goes this way: access, replay, rules, limits, stamp, commit, broadcast. */
+/** Every write goes this way: lock, rules, limits, stamp, commit with a receipt, broadcast. */
 @Injectable()
 export class WritePath {
   constructor(
@@ -106,22 +107,28 @@ export class WritePath {
           fileOwner && (await this.fileOwners.lockQuota(transaction, fileOwner)),
         ),
       );
-      await afterCommit?.();
+      await afterCommit();
       return commit;
     } catch (error) {
       if (error instanceof NeedsQuota) return this.commit(write, error.owner);
+      // A write that comes again fails, on its receipt if on nothing sooner, and gets its first answer.
+      const earlier = write.writer.idempotency && (await this.replay(write));
+      if (earlier) return earlier;
       throw isUniqueViolation(error)
         ? new Refusal('already_exists', 'A record with this id exists already.')
         : error;
     }
   }
 
+  private replay(write: Write): Promise<Commit | undefined> {
+    return this.database.transaction(async transaction =>
+      replay(transaction, write.writer, (await this.lock(transaction, write)).scope),
+    );
+  }
+
   private async run(transaction: Queries, write: Write, quota?: Quota): Promise<Written> {
     const { writer, projectId, forgiving } = write;
     const { scope, project } = await this.lock(transaction, write);
-    const earlier = await replay(transaction, writer, scope);
-    if (earlier) return { commit: earlier };
-
     const operations =
       write.plan && project
         ? write.plan(project, await scope.current([], PROJECT_CONTENTS))
@@ -135,6 +142,15 @@ export class WritePath {
       timestamp,
       forgiving,
     });
+    await scope.requireRoom(tables, changes);
+    const commit = {
+      projectId: projectId ?? CLIENT_RECORDS,
+      previous,
+      timestamp,
+      changes,
+      skipped,
+      key: idempotency?.key ?? null,
+    };
 
     const effects = fileEffects(tables, changes);
     const ledgerOf = async (owner: FileOwner): Promise<FileLedger> => {
@@ -146,20 +162,14 @@ export class WritePath {
     const freedPaths: string[] = [];
     for (const { owner } of effects.filter(({ endsOwner }) => endsOwner))
       freedPaths.push(...(await (await ledgerOf(owner)).remove()));
-    await scope.save(tables, changes, timestamp);
+    await runAsOne(transaction, [
+      ...scope.stepsToSave(tables, changes, timestamp),
+      ...keepingReceipt(transaction, writer, commit),
+    ]);
     for (const effect of effects.filter(({ endsOwner }) => !endsOwner))
       await (await ledgerOf(effect.owner)).follow(userId, effect);
 
     const endsProject = changes.some(({ resource, record }) => resource === 'projects' && !record);
-    const commit = {
-      projectId: projectId ?? CLIENT_RECORDS,
-      previous,
-      timestamp,
-      changes,
-      skipped,
-      key: idempotency?.key ?? null,
-    };
-    await keepReceipt(transaction, writer, commit);
     return {
       commit,
       afterCommit: async () => {
