@@ -47,9 +47,10 @@ export class DeletionService {
     });
 
     for (const project of owned) this.announceEnd(project);
+    this.realtime.closeProjects(owned.map(({ id }) => id));
     // A blob without a path is somebody's upload that is still arriving.
     await this.blobStore.discardUnowned(isNotNull(blobs.path));
-    for (const sessionId of ended) this.realtime.disconnectSession(sessionId);
+    this.realtime.disconnectSessions(ended);
     // Someone may have invited the account while it was going.
     await this.members.leaveAll(userId);
   }
@@ -66,6 +67,5 @@ export class DeletionService {
         key: null,
       });
     }
-    this.realtime.closeProject(id);
   }
 }

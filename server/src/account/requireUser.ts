@@ -1,7 +1,8 @@
 import { Refusal } from '@corkloom/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { Queries } from '../database/database';
+import { prepared } from '../database/prepared';
 import { users } from '../database/schema';
 
 export async function requireUser(
@@ -9,8 +10,13 @@ export async function requireUser(
   userId: string,
   lock?: LockStrength,
 ): Promise<typeof users.$inferSelect> {
-  const query = queries.select().from(users).where(eq(users.id, userId));
-  const [user] = await (lock ? query.for(lock) : query);
+  const [user] = await prepared(queries, `user for ${lock}`, () => {
+    const query = queries
+      .select()
+      .from(users)
+      .where(eq(users.id, sql.placeholder('userId')));
+    return lock ? query.for(lock) : query;
+  }).execute({ userId });
   if (!user) throw new Refusal('unauthorized', 'This account no longer exists.');
   return user;
 }

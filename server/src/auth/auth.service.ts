@@ -87,7 +87,7 @@ export class AuthService {
         throw new Refusal('no_account', 'This address has no account yet. Create one instead.');
       return { userId: user.id, ended: await this.sessions.endAll(transaction, user.id) };
     });
-    for (const sessionId of ended) this.realtime.disconnectSession(sessionId);
+    this.realtime.disconnectSessions(ended);
     return this.admit(userId);
   }
 
@@ -97,12 +97,12 @@ export class AuthService {
       await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
       return this.sessions.endAll(transaction, userId, sessionId);
     });
-    for (const endedId of ended) this.realtime.disconnectSession(endedId);
+    this.realtime.disconnectSessions(ended);
   }
 
   async signOut(sessionId: string): Promise<void> {
     await this.sessions.end(sessionId);
-    this.realtime.disconnectSession(sessionId);
+    this.realtime.disconnectSessions([sessionId]);
   }
 
   private async admit(userId: string, checkedHash?: string): Promise<SignedIn> {

@@ -4,30 +4,28 @@ import { isOneOf, type Queries } from '../database/database';
 import { insertion } from '../database/json';
 import { blobs, files, users, type FileState } from '../database/schema';
 import type { FileOwners, Quota } from './fileOwners.service';
-import type { FileOwner, NamingChange } from './naming';
+import { keyOf, ownerIn, ownersOf, type FileEffect, type FileOwner } from './naming';
 
 export interface StoredFile {
   path: string;
   bytes: number;
 }
 
-type Entry = StoredFile & { state: FileState };
-
-const entryColumns = { path: files.path, bytes: files.bytes, state: files.state };
+type OwnedFile = StoredFile & { owner: FileOwner };
+type Entry = OwnedFile & { state: FileState };
 
 const bytesOf = (list: StoredFile[]): number => list.reduce((sum, { bytes }) => sum + bytes, 0);
-const isCounted = ({ state }: Entry): boolean => state !== 'released';
+const isCounted = ({ state }: Pick<Entry, 'state'>): boolean => state !== 'released';
 
 export function noSuchFile(path: string): Refusal {
   return new Refusal('not_found', `There is no file with the path ${path}.`);
 }
 
-/** One owner's files and the bytes that they cost, which change together under the payer's lock. */
+/** The files that one account pays for and the bytes that they cost, which change together under its lock. */
 export class FileLedger {
   constructor(
     private readonly transaction: Queries,
     private readonly owners: FileOwners,
-    private readonly owner: FileOwner,
     private readonly quota: Quota,
   ) {}
 
@@ -36,15 +34,15 @@ export class FileLedger {
     owners: FileOwners,
     owner: FileOwner,
   ): Promise<FileLedger> {
-    return new FileLedger(transaction, owners, owner, await owners.lockQuota(transaction, owner));
+    return new FileLedger(transaction, owners, await owners.lockQuota(transaction, owner));
   }
 
-  admit(userId: string): Promise<void> {
-    return this.owners.admit(this.transaction, userId, this.owner, this.quota);
+  admit(userId: string, owner: FileOwner): Promise<void> {
+    return this.owners.admit(this.transaction, userId, owner, this.quota);
   }
 
-  async find(path: string): Promise<StoredFile | undefined> {
-    const [entry] = await this.entries([path]);
+  async find(owner: FileOwner, path: string): Promise<StoredFile | undefined> {
+    const [entry] = await this.entries([owner], [path]);
     return entry && { path, bytes: entry.bytes };
   }
 
@@ -52,31 +50,38 @@ export class FileLedger {
     requireRoom('storage', this.quota.allowed, this.quota.used, { added, removed });
   }
 
-  async add(file: StoredFile): Promise<void> {
+  async add(file: OwnedFile): Promise<void> {
     await this.charge(file.bytes, 0);
-    const inUse = await this.owners.pathsInUse(this.transaction, this.owner, this.quota);
-    await this.put([file], inUse.has(file.path) ? 'named' : 'awaited');
+    const inUse = await this.owners.filesInUse(this.transaction, [file.owner], this.quota);
+    await this.put([file], inUse.has(keyOf(file)) ? 'named' : 'awaited');
   }
 
   /** Brings the files in line with records that `writerId` has just saved. */
-  async follow(writerId: string, { gained, lost }: NamingChange): Promise<void> {
-    const inUse =
-      lost.length > 0
-        ? await this.owners.pathsInUse(this.transaction, this.owner, this.quota)
-        : new Set(gained);
-    const own = await this.entries([...gained, ...lost]);
-    const ownPaths = new Set(own.map(({ path }) => path));
-    const copied = await this.readableElsewhere(
-      writerId,
-      gained.filter(path => !ownPaths.has(path)),
+  async follow(writerId: string, effects: FileEffect[]): Promise<void> {
+    if (effects.length === 0) return;
+    const gained = effects.flatMap(({ owner, gained: paths }) =>
+      paths.map(path => ({ owner, path })),
     );
-    // A card may outlive its file, as in an imported canvas. A signature or a photo has to exist.
-    const missing =
-      'clientId' in this.owner &&
-      gained.find(path => !ownPaths.has(path) && !copied.some(file => file.path === path));
-    if (missing) throw noSuchFile(missing);
-    const named = own.filter(({ path, state }) => inUse.has(path) && state !== 'named');
-    const released = own.filter(({ path, state }) => !inUse.has(path) && state === 'named');
+    const losers = effects.filter(({ lost }) => lost.length > 0);
+    const lost = new Set(
+      losers.flatMap(({ owner, lost: paths }) => paths.map(path => keyOf({ owner, path }))),
+    );
+    const inUse = await this.owners.filesInUse(this.transaction, ownersOf(losers), this.quota);
+    for (const file of gained) inUse.add(keyOf(file));
+
+    const own = await this.entries(
+      ownersOf(effects),
+      effects.flatMap(effect => [...effect.gained, ...effect.lost]),
+    );
+    const ownKeys = new Set(own.map(keyOf));
+    const wanted = new Map(
+      gained.map(file => [keyOf(file), file] as const).filter(([key]) => !ownKeys.has(key)),
+    );
+    const copied = await this.copiesOf(writerId, [...wanted.values()]);
+    const named = own.filter(entry => entry.state !== 'named' && inUse.has(keyOf(entry)));
+    const released = own.filter(
+      entry => entry.state === 'named' && lost.has(keyOf(entry)) && !inUse.has(keyOf(entry)),
+    );
 
     await this.charge(
       bytesOf(copied) + bytesOf(named.filter(entry => !isCounted(entry))),
@@ -86,25 +91,34 @@ export class FileLedger {
     await this.put(released, 'released');
   }
 
-  /** Takes files from the owner for good, all of them unless told which. Gives their paths. */
-  async remove(which?: SQL): Promise<string[]> {
+  /** Takes files from the owners for good, all of them unless told which. Gives their paths. */
+  async remove(owners: FileOwner[], which?: SQL): Promise<string[]> {
+    if (owners.length === 0) return [];
     const removed = await this.transaction
       .delete(files)
-      .where(and(this.owners.isOwnedBy(this.owner), which))
-      .returning(entryColumns);
+      .where(and(this.owners.isOwnedBy(owners), which))
+      .returning();
     await this.charge(0, bytesOf(removed.filter(isCounted)));
     return removed.map(({ path }) => path);
   }
 
-  private entries(paths: string[]): Promise<Entry[]> {
-    return this.transaction
-      .select(entryColumns)
+  private async entries(owners: FileOwner[], paths: string[]): Promise<Entry[]> {
+    const rows = await this.transaction
+      .select()
       .from(files)
-      .where(and(this.owners.isOwnedBy(this.owner), isOneOf(files.path, paths)));
+      .where(and(this.owners.isOwnedBy(owners), isOneOf(files.path, paths)));
+    return rows.map(({ path, bytes, state, ...row }) => ({
+      owner: ownerIn(row),
+      path,
+      bytes,
+      state,
+    }));
   }
 
-  private async readableElsewhere(userId: string, paths: string[]): Promise<StoredFile[]> {
-    if (paths.length === 0) return [];
+  /** The wanted files that the user can read elsewhere. */
+  private async copiesOf(userId: string, wanted: Omit<OwnedFile, 'bytes'>[]): Promise<OwnedFile[]> {
+    if (wanted.length === 0) return [];
+    const paths = wanted.map(({ path }) => path);
     const found = await this.transaction
       .select({ path: files.path, bytes: files.bytes })
       .from(files)
@@ -112,15 +126,28 @@ export class FileLedger {
       .where(and(isOneOf(files.path, paths), this.owners.isReadableBy(userId)))
       // Keeps the bytes, should their last owner be deleted before this commits.
       .for('key share', { of: blobs });
-    return [...new Map(found.map(file => [file.path, file])).values()];
+    const sizes = new Map(found.map(({ path, bytes }) => [path, bytes]));
+    return wanted.flatMap(({ owner, path }) => {
+      const bytes = sizes.get(path);
+      if (bytes !== undefined) return { owner, path, bytes };
+      // A card may outlive its file, as in an imported canvas. A signature or a photo has to exist.
+      if ('clientId' in owner) throw noSuchFile(path);
+      return [];
+    });
   }
 
-  private async put(list: StoredFile[], state: FileState): Promise<void> {
+  private async put(list: OwnedFile[], state: FileState): Promise<void> {
     if (list.length === 0) return;
     const stateSince = Date.now();
-    const rows = list.map(file => ({ ...this.owner, ...file, state, stateSince }));
+    const rows = list.map(({ owner, path, bytes }) => ({
+      ...owner,
+      path,
+      bytes,
+      state,
+      stateSince,
+    }));
     await insertion(this.transaction, files, rows).onConflictDoUpdate({
-      target: [this.owners.columnOf(this.owner), files.path],
+      target: [this.owners.columnOf(ownersOf(list)), files.path],
       set: { state, stateSince },
     });
   }

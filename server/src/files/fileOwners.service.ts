@@ -4,12 +4,12 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { isOpenTo, noSuchProject, ProjectAccess } from '../access/projectAccess.service';
-import type { Queries } from '../database/database';
+import { isOneOf, type Queries } from '../database/database';
 import { clients, files, projects, users } from '../database/schema';
 import { ServerOptions } from '../options';
 import { resourcesAt, type Place } from '../records/place';
 import { Rows } from '../records/rows';
-import { filesNamedBy, type FileOwner } from './naming';
+import { filesNamedBy, idOfOwner, keyOf, ownerOf, type FileOwner } from './naming';
 
 export const fileOwnerSchema = z.xor([
   z.object({ projectId: idSchema }),
@@ -37,12 +37,13 @@ export class FileOwners {
     private readonly options: ServerOptions,
   ) {}
 
-  columnOf(owner: FileOwner): AnyPgColumn {
-    return 'projectId' in owner ? files.projectId : files.clientId;
+  /** Owners that are named together are one project, or clients of one account. */
+  columnOf(owners: FileOwner[]): AnyPgColumn {
+    return owners.some(owner => 'projectId' in owner) ? files.projectId : files.clientId;
   }
 
-  isOwnedBy(owner: FileOwner): SQL {
-    return eq(this.columnOf(owner), 'projectId' in owner ? owner.projectId : owner.clientId);
+  isOwnedBy(owners: FileOwner[]): SQL {
+    return isOneOf(this.columnOf(owners), owners.map(idOfOwner));
   }
 
   isReadableBy(userId: string): SQL {
@@ -69,21 +70,33 @@ export class FileOwners {
       .for('no key update');
     // Asked again, since the owner may have been deleted during the wait for the lock.
     if (!payer || (await payerIds)[0]?.id !== payer.id) throw noSuchOwner(owner);
+    return this.quotaOf(payer);
+  }
+
+  /** For a payer whose row is locked. */
+  quotaOf(payer: typeof users.$inferSelect): Quota {
     const { storage } = this.options.plans[planInForce(payer, Date.now())];
     return { payerId: payer.id, allowed: storage, used: payer.storageBytes };
   }
 
-  async pathsInUse(queries: Queries, owner: FileOwner, { payerId }: Quota): Promise<Set<string>> {
-    const place: Place = 'projectId' in owner ? owner : { ownerId: payerId };
+  /** The `keyOf` each file that these owners' records name. */
+  async filesInUse(
+    queries: Queries,
+    owners: FileOwner[],
+    { payerId }: Quota,
+  ): Promise<Set<string>> {
+    const project = owners.find(owner => 'projectId' in owner);
+    const place: Place = project ?? { ownerId: payerId };
     const rows = new Rows(queries, place);
-    const paths = new Set<string>();
+    const keys = new Set<string>();
     for (const resource of resourcesAt(place).filter(name => RESOURCES[name].filePaths)) {
-      const found = await ('clientId' in owner
-        ? rows.matching(resource, { clientId: [owner.clientId] })
-        : rows.all(resource));
-      for (const { record } of found)
-        for (const path of filesNamedBy(resource, record)) paths.add(path);
+      const found = await (project
+        ? rows.all(resource)
+        : rows.matching(resource, { clientId: owners.map(idOfOwner) }));
+      for (const record of found.flatMap(change => change.record ?? []))
+        for (const path of filesNamedBy(resource, record))
+          keys.add(keyOf({ owner: ownerOf(resource, record), path }));
     }
-    return paths;
+    return keys;
   }
 }

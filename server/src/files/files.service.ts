@@ -11,6 +11,7 @@ import { DAY } from '../time';
 import { BlobStore, type BlobSize } from './blobStore.service';
 import { FileLedger, noSuchFile, type StoredFile } from './fileLedger';
 import { FileOwners } from './fileOwners.service';
+import { ownerIn } from './naming';
 import { prepareImage } from './pictures';
 import type { Upload } from './uploadForm';
 
@@ -48,7 +49,7 @@ export class FilesService {
       const { bytes, imageType } = await this.receive(blobId, upload);
       const rival = await this.unlessStored(userId, upload, async (ledger, transaction) => {
         await transaction.update(blobs).set({ path, imageType }).where(isThisBlob);
-        await ledger.add({ path, bytes });
+        await ledger.add({ owner: upload.owner, path, bytes });
       });
       if (rival) await this.store.discardUnowned(isThisBlob);
       return rival ?? { path, bytes };
@@ -82,10 +83,9 @@ export class FilesService {
       .selectDistinct({ projectId: files.projectId, clientId: files.clientId })
       .from(files)
       .where(isStale);
-    for (const { projectId, clientId } of owners) {
-      const owner = projectId ? { projectId } : { clientId: clientId as string };
+    for (const owner of owners.map(ownerIn)) {
       await this.database.transaction(async transaction => {
-        await (await FileLedger.lock(transaction, this.owners, owner)).remove(isStale);
+        await (await FileLedger.lock(transaction, this.owners, owner)).remove([owner], isStale);
       });
     }
     await this.store.discardUnowned(lt(blobs.createdAt, now - UPLOAD_LIFETIME));
@@ -99,8 +99,8 @@ export class FilesService {
   ): Promise<StoredFile | undefined> {
     return this.database.transaction(async transaction => {
       const ledger = await FileLedger.lock(transaction, this.owners, owner);
-      await ledger.admit(userId);
-      const stored = await ledger.find(path);
+      await ledger.admit(userId, owner);
+      const stored = await ledger.find(owner, path);
       if (!stored) await action(ledger, transaction);
       return stored;
     });

@@ -9,15 +9,33 @@ import {
 
 export type FileOwner = { projectId: string } | { clientId: string };
 
-/** The paths that some record of a write began to name, and those that one ceased to. */
-export interface NamingChange {
+export interface FileEffect {
+  owner: FileOwner;
+  endsOwner: boolean;
+  /** The paths that some record of a write began to name, and those that one ceased to. */
   gained: string[];
   lost: string[];
 }
 
-interface FileEffect extends NamingChange {
-  owner: FileOwner;
-  endsOwner: boolean;
+export function idOfOwner(owner: FileOwner): string {
+  return 'projectId' in owner ? owner.projectId : owner.clientId;
+}
+
+export function ownersOf(list: { owner: FileOwner }[]): FileOwner[] {
+  return list.map(({ owner }) => owner);
+}
+
+/** A row of `files` has exactly one of the two. */
+export function ownerIn({
+  projectId,
+  clientId,
+}: Record<'projectId' | 'clientId', string | null>): FileOwner {
+  return projectId ? { projectId } : { clientId: clientId as string };
+}
+
+/** Tells one owner's copy of a file from another's. */
+export function keyOf({ owner, path }: { owner: FileOwner; path: string }): string {
+  return idOfOwner(owner) + path;
 }
 
 /** A value that is kept for Restore holds on to its file too. */
@@ -41,7 +59,7 @@ export function fileEffects(before: Tables, changes: Change[]): FileEffect[] {
     if (gained.length + lost.length === 0 && !endsOwner) continue;
 
     const owner = ownerOf(resource, (record ?? before[resource][id]) as AnyRecord);
-    const key = JSON.stringify(owner);
+    const key = idOfOwner(owner);
     const effect = effects.get(key) ?? { owner, endsOwner, gained: [], lost: [] };
     effect.endsOwner ||= endsOwner;
     effect.gained.push(...gained);
@@ -51,7 +69,7 @@ export function fileEffects(before: Tables, changes: Change[]): FileEffect[] {
   return [...effects.values()];
 }
 
-function ownerOf(resource: ResourceName, record: AnyRecord): FileOwner {
+export function ownerOf(resource: ResourceName, record: AnyRecord): FileOwner {
   if ('clientId' in record) return { clientId: record.clientId };
   if ('projectId' in record) return { projectId: record.projectId };
   return resource === 'clients' ? { clientId: record.id } : { projectId: record.id };

@@ -11,12 +11,12 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { ProjectAccess } from '../access/projectAccess.service';
 import { AccountService } from '../account/account.service';
 import { AccountEvents } from '../account/accountEvents';
-import { DATABASE, type Database, type Queries } from '../database/database';
-import { invites, projects, users } from '../database/schema';
+import { DATABASE, isOneOf, type Database, type Queries } from '../database/database';
+import { invites, users } from '../database/schema';
 import { inviteMail } from '../mail/inviteMail';
 import { ServerOptions } from '../options';
 import { InviteBudget } from './inviteBudget.service';
-import { ignoreIfGone, MembersService, requireOwner } from './members.service';
+import { MembersService, requireOwner } from './members.service';
 
 function requireInvitable(project: Project, caller: User, email: string): void {
   requireOwner(project, caller.id);
@@ -94,19 +94,30 @@ export class InvitesService implements OnApplicationBootstrap {
   /** Turns the invites whose address now has an account into memberships. */
   private async admit(condition?: SQL): Promise<void> {
     const due = await this.database
-      .select({ invite: invites, userId: users.id, ownerId: projects.ownerId })
+      .select({ id: invites.id, projectId: invites.projectId, userId: users.id })
       .from(invites)
       .innerJoin(users, eq(users.email, invites.email))
-      .innerJoin(projects, eq(projects.id, invites.projectId))
       .where(condition);
-    for (const { invite, userId, ownerId } of due) {
-      await this.members
-        .change(ownerId, invite.projectId, async (project, transaction) => {
-          await deleteInvite(transaction, project, invite.id);
-          return [...project.memberIds, userId];
-        })
-        .catch(ignoreIfGone);
-    }
+    const [inviteIds, projectIds] = [
+      due.map(({ id }) => id),
+      due.map(({ projectId }) => projectId),
+    ];
+    await this.members.changeAll(projectIds, async (locked, transaction) => {
+      // One may have been cancelled, or admitted by another request, since it was listed.
+      const waiting = await transaction
+        .delete(invites)
+        .where(isOneOf(invites.id, inviteIds))
+        .returning();
+      const admitted = due.filter(invite => waiting.some(({ id }) => id === invite.id));
+      const decided = new Map<string, string[]>();
+      for (const { id, memberIds } of locked) {
+        const newcomers = admitted
+          .filter(({ projectId }) => projectId === id)
+          .map(({ userId }) => userId);
+        if (newcomers.length > 0) decided.set(id, [...memberIds, ...newcomers]);
+      }
+      return decided;
+    });
   }
 
   private takeBack(ownerId: string, projectId: string, email: string): Promise<void> {

@@ -1,19 +1,21 @@
 import { MEMBER_CHANGE, Refusal, type Project } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { arrayContains, eq } from 'drizzle-orm';
-import { ProjectAccess } from '../access/projectAccess.service';
-import { DATABASE, type Database, type Queries } from '../database/database';
+import { noSuchProject, ProjectAccess } from '../access/projectAccess.service';
+import { DATABASE, isOneOf, type Database, type Queries } from '../database/database';
 import { projects, users } from '../database/schema';
+import { replacing, runAsOne } from '../database/steps';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { rooms } from '../realtime/rooms';
 
 /** Gives the members that the project is to have. */
 type Decision = (project: Project, transaction: Queries) => string[] | Promise<string[]>;
 
-/** For work on a project that may have been deleted, or left, since it was listed. */
-export function ignoreIfGone(error: unknown): void {
-  if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
-}
+/** Gives the members that each project is to have, by its id. One that is left out stays as it is. */
+type Decisions = (
+  locked: (typeof projects.$inferSelect)[],
+  transaction: Queries,
+) => Promise<Map<string, string[]>> | Map<string, string[]>;
 
 export function requireOwner(project: Project, userId: string): void {
   if (project.ownerId !== userId)
@@ -46,33 +48,55 @@ export class MembersService {
       .select({ id: projects.id })
       .from(projects)
       .where(arrayContains(projects.memberIds, [userId]));
-    for (const { id } of shared) await this.remove(userId, id, userId).catch(ignoreIfGone);
+    await this.changeAll(
+      shared.map(({ id }) => id),
+      locked =>
+        new Map(locked.map(({ id, memberIds }) => [id, memberIds.filter(each => each !== userId)])),
+    );
+  }
+
+  change(callerId: string, projectId: string, decide: Decision): Promise<void> {
+    return this.changeAll([projectId], async (locked, transaction) => {
+      if (locked.length === 0) throw noSuchProject(projectId);
+      const project = await this.access.require(callerId, projectId, transaction);
+      return new Map([[projectId, await decide(project, transaction)]]);
+    });
   }
 
   /** Every change of members or invites goes this way: lock, decide, stamp, commit, broadcast. */
-  async change(callerId: string, projectId: string, decide: Decision): Promise<void> {
-    const { concerned, ...stamps } = await this.database.transaction(async transaction => {
-      // The owner first, as a rename does, so that it never sends out the people of a moment ago.
+  async changeAll(projectIds: string[], decide: Decisions): Promise<void> {
+    if (projectIds.length === 0) return;
+    const isChosen = isOneOf(projects.id, projectIds);
+    const changed = await this.database.transaction(async transaction => {
+      // The owners first, as a rename does, so that it never sends out the people of a moment ago.
       await transaction
         .select({ id: users.id })
         .from(users)
         .innerJoin(projects, eq(projects.ownerId, users.id))
-        .where(eq(projects.id, projectId))
+        .where(isChosen)
+        .orderBy(users.id)
         .for('no key update', { of: users });
-      const project = await this.access.lock(callerId, projectId, transaction);
-      const memberIds = await decide(project, transaction);
-      const timestamp = Math.max(Date.now(), project.updatedAt + 1);
-      await transaction
-        .update(projects)
-        .set({ memberIds, updatedAt: timestamp })
-        .where(eq(projects.id, projectId));
-      return {
-        concerned: [project.ownerId, ...project.memberIds, ...memberIds],
-        previous: project.updatedAt,
-        timestamp,
-      };
+      const locked = await transaction.select().from(projects).where(isChosen).for('no key update');
+      const decided = await decide(locked, transaction);
+      const changes = locked.flatMap(before => {
+        const memberIds = decided.get(before.id);
+        const updatedAt = Math.max(Date.now(), before.updatedAt + 1);
+        return memberIds ? { before, after: { ...before, memberIds, updatedAt } } : [];
+      });
+      const rows = changes.map(({ after }) => after);
+      await runAsOne(transaction, [replacing(transaction, projects, rows)]);
+      return changes;
     });
-    const commit = { projectId, ...stamps, changes: [], skipped: [], key: null };
-    this.realtime.announce(concerned.map(rooms.user), MEMBER_CHANGE, commit);
+    for (const { before, after } of changed) {
+      const concerned = [before.ownerId, ...before.memberIds, ...after.memberIds];
+      this.realtime.announce(concerned.map(rooms.user), MEMBER_CHANGE, {
+        projectId: before.id,
+        previous: before.updatedAt,
+        timestamp: after.updatedAt,
+        changes: [],
+        skipped: [],
+        key: null,
+      });
+    }
   }
 }

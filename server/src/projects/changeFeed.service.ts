@@ -40,14 +40,8 @@ export class ChangeFeed {
             ? await rows.tombstones(between(tombstones.updatedAt, since + 1, timestamp))
             : [];
         let changes: Change[] = deleted.map(key => ({ ...key, record: null }));
-        for (const resource of resourcesAt(place)) {
-          changes = changes.concat(
-            await rows.all(
-              resource,
-              between(contentTable(resource).updatedAt, since + 1, timestamp),
-            ),
-          );
-        }
+        for (const resource of resourcesAt(place))
+          changes = changes.concat(await rows.all(resource, since, timestamp));
         return { changes, timestamp, more: timestamp < updatedAt };
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },

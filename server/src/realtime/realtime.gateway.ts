@@ -5,6 +5,7 @@ import {
   type JoinAnswer,
   type User,
 } from '@corkloom/core';
+import type { BeforeApplicationShutdown } from '@nestjs/common';
 import {
   ConnectedSocket,
   MessageBody,
@@ -19,15 +20,16 @@ import { ProjectAccess } from '../access/projectAccess.service';
 import { toRefusal } from '../http/refusal.filter';
 import { SessionsService } from '../sessions/sessions.service';
 import { Courier } from './courier';
+import { Relay } from './relay';
 import { joinSchema, rooms, type CallerSocket } from './rooms';
 
-/** Hands a commit to the other server processes. */
-const RELAY = 'relay';
-
 @WebSocketGateway()
-export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
+export class RealtimeGateway
+  implements OnGatewayInit, OnGatewayConnection, BeforeApplicationShutdown
+{
   @WebSocketServer() private readonly server!: Server;
   private courier!: Courier;
+  private relay!: Relay;
 
   constructor(
     private readonly sessions: SessionsService,
@@ -36,9 +38,7 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
 
   afterInit(server: Server): void {
     this.courier = new Courier(server, this.access);
-    server.on(RELAY, (audience: string[], event: string, commit: string) => {
-      this.courier.deliver(audience, event, JSON.parse(commit) as Commit);
-    });
+    this.relay = new Relay(server, (...announcement) => this.courier.deliver(...announcement));
     server.use((socket, next) => {
       this.sessions.identify(socket.handshake.auth.token).then(
         caller => {
@@ -48,6 +48,10 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
         (error: unknown) => next(new Error(toRefusal(error).code)),
       );
     });
+  }
+
+  beforeApplicationShutdown(): void {
+    this.relay.flush();
   }
 
   async handleConnection(socket: CallerSocket): Promise<void> {
@@ -82,19 +86,24 @@ export class RealtimeGateway implements OnGatewayInit, OnGatewayConnection {
   /** A plain broadcast would make local sockets wait for PostgreSQL, and repack every value in JavaScript. */
   announce(audience: string[], event: string, commit: Commit): void {
     this.courier.deliver(audience, event, commit);
-    this.server.serverSideEmit(RELAY, audience, event, JSON.stringify(commit));
+    this.relay.send(audience, event, commit);
   }
 
   announceUser(user: User): void {
     this.server.to(rooms.user(user.id)).emit(USER_CHANGE, user);
   }
 
-  /** Empties a deleted project's room, since anyone may now make a project with its id. */
-  closeProject(projectId: string): void {
-    this.server.in(rooms.project(projectId)).socketsLeave(rooms.project(projectId));
+  /** Empties the rooms of deleted projects, since anyone may now make a project with such an id. */
+  closeProjects(projectIds: string[]): void {
+    // Socket.IO takes an empty list of rooms to mean everyone.
+    if (projectIds.length === 0) return;
+    const closed = projectIds.map(rooms.project);
+    this.relay.flush();
+    this.server.in(closed).socketsLeave(closed);
   }
 
-  disconnectSession(sessionId: string): void {
-    this.server.in(rooms.session(sessionId)).disconnectSockets(true);
+  disconnectSessions(sessionIds: string[]): void {
+    if (sessionIds.length > 0)
+      this.server.in(sessionIds.map(rooms.session)).disconnectSockets(true);
   }
 }

@@ -1,20 +1,23 @@
 import type { AnyRecord, Change, ResourceName } from '@corkloom/core';
-import { and, eq, getTableColumns, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { isOneOf, type Queries } from '../database/database';
 import { wholeRow } from '../database/json';
-import { prepared, type Preparable } from '../database/prepared';
+import { prepared } from '../database/prepared';
 import { tombstones } from '../database/schema';
 import { deleting, inserting, step, type Step } from '../database/steps';
 import { idsOf, type RecordKey } from '../writes/scope';
-import { contentTable } from './contentTables';
+import { contentTable, type ContentTable } from './contentTables';
 import { idOf, isAt, type Place } from './place';
-
-type Found = { record: AnyRecord }[];
-
-function asChanges(resource: ResourceName, rows: Found): Change[] {
-  return rows.map(({ record }) => ({ resource, id: record.id, record }));
-}
 
 /** The rows of one place, for any resource. The caller has checked access. */
 export class Rows {
@@ -23,25 +26,23 @@ export class Rows {
     private readonly place: Place,
   ) {}
 
-  async all(resource: ResourceName, condition?: SQL): Promise<Change[]> {
-    return asChanges(resource, await this.selection(resource, condition));
+  /** With timestamps, only those last written after the one and no later than the other. */
+  all(resource: ResourceName, since = 0, until = Number.MAX_SAFE_INTEGER): Promise<Change[]> {
+    return this.select(resource, { from: since + 1, until }, ({ updatedAt }) =>
+      between(updatedAt, sql.placeholder('from'), sql.placeholder('until')),
+    );
   }
 
   /** The rows in which any of the fields holds one of the ids given for it. */
   async matching(resource: ResourceName, idsByField: Record<string, string[]>): Promise<Change[]> {
-    const fields = Object.keys(idsByField).filter(field => idsByField[field]?.length);
-    if (fields.length === 0) return [];
-    const statement = prepared(this.queries, `${resource} by ${fields.join()}`, () => {
-      const columns = getTableColumns(contentTable(resource));
-      const tests = fields.map(field =>
-        isOneOf(columns[field] as AnyPgColumn, sql.placeholder(field)),
+    const given = Object.entries(idsByField).filter(([, ids]) => ids.length > 0);
+    if (given.length === 0) return [];
+    return this.select(resource, Object.fromEntries(given), table => {
+      const columns = getTableColumns(table);
+      return or(
+        ...given.map(([field]) => isOneOf(columns[field] as AnyPgColumn, sql.placeholder(field))),
       );
-      return this.selection(resource, or(...tests), sql.placeholder('placeId'));
     });
-    return asChanges(
-      resource,
-      await statement.execute({ ...idsByField, placeId: idOf(this.place) }),
-    );
   }
 
   /** Deletes rows that were read from this place, and leaves tombstones so that other devices learn of it. */
@@ -74,17 +75,25 @@ export class Rows {
     return this.tombstones(or(...resources.map(resource => isOf(resource, idsOf(keys, resource)))));
   }
 
-  private selection(
+  /** `condition` has a placeholder for each of the `values`, whose names tell statements apart. */
+  private async select(
     resource: ResourceName,
-    condition?: SQL,
-    placeId?: Placeholder,
-  ): PromiseLike<Found> & Preparable<Found> {
-    const table = contentTable(resource);
-    return this.queries
-      .select({ record: wholeRow(table) as SQL as SQL<AnyRecord> })
-      .from(table)
-      .where(and(isAt(this.place, table, placeId), condition))
-      .orderBy(table.updatedAt);
+    values: Record<string, unknown>,
+    condition: (table: ContentTable) => SQL | undefined,
+  ): Promise<Change[]> {
+    const rows = await prepared(
+      this.queries,
+      `${resource} by ${Object.keys(values).join()}`,
+      queries => {
+        const table = contentTable(resource);
+        return queries
+          .select({ record: sql<AnyRecord>`${wholeRow(table)}` })
+          .from(table)
+          .where(and(isAt(this.place, table, sql.placeholder('placeId')), condition(table)))
+          .orderBy(table.updatedAt);
+      },
+    ).execute({ placeId: idOf(this.place), ...values });
+    return rows.map(({ record }) => ({ resource, id: record.id, record }));
   }
 }
 

@@ -26,7 +26,7 @@ import { runAsOne } from '../database/steps';
 import { BlobStore } from '../files/blobStore.service';
 import { FileLedger } from '../files/fileLedger';
 import { FileOwners, type Quota } from '../files/fileOwners.service';
-import { fileEffects, type FileOwner } from '../files/naming';
+import { fileEffects, ownersOf, type FileOwner } from '../files/naming';
 import { ServerOptions } from '../options';
 import { RealtimeGateway } from '../realtime/realtime.gateway';
 import { ContentsScope } from './contentsScope';
@@ -126,9 +126,9 @@ export class WritePath {
     );
   }
 
-  private async run(transaction: Queries, write: Write, quota?: Quota): Promise<Written> {
+  private async run(transaction: Queries, write: Write, lockedQuota?: Quota): Promise<Written> {
     const { writer, projectId, forgiving } = write;
-    const { scope, project } = await this.lock(transaction, write);
+    const { scope, project, quota = lockedQuota } = await this.lock(transaction, write);
     const operations =
       write.plan && project
         ? write.plan(project, await scope.current([], PROJECT_CONTENTS))
@@ -153,29 +153,25 @@ export class WritePath {
     };
 
     const effects = fileEffects(tables, changes);
-    const ledgerOf = async (owner: FileOwner): Promise<FileLedger> => {
-      if (project && !quota) throw new NeedsQuota(owner);
-      // Any other write holds the payer's lock already.
-      quota ??= await this.fileOwners.lockQuota(transaction, owner);
-      return new FileLedger(transaction, this.fileOwners, owner, quota);
-    };
-    const freedPaths: string[] = [];
-    for (const { owner } of effects.filter(({ endsOwner }) => endsOwner))
-      freedPaths.push(...(await (await ledgerOf(owner)).remove()));
+    if (effects[0] && !quota) throw new NeedsQuota(effects[0].owner);
+    const ledger = quota && new FileLedger(transaction, this.fileOwners, quota);
+    const freedPaths = await ledger?.remove(ownersOf(effects.filter(({ endsOwner }) => endsOwner)));
     await runAsOne(transaction, [
       ...scope.stepsToSave(tables, changes, timestamp),
       ...keepingReceipt(transaction, writer, commit),
     ]);
-    for (const effect of effects.filter(({ endsOwner }) => !endsOwner))
-      await (await ledgerOf(effect.owner)).follow(userId, effect);
+    await ledger?.follow(
+      userId,
+      effects.filter(({ endsOwner }) => !endsOwner),
+    );
 
     const endsProject = changes.some(({ resource, record }) => resource === 'projects' && !record);
     return {
       commit,
       afterCommit: async () => {
         this.realtime.announce(audience, eventNameFor(operations), commit);
-        if (projectId && endsProject) this.realtime.closeProject(projectId);
-        if (freedPaths.length > 0)
+        if (projectId && endsProject) this.realtime.closeProjects([projectId]);
+        if (freedPaths?.length)
           await this.blobStore.discardUnowned(isOneOf(blobs.path, freedPaths));
       },
     };
@@ -184,14 +180,14 @@ export class WritePath {
   private async lock(
     transaction: Queries,
     { writer: { userId }, projectId, operations, forgiving }: Write,
-  ): Promise<{ scope: Scope; project?: Project }> {
+  ): Promise<{ scope: Scope; project?: Project; quota?: Quota }> {
     if (!projectId || (!forgiving && operations[0]?.resource === 'projects')) {
       const user = await requireUser(transaction, userId, 'no key update');
       const limits = this.options.plans[planInForce(user, Date.now())];
       const scope = projectId
         ? new ProjectListScope(transaction, user, this.access, limits)
         : new ContentsScope(transaction, await accountHolder(transaction, userId, limits));
-      return { scope };
+      return { scope, quota: this.fileOwners.quotaOf(user) };
     }
     const project = await this.access.lock(userId, projectId, transaction);
     return { scope: new ContentsScope(transaction, projectHolder(transaction, project)), project };
