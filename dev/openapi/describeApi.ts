@@ -1,9 +1,7 @@
 import path from 'node:path';
-import { RESOURCE_NAMES } from '@corkloom/core';
 import { generateSchema, getProgramFromFiles } from 'typescript-json-schema';
 import { z } from 'zod';
-import { recordRoutes } from './recordRoutes';
-import { ROUTES, type Route } from './routes';
+import { ALL_ROUTES, type Route } from './routes';
 
 const KEY_HEADER = { name: 'Idempotency-Key', in: 'header', schema: { type: 'string' } };
 
@@ -52,10 +50,7 @@ function operationFor(address: string, route: Route): object {
 /** OpenAPI 3.1, with requests from the schemas that check them and answers from their types. */
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [name, route] of [
-    ...Object.entries(ROUTES),
-    ...RESOURCE_NAMES.flatMap(recordRoutes),
-  ]) {
+  for (const [name, route] of ALL_ROUTES) {
     const [method = '', address = ''] = name.split(' ');
     (paths[address] ??= {})[method.toLowerCase()] = operationFor(address, route);
   }

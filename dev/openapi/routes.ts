@@ -1,6 +1,7 @@
 import * as core from '@corkloom/core';
 import { z } from 'zod';
 import type { Answers } from './answers';
+import { recordRoutes } from './recordRoutes';
 
 export interface Route {
   summary: string;
@@ -19,7 +20,7 @@ const since = z.object({ since: z.int().min(0).optional() });
 const signsIn = { isPublic: true, answer: 'signedIn' } as const;
 const commits = { takesKey: true, body: core.batchSchema, answer: 'commit' } as const;
 
-export const ROUTES: Record<string, Route> = {
+const ROUTES: Record<string, Route> = {
   'GET /health': { summary: 'Check the database', isPublic: true, answer: 'health' },
   'GET /config': { summary: 'Read the public settings', isPublic: true, answer: 'config' },
   'POST /auth/code': { summary: 'Mail a code', isPublic: true, body: core.codeRequestSchema },
@@ -105,3 +106,5 @@ export const ROUTES: Record<string, Route> = {
     answer: 'bytes',
   },
 };
+
+export const ALL_ROUTES = [...Object.entries(ROUTES), ...core.RESOURCE_NAMES.flatMap(recordRoutes)];

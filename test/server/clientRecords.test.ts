@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { newId, resourcesIn, update } from '@corkloom/core';
+import { creation, deletion, newId, resourcesIn, update } from '@corkloom/core';
 import { FilesService } from '@corkloom/server/src/files/files.service';
 import {
   DAY,
@@ -110,6 +110,21 @@ test('a client’s files count while a record names them', async () => {
   expect(await robin.storage()).toBe(2);
   await robin.api('DELETE', `/photo-pairs/${id}`);
   expect(await robin.storage()).toBe(0);
+});
+
+test('one write keeps each client’s copy of a file apart', async () => {
+  const [front, back] = [await fileOf(clientId), await fileOf(clientId, '12')];
+  const [bo, cy] = ['Bo', 'Cy'].map(name => creation('clients', newId(), { firmId, name }));
+  const pair = (id, beforePath) => creation('photo-pairs', newId(), { clientId: id, beforePath });
+  const storageAfter = async (...operations) => {
+    await robin.api('POST', '/batch', { operations });
+    return robin.storage();
+  };
+  const pairs = [pair(clientId, front), pair(bo.id, front), pair(bo.id, front), pair(cy.id, back)];
+  expect(await storageAfter(bo, cy, ...pairs)).toBe(7 + 5 + 2);
+  const dropped = pairs.slice(0, 2).map(({ id }) => deletion('photo-pairs', id));
+  expect(await storageAfter(...dropped, pair(cy.id, front), pair(bo.id, back))).toBe(2 + 7 + 7);
+  expect(await storageAfter(deletion('clients', bo.id), pair(clientId, front))).toBe(7 + 7);
 });
 
 test('deleting a firm takes its clients, their records and their files, and no others', async () => {

@@ -1,31 +1,10 @@
 import { PLAN_LIMITS } from '@corkloom/core';
 import { runSql } from '@corkloom/dev/server/databases';
-import { createAccount } from '../support/accounts';
+import { callerAt, createAccount } from '../support/accounts';
+import { times } from '../support/fillAccount';
 import { startServer } from '../support/startServer';
 
-/** Calls the API and gives its answer, refusals too. Text, bytes and forms are sent as they are. */
-export function callerAt(url, token = '') {
-  return async (method, route, body = undefined, headers = {}) => {
-    const isForm = body instanceof FormData;
-    const response = await fetch(`${url}/api${route}`, {
-      method,
-      headers: {
-        ...(!isForm && { 'Content-Type': 'application/json' }),
-        Authorization: `Bearer ${token}`,
-        ...headers,
-      },
-      body:
-        isForm || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
-    });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const isJson = response.headers.get('content-type')?.includes('json');
-    return {
-      status: response.status,
-      headers: Object.fromEntries(response.headers),
-      body: isJson ? JSON.parse(bytes.toString()) : bytes,
-    };
-  };
-}
+export { callerAt, times };
 
 /** A new account that has one canvas. */
 export async function personAt(server, options = {}) {
@@ -88,7 +67,6 @@ export const NOT_FOUND = refusal(404, 'not_found');
 export const INVALID = refusal(400, 'invalid');
 export const overLimit = limit => refusal(402, 'limit_reached', { limit });
 
-export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 export const together = (count, make) => Promise.all(times(count, make));
 
 /** How many answers had each status. */

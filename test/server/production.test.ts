@@ -4,29 +4,17 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { newId } from '@corkloom/core';
 import { createDatabase, databaseUrl, dropDatabase, runSql } from '@corkloom/dev/server/databases';
-import { SMTPServer } from 'smtp-server';
 import { scripts } from '../../package.json';
+import { mailSink } from '../support/mailSink';
 import { callerAt, personAt, refusal, tally, together, until } from './harness';
 import { connect } from './sockets';
 
 const DATABASE = `corkloom_test_${newId().replaceAll('-', '')}`;
 const mails = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('bounce') ? new Error('No such box') : null),
-  async onData(stream, { envelope }, done) {
-    const [, subject] = /^Subject: (.*)$/m.exec(await text(stream));
-    mails.push({ from: envelope.mailFrom.address, to: envelope.rcptTo[0].address, subject });
-    done();
-  },
-});
+const smtp = mailSink(mails);
 const children = [];
 let settings, urls, robin;
 

@@ -93,6 +93,18 @@ describe.each(PLACES)('on %s', (_name, withUrl) => {
       expect(namesIn(member.heard)).not.toContain('section:upsert');
     }));
 
+  test('each commit of a rush is heard once, and the last is not held back', () =>
+    withUrl(async url => {
+      const { heard, drain } = await attend(robin, url);
+      const cards = await together(40, () => robin.add('cards'));
+      await until(() => heard.length >= cards.length);
+      await drain();
+      expect(heard).toHaveLength(cards.length);
+      expect(heard.map(([, { changes }]) => changes[0].record)).toEqual(
+        expect.arrayContaining(cards),
+      );
+    }));
+
   test('people see each other arrive, point, leave and disconnect', () =>
     withUrl(async url => {
       await robin.shareWith(other);

@@ -3,17 +3,37 @@ import { runSql } from '../../dev/server/databases';
 
 export const PASSWORD = 'a long test password';
 
-/** Calls the API, and throws on a refusal. */
-export function apiAt(url, token = '') {
-  return async (method, route, body = undefined) => {
+/** Calls the API and gives its answer, refusals too. Text, bytes and forms are sent as they are. */
+export function callerAt(url, token = '') {
+  return async (method, route, body = undefined, headers = {}) => {
+    const isForm = body instanceof FormData;
     const response = await fetch(`${url}/api${route}`, {
       method,
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
-      body: JSON.stringify(body),
+      headers: {
+        ...(!isForm && { 'Content-Type': 'application/json' }),
+        Authorization: `Bearer ${token}`,
+        ...headers,
+      },
+      body:
+        isForm || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${route} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: Object.fromEntries(response.headers),
+      body: isJson ? JSON.parse(bytes.toString()) : bytes,
+    };
+  };
+}
+
+/** Calls the API, and throws on a refusal. */
+export function apiAt(url, token = '') {
+  return async (method, route, ...rest) => {
+    const { status, body } = await callerAt(url, token)(method, route, ...rest);
+    if (status >= 400)
+      throw new Error(`${method} ${route} answered ${status}: ${JSON.stringify(body)}`);
+    return status === 204 ? undefined : body;
   };
 }
 
