@@ -1,5 +1,6 @@
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, test } from './fixtures';
+import { button, expect, signIn, test } from './fixtures';
+import { addClient } from './sitePage';
 
 async function retype(page, from, to) {
   await page.getByText(from, { exact: true }).click();
@@ -49,6 +50,30 @@ test('unsent edits outlive their tab, and another tab sends them', async ({
   await context.unroute('**/api/**');
   await tab.page.reload();
   expect((await tab.savedAs(card)).content.text).toBe('After');
+});
+
+test('a form’s words go to Not saved when its tab is closed, and not before', async ({
+  page,
+  context,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  await signIn(page, account, `${(await addClient(account)).address}?tab=visits`);
+  const describeVisit = async summary => {
+    await button(page, 'Log a visit').click();
+    await page.getByLabel('Summary').fill(summary);
+  };
+  await describeVisit('Measured the front');
+  await button(page, 'Save').click();
+  await describeVisit('Oak, not ash');
+
+  const tab = await context.newPage();
+  await tab.goto('/not-saved');
+  await expect(tab.getByText('Nothing was refused')).toBeVisible();
+  await page.close();
+  await expect(tab.getByRole('group', { name: 'Harbour Café · Log a visit' })).toContainText(
+    'Oak, not ash',
+  );
 });
 
 test('words that were replaced unseen can be restored', async ({ page, context, newAccount }) => {
