@@ -109,7 +109,7 @@ test('a name and a password are changed, and then the account is deleted', async
   await expect(phone.getByRole('alert')).toContainText('That is not your password.');
   await phone.getByLabel('Current password').fill(PASSWORD);
   await button(phone, 'Save').tap();
-  await expect(page.getByText('You have been signed out.')).toBeVisible();
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
 
   const stored = async () =>
     JSON.stringify(await phone.context().storageState({ indexedDB: true }));

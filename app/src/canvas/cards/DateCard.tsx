@@ -82,7 +82,7 @@ export function DateCard(props: CardViewProps<'date'>): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   leaf: {
     minWidth: 44,
-    height: 52,
+    minHeight: 52,
     paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
