@@ -179,12 +179,11 @@ export class Workspace {
   }
 
   private async clearAccount(userId: string): Promise<void> {
-    if (userId === this.store.getState().session.user?.id) {
-      await this.keepTokens(null);
-      this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
-      await this.forget();
-    }
     await this.belongings.clear(userId).catch(this.reportWriteFault);
+    if (userId !== this.store.getState().session.user?.id) return;
+    await this.keepTokens(null);
+    this.device.tabs.tell({ type: 'session', user: null } satisfies TabMessage);
+    await this.forget();
   }
 
   private async forget(): Promise<void> {
