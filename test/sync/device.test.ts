@@ -113,6 +113,29 @@ describe('storage', () => {
     expect(stored).toEqual(['dark', 'dark', 'system']);
   });
 
+  it('stores little of a large project for an edit, and none of it once it has shrunk', async () => {
+    server.plans = { free: { ...server.plans.free, elements: 3_000 } };
+    const [first, ...others] = Array.from({ length: 3_000 }, () => note('Filler'));
+    const commit = async operations => {
+      server.commit(user.id, projectId, operations);
+      await client.setOnline(true);
+      await client.setOnline(false);
+      await client.restart();
+      const { record, tables } = server.projects.get(projectId);
+      expect(isEqual(client.state.records[projectId], { cursor: record.updatedAt, tables })).toBe(
+        true,
+      );
+      return new Set(storage.values.values());
+    };
+    const before = await commit([first, ...others]);
+    const after = await commit([update('cards', first.id, { content: { text: 'Edited' } })]);
+    expect([...after].filter(value => !before.has(value)).join().length).toBeLessThan(
+      [...before].join().length / 10,
+    );
+    const shrunk = await commit(others.map(({ id }) => deletion('cards', id)));
+    expect([...shrunk].join()).not.toContain('Filler');
+  });
+
   it('says when it is full, and stores the write once there is room', async () => {
     await client.setOnline(false);
     storage.isFull = true;

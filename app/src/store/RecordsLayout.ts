@@ -1,12 +1,13 @@
 import {
   EMPTY_TABLES,
+  idsOf,
   isEqual,
-  resourcesIn,
-  withChanges,
+  RESOURCE_NAMES,
   type AnyRecord,
   type ResourceName,
+  type Tables,
 } from '@corkloom/core';
-import { CLIENT_RECORDS, type Scope } from './recordsSlice';
+import { CLIENT_RECORDS, type RecordsState, type Scope } from './recordsSlice';
 import type { Layout, Slice } from './SliceStorage';
 
 /** The records of one resource whose ids end alike. */
@@ -23,60 +24,92 @@ interface Head {
   marks: Record<string, string>;
 }
 
-const PREFIX = `${CLIENT_RECORDS}/`;
+/** A scope, and the values that it is stored as. */
+interface Spread {
+  scope: Scope;
+  head?: Head;
+  shards: Shards;
+}
+
+const MOST_IN_ONE_VALUE = 500;
+/** A stroke is about as long as this many other records. */
+const STROKE_WEIGHT = 10;
+
+function isLarge({ tables }: Scope): boolean {
+  const weight = RESOURCE_NAMES.reduce(
+    (sum, name) => sum + idsOf(tables[name]).length * (name === 'strokes' ? STROKE_WEIGHT : 1),
+    0,
+  );
+  return weight > MOST_IN_ONE_VALUE;
+}
 
 function marksOf(shards: Shards): Head['marks'] {
   return Object.fromEntries(Object.entries(shards).map(([key, { mark }]) => [key, mark]));
 }
 
 /** A shard that has not changed keeps its identity, and so is not written again. */
-function shardsOf(resource: ResourceName, all: AnyRecord[], known: Shards): [string, Shard][] {
-  const groups: Record<string, AnyRecord[]> = {};
-  for (const record of all) (groups[record.id.slice(-1)] ??= []).push(record);
-  return Object.entries(groups).map(([digit, records]) => {
-    const key = `${PREFIX}${resource}/${digit}`;
-    const latest = records.reduce((most, { updatedAt }) => Math.max(most, updatedAt), 0);
-    const mark = `${records.length}:${latest}`;
-    return [key, known[key]?.mark === mark ? known[key] : { resource, records, mark }];
-  });
+function spreadOf(scopeId: string, scope: Scope, earlier?: Spread): Spread {
+  if (scope === earlier?.scope) return earlier;
+  const known = earlier?.shards ?? {};
+  const shardsOf = (resource: ResourceName): [string, Shard][] => {
+    const table = scope.tables[resource];
+    if (table === earlier?.scope.tables[resource])
+      return Object.entries(known).filter(([, shard]) => shard.resource === resource);
+    const groups: Record<string, AnyRecord[]> = {};
+    for (const id of idsOf(table)) (groups[id.slice(-1)] ??= []).push(table[id] as AnyRecord);
+    return Object.entries(groups).map(([digit, records]) => {
+      const key = `${scopeId}/${resource}/${digit}`;
+      const latest = records.reduce((most, { updatedAt }) => Math.max(most, updatedAt), 0);
+      const mark = `${records.length}:${latest}`;
+      return [key, known[key]?.mark === mark ? known[key] : { resource, records, mark }];
+    });
+  };
+  const shards = Object.fromEntries(RESOURCE_NAMES.flatMap(shardsOf));
+  return { scope, shards, head: { cursor: scope.cursor, marks: marksOf(shards) } };
 }
 
-/** Spreads client records, which can run to megabytes, over many values, so that an edit stores few. */
+function scopeOf(head: Head | undefined, shards: Shards): Scope {
+  const tables: Partial<Record<ResourceName, Record<string, AnyRecord>>> = {};
+  for (const { resource, records } of Object.values(shards)) {
+    const table = (tables[resource] ??= {});
+    for (const record of records) table[record.id] = record;
+  }
+  // A shard may be unreadable, or come from a tab that lagged behind. All is then fetched afresh.
+  const cursor = head && isEqual(head.marks, marksOf(shards)) ? head.cursor : 0;
+  return { cursor, tables: { ...EMPTY_TABLES, ...tables } as Tables };
+}
+
+/** Spreads client records and large projects over many values, so that an edit stores few. */
 export class RecordsLayout implements Layout {
-  private last: { scope?: Scope; head?: Head; shards: Shards } = { shards: {} };
+  private spreads = new Map<string, Spread>();
 
   split(slice: Slice): Slice {
-    const scope = slice[CLIENT_RECORDS] as Scope | undefined;
-    const { scope: earlier, shards: known } = this.last;
-    if (!scope) this.last = { shards: {} };
-    else if (scope !== earlier) {
-      const shards = Object.fromEntries(
-        resourcesIn('account').flatMap(resource =>
-          scope.tables[resource] === earlier?.tables[resource]
-            ? Object.entries(known).filter(([, shard]) => shard.resource === resource)
-            : shardsOf(resource, Object.values<AnyRecord>(scope.tables[resource]), known),
-        ),
-      );
-      this.last = { scope, shards, head: { cursor: scope.cursor, marks: marksOf(shards) } };
+    const values = { ...slice };
+    const earlier = this.spreads;
+    this.spreads = new Map();
+    for (const [scopeId, scope] of Object.entries(slice as RecordsState)) {
+      if (scopeId !== CLIENT_RECORDS && !isLarge(scope)) continue;
+      const spread = spreadOf(scopeId, scope, earlier.get(scopeId));
+      this.spreads.set(scopeId, spread);
+      Object.assign(values, spread.shards, { [scopeId]: spread.head });
     }
-    return { ...slice, ...this.last.shards, [CLIENT_RECORDS]: this.last.head };
+    return values;
   }
 
   join(stored: Slice): Slice {
-    const slice: Slice = {};
-    const shards: Shards = {};
-    for (const [key, value] of Object.entries(stored))
-      (key.startsWith(PREFIX) ? shards : slice)[key] = value;
-    const head = slice[CLIENT_RECORDS] as Head | undefined;
-    if (!head && Object.keys(shards).length === 0) return slice;
-
-    const changes = Object.values(shards).flatMap(({ resource, records }) =>
-      records.map(record => ({ resource, id: record.id, record })),
-    );
-    // A shard may be unreadable, or come from a tab that lagged behind. All is then fetched afresh.
-    const cursor = head && isEqual(head.marks, marksOf(shards)) ? head.cursor : 0;
-    const scope = { cursor, tables: withChanges(EMPTY_TABLES, changes) };
-    this.last = { scope, head, shards };
-    return { ...slice, [CLIENT_RECORDS]: scope };
+    const shardsByScope: Record<string, Shards> = {};
+    for (const [key, value] of Object.entries(stored)) {
+      const [scopeId = key] = key.split('/');
+      const shards = (shardsByScope[scopeId] ??= {});
+      if (key !== scopeId) shards[key] = value as Shard;
+    }
+    const scopes = Object.entries(shardsByScope).map(([scopeId, shards]): [string, Scope] => {
+      const head = stored[scopeId] as Scope | Head | undefined;
+      if (head && 'tables' in head) return [scopeId, head];
+      const scope = scopeOf(head, shards);
+      this.spreads.set(scopeId, { scope, head, shards });
+      return [scopeId, scope];
+    });
+    return Object.fromEntries(scopes);
   }
 }

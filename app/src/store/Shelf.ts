@@ -46,13 +46,16 @@ export class Shelf {
     );
   }
 
-  /** Reads each key by itself, so that one bad value does not hide the others. */
+  /** If they cannot be read together, each is read by itself, so that one bad value hides no other. */
   async read(keys: string[]): Promise<Reading> {
     const reading: Reading = { values: new Map(), failed: [] };
+    if (keys.length === 0) return reading;
+    const together = await this.storage.getMany(keys).catch(() => undefined);
     await Promise.all(
       keys.map(async key => {
         try {
-          const text = await this.readText(key);
+          const head = together?.[key];
+          const text = head && !IN_PIECES.test(head) ? head : await this.readText(key);
           if (text && text !== ERASED)
             reading.values.set(key, upgrade(JSON.parse(text) as Parameters<typeof upgrade>[0]));
         } catch {

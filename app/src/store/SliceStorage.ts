@@ -20,7 +20,7 @@ export interface Layout {
  */
 export class SliceStorage implements Storage {
   private written: Slice;
-  private wanted?: Slice;
+  private latest?: Slice;
   private writing = Promise.resolve(true);
   private readonly saveSoon = throttled(() => void this.save(), SAVE_INTERVAL_MS);
 
@@ -49,7 +49,8 @@ export class SliceStorage implements Storage {
   }
 
   setItem(_key: string, slice: Slice): Promise<void> {
-    this.wanted = { ...(this.layout?.split(slice) ?? slice), _persist: undefined };
+    this.latest = { ...slice };
+    delete this.latest._persist;
     this.saveSoon();
     return Promise.resolve();
   }
@@ -61,7 +62,8 @@ export class SliceStorage implements Storage {
   /** Writes whatever is outstanding, a failed write included. Tells whether all is now stored. */
   save(): Promise<boolean> {
     this.writing = this.writing.then(async () => {
-      const { wanted = this.written, written } = this;
+      const { latest, written, layout } = this;
+      const wanted = latest ? (layout?.split(latest) ?? latest) : written;
       const changed = Object.keys({ ...written, ...wanted }).filter(
         key => wanted[key] !== written[key],
       );

@@ -22,9 +22,10 @@ export const EMPTY_TABLES = Object.fromEntries(RESOURCE_NAMES.map(name => [name,
 type Table = Record<string, AnyRecord>;
 
 // Listing a large table's keys costs more than copying it, and most writes leave them as they were.
-const knownIds = new WeakMap<Table, string[]>();
+const knownIds = new WeakMap<Table, readonly string[]>();
 
-function idsOf(table: Table): string[] {
+/** A cache that was stored before a resource existed has no table for it. */
+export function idsOf(table: Table = {}): readonly string[] {
   const ids = knownIds.get(table) ?? Object.keys(table);
   knownIds.set(table, ids);
   return ids;
