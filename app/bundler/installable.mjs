@@ -3,6 +3,9 @@ import { VitePWA } from 'vite-plugin-pwa';
 /** The manifest, and a service worker that lets the app start with no network. */
 export function installable() {
   return VitePWA({
+    strategies: 'injectManifest',
+    srcDir: '.',
+    filename: 'serviceWorker.ts',
     injectRegister: false,
     manifest: {
       name: 'Corkloom',
@@ -16,22 +19,9 @@ export function installable() {
         { src: '/icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
       ],
     },
-    workbox: {
-      globPatterns: ['index.html', 'assets/*.{js,css}', 'assets/icons-*.woff2'],
-      navigateFallbackDenylist: [/^\/api\//],
-      // Languages and typefaces are kept once they are used.
-      runtimeCaching: [
-        {
-          urlPattern: ({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/assets/'),
-          handler: 'CacheFirst',
-          options: {
-            cacheName: 'assets',
-            expiration: { maxEntries: 100 },
-            matchOptions: { ignoreVary: true },
-          },
-        },
-      ],
-      clientsClaim: true,
+    injectManifest: {
+      // Every language too, since a new version's first start may have no network.
+      globPatterns: ['index.html', 'assets/**/*.{js,css}', 'assets/icons-*.woff2'],
       maximumFileSizeToCacheInBytes: 5_000_000,
     },
   });

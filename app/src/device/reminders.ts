@@ -15,7 +15,7 @@ export interface TimedReminder extends Reminder {
   at: number;
 }
 
-type ReminderTap = Pick<Reminder, 'clientId'>;
+export type ReminderTap = Pick<Reminder, 'clientId'>;
 
 export interface Reminders {
   isAllowed(): Promise<boolean>;

@@ -62,7 +62,7 @@ export function useRinging(isDiscreet: boolean): Ringing {
         try {
           for (const reminder of atMost(MOST_AT_ONCE, due)) await reminders.show(reminder);
         } catch {
-          // A page in Chrome on Android may not make one, whatever its permission.
+          // Chrome on Android shows none until the service worker is installed, whatever its permission.
           showInApp(due);
         }
       },
