@@ -169,7 +169,13 @@ test('Today gathers what is due from clients and boards, each one tap away', asy
   const post = (route, body) => account.api('POST', route, body);
   const clientId = await addCafe(account);
   await post('/promises', { clientId, text: 'Send the proof', dueAt: inDays(2) });
-  await post('/visits', { clientId, summary: 'Confirm colours', followUpAt: inDays(1) });
+  await post('/visits', {
+    clientId,
+    summary: 'Confirm colours',
+    at: inDays(-2),
+    followUpAt: inDays(-1),
+  });
+  await post('/visits', { clientId, summary: 'Not due yet', followUpAt: inDays(2) });
   const { id: projectId } = await post('/projects', { name: 'Studio work', kind: 'board' });
   const { id: columnId } = await post('/columns', { projectId, title: 'Waiting', order: 0 });
   await post('/columns', { projectId, title: 'Finished', order: 99 });
@@ -182,7 +188,7 @@ test('Today gathers what is due from clients and boards, each one tap away', asy
 
   await signIn(page, account);
   const link = row(page.getByRole('navigation'), 'Today');
-  await expect(link).toContainText('2 late');
+  await expect(link).toContainText('3 late');
   await link.click();
   for (const [section, words, address] of [
     ['Due follow-ups', 'Confirm colours', `/clients/${clientId}?tab=visits`],
@@ -195,7 +201,7 @@ test('Today gathers what is due from clients and boards, each one tap away', asy
     await page.goBack();
   }
   await page.getByRole('checkbox', { name: 'Paid: Menu design' }).click();
-  await expect(link).toContainText('1 late');
+  await expect(link).toContainText('2 late');
   await page.getByRole('checkbox', { name: 'Followed up: Confirm colours' }).click();
   await expect(page.getByText('Due follow-ups')).toBeHidden();
 });

@@ -39,7 +39,9 @@ export function agendaOf(
   const [from, present, until] = [after(-PROMISE_WINDOW_MS), after(0), after(PROMISE_WINDOW_MS)];
   const deadline = ({ dueAt }: { dueAt: string | null }): string | null => dueAt;
 
-  const followUps = awaitingFollowUp(Object.values(records.visits));
+  const followUps = awaitingFollowUp(Object.values(records.visits)).filter(
+    ({ followUpAt }) => localDay(Date.parse(followUpAt)) <= today,
+  );
   const payments = Object.values(records.payments).filter(
     payment => paymentState(payment, today) === 'overdue',
   );

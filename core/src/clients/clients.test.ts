@@ -76,7 +76,8 @@ test('only an open promise is missed, and only after its deadline', () => {
 test('the agenda lists what needs attention, and counts what is late', () => {
   const records = {
     visits: table({
-      ahead: { followUpAt: inDays(1), followedUp: false },
+      soon: { followUpAt: inDays(0.001), followedUp: false },
+      tomorrow: { followUpAt: inDays(1), followedUp: false },
       past: { followUpAt: inDays(-1), followedUp: false },
       done: { followUpAt: inDays(-1), followedUp: true },
       none: { followUpAt: null, followedUp: false },
@@ -102,7 +103,7 @@ test('the agenda lists what needs attention, and counts what is late', () => {
   };
   const { lateCount, ...lists } = agendaOf(records, [board], NOW);
   expect(Object.values(lists).map(ids)).toEqual([
-    ['past', 'ahead'],
+    ['past', 'soon'],
     ['overdue'],
     ['missed', 'near'],
     ['late'],
