@@ -30,10 +30,13 @@ export function AgreementsTab({ client }: { client: Client }): ReactElement {
           />
         ))}
       <AddOffer
-        isEmpty={agreements.length === 0}
-        icon="file-sign"
-        title={t('agreements.empty.title')}
-        description={t('agreements.empty.description')}
+        empty={
+          agreements.length === 0 && {
+            icon: 'file-sign',
+            title: t('agreements.empty.title'),
+            description: t('agreements.empty.description'),
+          }
+        }
         label={t('agreements.add')}
         onPress={() => setEditing({})}
       />

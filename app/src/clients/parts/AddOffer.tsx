@@ -5,19 +5,17 @@ import type { IconName } from '../../components/Icon';
 import type { AddAction } from './AddButton';
 import { FloatingAdd } from './FloatingAdd';
 
-interface AddOfferProps extends AddAction {
-  isEmpty: boolean;
-  icon: IconName;
-  title: string;
-  description: string;
+export interface AddOfferProps extends AddAction {
+  /** Given while the tab has no records. */
+  empty?: false | { icon: IconName; title: string; description: string };
 }
 
 /** A tab's way to add a record: its empty state, or else the plus in the corner. */
-export function AddOffer({ isEmpty, label, onPress, ...empty }: AddOfferProps): ReactElement {
-  if (!isEmpty) return <FloatingAdd label={label} onPress={onPress} />;
+export function AddOffer({ empty, ...add }: AddOfferProps): ReactElement {
+  if (!empty) return <FloatingAdd {...add} />;
   return (
     <EmptyState {...empty}>
-      <Button icon="plus" label={label} onPress={onPress} />
+      <Button icon="plus" {...add} />
     </EmptyState>
   );
 }

@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import type { IconName } from '../../components/Icon';
+import { AddOffer, type AddOfferProps } from './AddOffer';
 import { BoundedGroup } from './BoundedGroup';
-import { FloatingAdd } from './FloatingAdd';
 
 interface RecordListProps<Item> {
   addLabel: string;
-  empty?: { icon: IconName; title: string; description: string };
+  empty?: AddOfferProps['empty'];
   items: readonly Item[];
   renderRow: (item: Item, edit: () => void) => ReactElement;
   /** The form for an item as it was when pressed, or for a new one. */
@@ -23,17 +20,14 @@ export function RecordList<Item>({
   renderSheet,
 }: RecordListProps<Item>): ReactElement {
   const [editing, setEditing] = useState<{ item?: Item } | null>(null);
-  const add = { label: addLabel, onPress: () => setEditing({}) };
   return (
     <>
       <BoundedGroup items={items} renderRow={item => renderRow(item, () => setEditing({ item }))} />
-      {empty && items.length === 0 ? (
-        <EmptyState {...empty}>
-          <Button icon="plus" {...add} />
-        </EmptyState>
-      ) : (
-        <FloatingAdd {...add} />
-      )}
+      <AddOffer
+        empty={items.length === 0 && empty}
+        label={addLabel}
+        onPress={() => setEditing({})}
+      />
       {editing && renderSheet(editing.item, () => setEditing(null))}
     </>
   );

@@ -14,10 +14,13 @@ export function PhotosTab({ client }: { client: Client }): ReactElement {
     <>
       {pairs.length > 0 && <PairGrid pairs={pairs} onEdit={pair => setEditing({ pair })} />}
       <AddOffer
-        isEmpty={pairs.length === 0}
-        icon="camera-outline"
-        title={t('photos.empty.title')}
-        description={t('photos.empty.description')}
+        empty={
+          pairs.length === 0 && {
+            icon: 'camera-outline',
+            title: t('photos.empty.title'),
+            description: t('photos.empty.description'),
+          }
+        }
         label={t('photos.add')}
         onPress={() => setEditing({})}
       />

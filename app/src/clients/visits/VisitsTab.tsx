@@ -24,10 +24,13 @@ export function VisitsTab({ client }: { client: Client }): ReactElement {
         )}
       />
       <AddOffer
-        isEmpty={visits.length === 0}
-        icon="map-marker-outline"
-        title={t('visits.empty.title')}
-        description={t('visits.empty.description')}
+        empty={
+          visits.length === 0 && {
+            icon: 'map-marker-outline',
+            title: t('visits.empty.title'),
+            description: t('visits.empty.description'),
+          }
+        }
         label={t('visits.add')}
         onPress={() => setEditing({})}
       />
