@@ -46,6 +46,18 @@ function createI18n(language: Language, texts: ResourceLanguage): i18n {
   return instance;
 }
 
+// The English texts put the day first and count 24 hours, which moment's own English does not.
+moment.updateLocale('en', {
+  longDateFormat: {
+    LT: 'HH:mm',
+    LTS: 'HH:mm:ss',
+    L: 'DD/MM/YYYY',
+    LL: 'D MMMM YYYY',
+    LLL: 'D MMMM YYYY, HH:mm',
+    LLLL: 'dddd D MMMM YYYY, HH:mm',
+  },
+});
+
 export const ENGLISH = createI18n('en', en);
 
 export async function loadI18n(language: Language): Promise<i18n> {

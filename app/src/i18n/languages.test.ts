@@ -33,7 +33,7 @@ describe.each(LANGUAGES)('%s', language => {
     await loadI18n(language);
     const day = moment('2027-03-14').locale(momentLocale(language)).format('LL');
     expect(day).toMatch(/14.*2027|2027.*14/);
-    expect(day.includes('March')).toBe(language === 'en');
+    expect(day === '14 March 2027').toBe(language === 'en');
     expect(moment.locale()).toBe('en');
   });
 });
