@@ -1,5 +1,5 @@
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, test } from './fixtures';
+import { button, expect, signIn, test } from './fixtures';
 
 test('the trial lets a refused note through, and Upgrade then offers the operator', async ({
   page,
@@ -56,4 +56,11 @@ test('an undo past the limit prompts, and works once there is room', async ({
   await expect(canvas.counter).toContainText('49/50');
   await button(page, 'Undo').first().click();
   await expect(page.getByText('Bring me back')).toBeVisible();
+});
+
+test('a small phone shows the trial without a scroll', async ({ page, newAccount }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, await newAccount(), '/upgrade?limit=collaborators');
+  await expect(button(page, /^Start a free trial/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Ask for Pro by email')).toBeInViewport({ ratio: 1 });
 });

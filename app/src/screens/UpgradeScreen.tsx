@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Offer } from '../billing/Offer';
 import { LIMIT_NAMES, PlanComparison } from '../billing/PlanComparison';
 import { useFreshPlan } from '../billing/useFreshPlan';
@@ -10,6 +10,9 @@ import { Page } from '../components/Page';
 import { Text } from '../components/Text';
 import type { Routes } from '../navigation/routes';
 import { useUser } from '../store/hooks';
+
+/** In a shorter window the table would push the main button out of sight. */
+const ROOM_FOR_BOTH = 800;
 
 export function UpgradeScreen({ route }: NativeStackScreenProps<Routes, 'Upgrade'>): ReactElement {
   const { t } = useTranslation('account');
@@ -23,6 +26,8 @@ export function UpgradeScreen({ route }: NativeStackScreenProps<Routes, 'Upgrade
   // The parameter can come from a typed address.
   const reached = hasRisen ? undefined : LIMIT_NAMES.find(name => name === route.params?.limit);
   const standing = planEndsAt === null ? t(`upgrade.pitch.${plan}`) : planWording;
+  const comparison = <PlanComparison current={plan} reached={reached} />;
+  const offersFirst = useWindowDimensions().height < ROOM_FOR_BOTH;
 
   return (
     <Page leads="back" title={t('upgrade.title')} maxWidth={560}>
@@ -34,8 +39,9 @@ export function UpgradeScreen({ route }: NativeStackScreenProps<Routes, 'Upgrade
           {reached ? t(`reached.${reached}`) : standing}
         </Text>
       </View>
-      <PlanComparison current={plan} reached={reached} />
+      {!offersFirst && comparison}
       <Offer />
+      {offersFirst && comparison}
       <Text type="caption" color="greyText" centred>
         {t('upgrade.keepsWork')}
       </Text>
