@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useForm } from '../hooks/useForm';
+import { useSheetClosing } from '../hooks/useKeptWords';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -37,8 +38,9 @@ export function NameSheet({
       onSubmit(name);
     },
   });
+  const close = useSheetClosing(title, form, onClose);
   return (
-    <Sheet title={title} hasUnsavedInput={form.dirty} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={form.dirty} onClose={close}>
       <TextField
         autoFocus
         selectTextOnFocus
