@@ -7,6 +7,7 @@ import { DirectionView } from '../components/DirectionView';
 import { Dots } from '../components/Dots';
 import { Text } from '../components/Text';
 import { placedAt } from '../theme/layout';
+import { TEXT_GROWTH, TextGrowthContext } from '../theme/textScale';
 import { makeStyles, sectionLook, useTheme } from '../theme/theme';
 
 type Words = 'brief' | 'launch' | 'call' | 'quote' | 'sketches' | 'print' | 'invoice';
@@ -35,42 +36,44 @@ export function WelcomePicture(): ReactElement {
   return (
     <DirectionView aria-hidden direction="ltr" style={styles.panel}>
       <Dots spacing={24} radius={1} />
-      <View style={SIZE}>
-        {SECTIONS.map(({ words, color = null, ...rect }) => {
-          const { frame, titleColor } = sectionLook(theme, color);
-          return (
-            <View key={words} style={[styles.section, frame, placedAt(rect)]}>
-              <Text type="label" style={{ color: titleColor }}>
-                {t(`picture.${words}`)}
-              </Text>
+      <TextGrowthContext value={TEXT_GROWTH.none}>
+        <View style={SIZE}>
+          {SECTIONS.map(({ words, color = null, ...rect }) => {
+            const { frame, titleColor } = sectionLook(theme, color);
+            return (
+              <View key={words} style={[styles.section, frame, placedAt(rect)]}>
+                <Text type="label" style={{ color: titleColor }}>
+                  {t(`picture.${words}`)}
+                </Text>
+              </View>
+            );
+          })}
+          {CARDS.map(({ words, color, ...rect }) => (
+            <View
+              key={words}
+              style={[
+                styles.card,
+                color && { backgroundColor: theme.palette[color].fill },
+                placedAt(rect),
+              ]}
+            >
+              <Text type="small">{t(`picture.${words}`)}</Text>
             </View>
-          );
-        })}
-        {CARDS.map(({ words, color, ...rect }) => (
-          <View
-            key={words}
-            style={[
-              styles.card,
-              color && { backgroundColor: theme.palette[color].fill },
-              placedAt(rect),
-            ]}
-          >
-            <Text type="small">{t(`picture.${words}`)}</Text>
+          ))}
+          <View>
+            <Svg {...SIZE}>
+              <Path
+                d={ARROWS}
+                fill="none"
+                stroke={theme.colors.arrow}
+                strokeWidth={1.75}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
           </View>
-        ))}
-        <View>
-          <Svg {...SIZE}>
-            <Path
-              d={ARROWS}
-              fill="none"
-              stroke={theme.colors.arrow}
-              strokeWidth={1.75}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
         </View>
-      </View>
+      </TextGrowthContext>
     </DirectionView>
   );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MenuGroup } from '../components/Menu';
 import { useLayoutClass } from '../hooks/useLayoutClass';
 import { useServices } from '../services';
+import { TEXT_GROWTH, TextGrowthContext } from '../theme/textScale';
 import { makeStyles } from '../theme/theme';
 import { CanvasHeader } from './chrome/CanvasHeader';
 import { Guidance } from './chrome/Guidance';
@@ -50,7 +51,9 @@ export function CanvasView(props: CanvasViewProps): ReactElement {
           <CanvasArea isWide={isWide} />
         </View>
         {isOutlineOpen && <Outline />}
-        <Measurer />
+        <TextGrowthContext value={TEXT_GROWTH.none}>
+          <Measurer />
+        </TextGrowthContext>
       </View>
     </PointersContext>
   );
@@ -59,11 +62,13 @@ export function CanvasView(props: CanvasViewProps): ReactElement {
 const CanvasArea = memo(function Area({ isWide }: { isWide: boolean }): ReactElement {
   return (
     <View style={useStyles().fill} {...useCamera(useEditor())}>
-      <PresenceLayer>
-        <Surface>
-          <World />
-        </Surface>
-      </PresenceLayer>
+      <TextGrowthContext value={TEXT_GROWTH.none}>
+        <PresenceLayer>
+          <Surface>
+            <World />
+          </Surface>
+        </PresenceLayer>
+      </TextGrowthContext>
       <Guidance />
       {isWide ? <WideControls /> : <NarrowControls />}
     </View>

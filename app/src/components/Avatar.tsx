@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TEXT_GROWTH } from '../theme/textScale';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';
 
@@ -21,7 +22,7 @@ export function Avatar({ name, size, fill }: AvatarProps): ReactElement {
       <Text
         type="title"
         color="onInk"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={TEXT_GROWTH.none}
         style={{ fontSize: Math.max(11, size * 0.41), lineHeight: size }}
       >
         {initial.toUpperCase()}

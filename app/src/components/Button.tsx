@@ -56,6 +56,7 @@ export function Button({
 
 const useStyles = makeStyles(({ colors }) => ({
   button: {
+    maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: 20,
     paddingVertical: 8,

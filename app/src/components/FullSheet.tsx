@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutClass } from '../hooks/useLayoutClass';
 import { READING_WIDTH } from '../theme/layout';
+import { TEXT_GROWTH } from '../theme/textScale';
 import { makeStyles } from '../theme/theme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
@@ -36,7 +37,13 @@ export function FullSheet(props: FullSheetProps): ReactElement {
       <Appear style={[styles.sheet, isWide ? [styles.dialog, { maxWidth: width }] : clear]}>
         <View style={styles.top}>
           <IconButton icon="close" label={t('close')} onPress={onClose} />
-          <Text type="title" role="heading" numberOfLines={2} style={styles.title}>
+          <Text
+            type="title"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TEXT_GROWTH.slight}
+            style={styles.title}
+          >
             {title}
           </Text>
           {actions}

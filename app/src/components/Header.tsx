@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToggleMenu } from '../navigation/menuContext';
 import { HEADER_HEIGHT, PAGE_MARGIN } from '../theme/layout';
+import { TEXT_GROWTH, TextGrowthContext } from '../theme/textScale';
 import { Fade } from './Fade';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -37,29 +38,31 @@ export function Header({ title, leads = 'menu', subtitle, start, end }: HeaderPr
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
-      <Fade />
-      <Side>
-        {leads === 'menu' ? (
-          <IconButton look="floating" icon="menu" label={t('menu')} onPress={toggleMenu} />
-        ) : (
-          <IconButton
-            look="floating"
-            icon="chevron-left"
-            label={t('back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-        {start}
-      </Side>
-      <View style={styles.middle}>
-        <Text type="title" role="heading" numberOfLines={1} centred style={styles.title}>
-          {title}
-        </Text>
-        {subtitle}
+    <TextGrowthContext value={TEXT_GROWTH.slight}>
+      <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
+        <Fade />
+        <Side>
+          {leads === 'menu' ? (
+            <IconButton look="floating" icon="menu" label={t('menu')} onPress={toggleMenu} />
+          ) : (
+            <IconButton
+              look="floating"
+              icon="chevron-left"
+              label={t('back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          {start}
+        </Side>
+        <View style={styles.middle}>
+          <Text type="title" role="heading" numberOfLines={1} centred style={styles.title}>
+            {title}
+          </Text>
+          {subtitle}
+        </View>
+        <Side isEnd>{end}</Side>
       </View>
-      <Side isEnd>{end}</Side>
-    </View>
+    </TextGrowthContext>
   );
 }
 
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', pointerEvents: 'box-none' },
   controls: { flexDirection: 'row', gap: 8, pointerEvents: 'box-none' },
   end: { justifyContent: 'flex-end' },
-  middle: { flexShrink: 1, maxWidth: '50%', alignItems: 'center', pointerEvents: 'box-none' },
+  middle: { flexShrink: 1, maxWidth: '66%', alignItems: 'center', pointerEvents: 'box-none' },
   title: { maxWidth: '100%', pointerEvents: 'none' },
 });

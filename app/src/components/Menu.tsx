@@ -69,6 +69,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
+    paddingVertical: 4,
     paddingHorizontal: 12,
     borderRadius: 16,
   },

@@ -96,11 +96,17 @@ function QuestionDialog({
         {message}
       </Text>
       <View style={styles.buttons}>
-        <Button look={action ? 'well' : 'ink'} label={cancel} onPress={() => onAnswer(false)} />
+        <Button
+          look={action ? 'well' : 'ink'}
+          label={cancel}
+          style={styles.button}
+          onPress={() => onAnswer(false)}
+        />
         {action && (
           <Button
             look={destructive ? 'danger' : 'ink'}
             label={action}
+            style={styles.button}
             onPress={() => onAnswer(true)}
           />
         )}
@@ -111,5 +117,6 @@ function QuestionDialog({
 
 const styles = StyleSheet.create({
   message: { fontSize: 15 },
+  button: { minWidth: 88 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10 },
 });

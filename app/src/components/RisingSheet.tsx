@@ -38,6 +38,8 @@ export function RisingSheet({
       <GestureHandlerRootView testID="sheet" style={styles.root}>
         <BottomSheet
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           topInset={insets.top + 24}
           snapPoints={tall ? TALL_STOPS : undefined}
           enableDynamicSizing={!tall}

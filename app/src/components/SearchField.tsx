@@ -1,6 +1,7 @@
 import { useContext, type ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { useDirection } from '../i18n/direction';
+import { useScaledText } from '../theme/textScale';
 import { makeStyles, useTheme } from '../theme/theme';
 import { TYPE } from '../theme/typography';
 import { Icon } from './Icon';
@@ -22,7 +23,7 @@ export function SearchField({ label, ...props }: TextInputProps & { label: strin
         autoCorrect={false}
         enterKeyHint="search"
         {...props}
-        style={[TYPE.body, styles.input, styles[useDirection()]]}
+        {...useScaledText([TYPE.body, styles.input, styles[useDirection()]])}
       />
     </View>
   );
@@ -37,7 +38,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 24,
     backgroundColor: colors.well,
   },
-  input: { flex: 1, minWidth: 0, height: 48, color: colors.text },
+  input: { flex: 1, minWidth: 0, minHeight: 48, color: colors.text },
   ltr: { textAlign: 'left' },
   rtl: { textAlign: 'right' },
 }));

@@ -81,7 +81,7 @@ function Pill({
     <Touchable feedback="fade" style={styles.target} onPress={onPress}>
       <View style={[styles.pill, isAlarm && styles.alarm]}>
         <Icon name={icon} size={16} color={color} />
-        <Text type="captionStrong" color={color}>
+        <Text type="captionStrong" color={color} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -97,7 +97,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     columnGap: 8,
     pointerEvents: 'box-none',
   },
-  target: { minHeight: 44, justifyContent: 'center', borderRadius: 22 },
+  target: { maxWidth: '100%', minHeight: 44, justifyContent: 'center', borderRadius: 22 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,6 +108,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.control,
   },
+  label: { flexShrink: 1 },
   alarm: { backgroundColor: colors.redFill },
   fault: { width: '100%', maxWidth: 688 },
 }));

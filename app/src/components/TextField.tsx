@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from '../i18n/direction';
+import { useScaledText } from '../theme/textScale';
 import { makeStyles, useTheme } from '../theme/theme';
 import { TYPE } from '../theme/typography';
 import { Text } from './Text';
@@ -53,14 +54,14 @@ export function TextField({
           aria-invalid={error !== undefined}
           placeholderTextColor={colors.greyText}
           {...props}
-          style={[
+          {...useScaledText([
             TYPE.body,
             styles.input,
             props.multiline && styles.multiline,
             // Paragraphs line up by their own script, which an empty field does not have yet.
             !(props.multiline && props.value) && styles[direction],
             style,
-          ]}
+          ])}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

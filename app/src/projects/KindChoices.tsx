@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useIsTextLarge } from '../theme/textScale';
 import { makeStyles } from '../theme/theme';
 import { PROJECT_ICONS } from './projectIcons';
 
@@ -17,15 +18,20 @@ export function KindChoices({
 }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('projects');
+  const isStacked = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={t('type')} style={styles.choices}>
+    <View
+      role="radiogroup"
+      aria-label={t('type')}
+      style={[styles.choices, !isStacked && styles.inRow]}
+    >
       {PROJECT_KINDS.map(kind => (
         <Touchable
           key={kind}
           role="radio"
           aria-label={t(`kinds.${kind}`)}
           aria-checked={kind === chosen}
-          style={[styles.choice, kind === chosen && styles.chosen]}
+          style={[styles.choice, !isStacked && styles.share, kind === chosen && styles.chosen]}
           onPress={() => onChange(kind)}
         >
           <View style={styles.icons}>
@@ -46,9 +52,10 @@ export function KindChoices({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  choices: { flexDirection: 'row', gap: 10 },
+  choices: { gap: 10 },
+  inRow: { flexDirection: 'row' },
+  share: { flex: 1 },
   choice: {
-    flex: 1,
     gap: 2,
     padding: 12,
     borderRadius: 16,

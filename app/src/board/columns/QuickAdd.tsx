@@ -79,7 +79,7 @@ function TitleBox({
         style={styles.words}
         onChangeText={setDraft}
         onEnter={add}
-        onEscape={onClose}
+        onKeys={{ Escape: onClose }}
       />
       <TooLong text={overlong ?? ''} most={CAPS.nameLength} />
       <View style={styles.buttons}>

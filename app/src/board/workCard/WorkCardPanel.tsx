@@ -6,6 +6,7 @@ import { Fade } from '../../components/Fade';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { HEADER_HEIGHT, PAGE_MARGIN } from '../../theme/layout';
+import { TEXT_GROWTH } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { CardMenu } from './CardMenu';
 import { MissingCard } from './MissingCard';
@@ -35,7 +36,14 @@ export function WorkCardPanel({ projectId, cardId, onClose }: WorkCardPanelProps
       <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
         <Fade />
         <IconButton look="floating" icon="close" label={t('card.close')} onPress={onClose} />
-        <Text type="title" role="heading" numberOfLines={1} centred style={styles.title}>
+        <Text
+          type="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TEXT_GROWTH.slight}
+          centred
+          style={styles.title}
+        >
           {columnTitle}
         </Text>
         {card && <CardMenu card={card} onDeleted={onClose} />}

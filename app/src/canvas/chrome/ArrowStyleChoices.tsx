@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { TEXT_GROWTH } from '../../theme/textScale';
 import { useTheme } from '../../theme/theme';
 import { restyle } from '../actions/arranging';
 import { useEditor } from '../context';
@@ -75,7 +76,12 @@ export function ArrowStyleChoices({ arrow }: { arrow: Arrow }): ReactElement {
     ));
   const row = (label: string, choices: ReactElement[]): ReactElement => (
     <View role="group" aria-label={label} style={styles.row}>
-      <Text type="caption" color="greyText" style={styles.label}>
+      <Text
+        type="caption"
+        color="greyText"
+        maxFontSizeMultiplier={TEXT_GROWTH.slight}
+        style={styles.label}
+      >
         {label}
       </Text>
       {choices}

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { SyncNotices } from '../../components/SyncNotices';
 import { Text } from '../../components/Text';
 import { HEADER_HEIGHT } from '../../theme/layout';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { fitAll, isAnythingIn } from '../actions/navigating';
 import { useEditor, useSignal, useSignalPart } from '../context';
@@ -59,21 +60,23 @@ function FirstGestures(): ReactElement {
   ] as const;
   return (
     <View style={styles.middle}>
-      <View style={styles.lesson}>
-        <Text type="title" role="heading">
-          {t('empty.title')}
-        </Text>
-        {gestures.map(([icon, words]) => (
-          <View key={icon} style={styles.gesture}>
-            <View style={styles.slot}>
-              <Icon name={icon} />
+      <TextGrowthContext value={TEXT_GROWTH.slight}>
+        <View style={styles.lesson}>
+          <Text type="title" role="heading">
+            {t('empty.title')}
+          </Text>
+          {gestures.map(([icon, words]) => (
+            <View key={icon} style={styles.gesture}>
+              <View style={styles.slot}>
+                <Icon name={icon} />
+              </View>
+              <Text type="small" color="softText" style={styles.words}>
+                {words}
+              </Text>
             </View>
-            <Text type="small" color="softText" style={styles.words}>
-              {words}
-            </Text>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      </TextGrowthContext>
     </View>
   );
 }

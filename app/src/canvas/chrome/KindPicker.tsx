@@ -6,6 +6,8 @@ import { Appear } from '../../components/Appear';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { chosenTextScale } from '../../theme/systemText';
+import { TEXT_GROWTH } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { addCard } from '../actions/creating';
 import { CARD_VIEWS } from '../cards/views';
@@ -29,7 +31,7 @@ export function KindPicker(): ReactElement {
     <View style={[styles.holder, isDragging && styles.aside]}>
       <Appear role="group" aria-label={t('canvas:commands.addCard')} style={styles.picker}>
         {CARD_KIND_NAMES.map((kind, position) => (
-          <View key={kind} style={styles.cell}>
+          <View key={kind} style={chosenTextScale() > 1 ? styles.wideCell : styles.cell}>
             <LateDragOut kind={kind} onDragging={setDragging}>
               <Touchable
                 ref={position === 0 ? first : undefined}
@@ -37,7 +39,13 @@ export function KindPicker(): ReactElement {
                 onPress={() => add(kind)}
               >
                 <Icon name={CARD_VIEWS[kind].icon} size={24} />
-                <Text type="tiny" color="softText" centred style={styles.name}>
+                <Text
+                  type="tiny"
+                  color="softText"
+                  centred
+                  maxFontSizeMultiplier={TEXT_GROWTH.slight}
+                  style={styles.name}
+                >
                   {t(`kinds.${kind}`)}
                 </Text>
               </Touchable>
@@ -61,6 +69,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     boxShadow: shadows.menu,
   },
   cell: { width: '20%' },
+  wideCell: { width: '25%' },
   name: { fontSize: 11 },
   tile: { minHeight: 68, alignItems: 'center', gap: 6, paddingVertical: 11, borderRadius: 18 },
 }));

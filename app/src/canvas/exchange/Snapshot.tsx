@@ -14,6 +14,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { DirectionView } from '../../components/DirectionView';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { useEditor } from '../context';
 import { SceneLayers } from '../stage/SceneLayers';
@@ -88,7 +89,9 @@ export function Snapshot({
         ]}
       >
         <Stage view={view} extent={area}>
-          <SceneLayers {...picture} detail={1} />
+          <TextGrowthContext value={TEXT_GROWTH.none}>
+            <SceneLayers {...picture} detail={1} />
+          </TextGrowthContext>
         </Stage>
       </View>
     </DirectionView>

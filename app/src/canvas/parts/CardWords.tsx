@@ -18,6 +18,7 @@ import {
 import { DirectionView } from '../../components/DirectionView';
 import { DirectionContext, directionOfText, useDirection } from '../../i18n/direction';
 import { FONTS } from '../../theme/fonts';
+import { useScaledText } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { onPressStart, useCardHost, type CardHost } from './cardHost';
 
@@ -26,16 +27,14 @@ export function useCardTextStyle(): TextStyle {
   return useStyles().text;
 }
 
-/** Text in a card. It ignores the system's text size, since the card's size is shared and the canvas zooms. */
+/** Text in a card. It follows the system's text size only in the outline. */
 export function CardText({
   isHint,
   style,
   ...props
 }: TextProps & { isHint?: boolean }): ReactElement {
   const styles = useStyles();
-  return (
-    <Text allowFontScaling={false} {...props} style={[styles.text, isHint && styles.hint, style]} />
-  );
+  return <Text {...props} {...useScaledText([styles.text, isHint && styles.hint, style])} />;
 }
 
 // In a browser, drawing a view that sets a direction draws every view and text inside it again.

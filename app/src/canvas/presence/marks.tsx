@@ -92,7 +92,7 @@ function NameTag({
   return (
     <View style={[styles.tagRoom, style]}>
       <View style={[styles.tag, { backgroundColor: color }]}>
-        <Text type="badge" color="onInk" numberOfLines={1} allowFontScaling={false}>
+        <Text type="badge" color="onInk" numberOfLines={1}>
           {person.displayName}
         </Text>
       </View>

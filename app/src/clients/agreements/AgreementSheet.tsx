@@ -85,7 +85,7 @@ export function AgreementSheet({
       actions={actions}
       onClose={() => void leave(onClose)}
     >
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
         {isSigned &&
           onDraft &&
           shown.replaced.map(({ value, replacedAt }) => (

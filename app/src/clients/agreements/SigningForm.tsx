@@ -16,6 +16,7 @@ import { useAddFile } from '../../files/useAddFile';
 import { useServices } from '../../services';
 import { CLIENT_RECORDS } from '../../store/recordsSlice';
 import { selectTables } from '../../store/selectors';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { pictureOfPad } from './pictureOfPad';
 import { SignaturePad } from './SignaturePad';
@@ -70,30 +71,32 @@ export function SigningForm({
   const problem =
     status === 'failed' || (status === 'blank' && !isSignature(strokes)) ? status : null;
   return (
-    <View style={styles.form}>
-      {problem && (
-        <Text type="caption" color="red" role="alert" centred>
-          {t(`agreements.${problem}`)}
-        </Text>
-      )}
-      <View style={[styles.pad, { maxWidth: padWidth }, status === 'saving' && styles.still]}>
-        <SignaturePad paper={paper} strokes={strokes} onStrokes={onStrokes} />
+    <TextGrowthContext value={TEXT_GROWTH.slight}>
+      <View style={styles.form}>
+        {problem && (
+          <Text type="caption" color="red" role="alert" centred>
+            {t(`agreements.${problem}`)}
+          </Text>
+        )}
+        <View style={[styles.pad, { maxWidth: padWidth }, status === 'saving' && styles.still]}>
+          <SignaturePad paper={paper} strokes={strokes} onStrokes={onStrokes} />
+        </View>
+        <View style={[styles.buttons, { maxWidth: Math.max(padWidth, 400) }]}>
+          <Button
+            look="well"
+            label={t('agreements.clear')}
+            disabled={strokes.length === 0 || status === 'saving'}
+            onPress={() => onStrokes([])}
+          />
+          <Button
+            label={t('agreements.sign')}
+            busy={status === 'saving'}
+            style={styles.main}
+            onPress={() => void sign().catch(() => setStatus('failed'))}
+          />
+        </View>
       </View>
-      <View style={[styles.buttons, { maxWidth: Math.max(padWidth, 400) }]}>
-        <Button
-          look="well"
-          label={t('agreements.clear')}
-          disabled={strokes.length === 0 || status === 'saving'}
-          onPress={() => onStrokes([])}
-        />
-        <Button
-          label={t('agreements.sign')}
-          busy={status === 'saving'}
-          style={styles.main}
-          onPress={() => void sign().catch(() => setStatus('failed'))}
-        />
-      </View>
-    </View>
+    </TextGrowthContext>
   );
 }
 

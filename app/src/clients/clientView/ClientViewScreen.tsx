@@ -12,6 +12,7 @@ import { useServices } from '../../services';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsSignedIn } from '../../store/selectors';
 import { HEADER_HEIGHT, PAGE_MARGIN, READING_WIDTH } from '../../theme/layout';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { useClientTables } from '../useClientRecords';
 import type { Lock } from './ClientViewLock';
@@ -49,12 +50,14 @@ function LockedPage({ lock }: { lock: Lock }): ReactElement {
     <View role="main" style={styles.page}>
       <View style={[styles.header, { paddingTop: top + 4, minHeight: top + HEADER_HEIGHT }]}>
         <Fade />
-        <View style={[styles.column, styles.headerLine]}>
-          <Text type="label" color="greyText" numberOfLines={2} style={styles.title}>
-            {t('clientView.name')}
-          </Text>
-          <LeaveButton lock={lock} />
-        </View>
+        <TextGrowthContext value={TEXT_GROWTH.slight}>
+          <View style={[styles.column, styles.headerLine]}>
+            <Text type="label" color="greyText" numberOfLines={2} style={styles.title}>
+              {t('clientView.name')}
+            </Text>
+            <LeaveButton lock={lock} />
+          </View>
+        </TextGrowthContext>
       </View>
       <ScrollView contentContainerStyle={styles.scroll}>
         <View

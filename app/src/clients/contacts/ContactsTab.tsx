@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReplacedValues } from '../../components/ReplacedValues';
 import { Row } from '../../components/Row';
 import { CLIENT_RECORDS } from '../../store/recordsSlice';
+import { useIsTextLarge } from '../../theme/textScale';
 import { RecordList } from '../parts/RecordList';
 import { ClientSheet } from '../record/ClientSheet';
 import { useWording } from '../useWording';
@@ -15,6 +16,7 @@ import { ReachButtons } from './ReachButtons';
 export function ContactsTab({ client }: { client: Client }): ReactElement {
   const { t } = useTranslation('clients');
   const { unmirrored } = useWording();
+  const isStacked = useIsTextLarge();
   const detailsOf = (person: Client | Contact): string[] =>
     [
       'role' in person ? person.role : '',
@@ -41,10 +43,10 @@ export function ContactsTab({ client }: { client: Client }): ReactElement {
             <Row
               label={person.name}
               caption={detailsOf(person).join('\n') || t('contacts.noDetails')}
-              style={styles.row}
+              style={!isStacked && styles.row}
               onPress={edit}
             />
-            <View style={styles.buttons}>
+            <View style={[styles.buttons, isStacked ? styles.below : styles.beside]}>
               <ReachButtons people={[person]} />
             </View>
           </View>
@@ -64,5 +66,7 @@ export function ContactsTab({ client }: { client: Client }): ReactElement {
 const styles = StyleSheet.create({
   person: { justifyContent: 'center' },
   row: { paddingVertical: 12, paddingEnd: 120 },
-  buttons: { position: 'absolute', end: 16, flexDirection: 'row', gap: 8 },
+  buttons: { flexDirection: 'row', gap: 8 },
+  beside: { position: 'absolute', end: 16 },
+  below: { marginStart: 16, marginBottom: 12 },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { PendingChip } from '../../components/PendingChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { useWording } from '../useWording';
 
@@ -24,6 +25,25 @@ export function BalanceRow(props: BalanceRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('clients');
   const { money } = useWording();
+  const isStacked = useIsTextLarge();
+  const owed = (
+    <View style={!isStacked && styles.owed}>
+      {balance.owed.map((total, position) => (
+        <Text
+          key={total.currency}
+          type={position === 0 ? 'heading' : 'captionStrong'}
+          style={styles.total}
+        >
+          {money(total)}
+        </Text>
+      ))}
+      {balance.owed.length === 0 && (
+        <Text type="caption" color="greyText">
+          {t('balance.nothing')}
+        </Text>
+      )}
+    </View>
+  );
   return (
     <Touchable
       aria-current={isOpen && 'page'}
@@ -37,6 +57,7 @@ export function BalanceRow(props: BalanceRowProps): ReactElement {
           </Text>
           <PendingChip id={record.id} />
         </View>
+        {isStacked && owed}
         {caption && (
           <Text type="caption" color="greyText" numberOfLines={1}>
             {caption}
@@ -49,22 +70,7 @@ export function BalanceRow(props: BalanceRowProps): ReactElement {
         )}
         {footer}
       </View>
-      <View style={styles.owed}>
-        {balance.owed.map((total, position) => (
-          <Text
-            key={total.currency}
-            type={position === 0 ? 'heading' : 'captionStrong'}
-            style={styles.total}
-          >
-            {money(total)}
-          </Text>
-        ))}
-        {balance.owed.length === 0 && (
-          <Text type="caption" color="greyText">
-            {t('balance.nothing')}
-          </Text>
-        )}
-      </View>
+      {!isStacked && owed}
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../services';
 import { TOUCH_TARGET } from '../../theme/layout';
+import { useIsTextLarge } from '../../theme/textScale';
 
 interface DueRowProps {
   id: string;
@@ -33,6 +34,12 @@ export function DueRow(props: DueRowProps): ReactElement {
   const { device } = useServices();
   const color = state === 'late' ? 'red' : 'text';
   const mark = <Icon size={24} {...MARKS[state]} />;
+  const isStacked = useIsTextLarge();
+  const figure = amount && (
+    <Text type="heading" color={color} style={!isStacked && styles.amount}>
+      {amount}
+    </Text>
+  );
   return (
     <View style={styles.row}>
       {tick ? (
@@ -67,12 +74,9 @@ export function DueRow(props: DueRowProps): ReactElement {
             </Text>
             <PendingChip id={id} />
           </View>
+          {isStacked && figure}
         </View>
-        {amount && (
-          <Text type="heading" color={color} style={styles.amount}>
-            {amount}
-          </Text>
-        )}
+        {!isStacked && figure}
       </Touchable>
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMoment } from '../../i18n/useMoment';
 import { TOUCH_TARGET } from '../../theme/layout';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -65,31 +66,33 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
   };
 
   return (
-    <View style={styles.calendar}>
-      <View style={styles.row}>
-        {turn(-12, 'chevron-double-left')}
-        {turn(-1, 'chevron-left')}
-        <Text type="label" aria-live="polite" style={styles.heading}>
-          {monthNames.format(month.toDate())}
-        </Text>
-        {turn(1, 'chevron-right')}
-        {turn(12, 'chevron-double-right')}
-      </View>
-      <View aria-hidden style={styles.row}>
-        {WEEKDAYS.map(weekday => (
-          <Text key={weekday} type="tiny" color="greyText" style={styles.heading}>
-            {month.clone().weekday(weekday).format('dd')}
+    <TextGrowthContext value={TEXT_GROWTH.slight}>
+      <View style={styles.calendar}>
+        <View style={styles.row}>
+          {turn(-12, 'chevron-double-left')}
+          {turn(-1, 'chevron-left')}
+          <Text type="label" aria-live="polite" style={styles.heading}>
+            {monthNames.format(month.toDate())}
           </Text>
-        ))}
+          {turn(1, 'chevron-right')}
+          {turn(12, 'chevron-double-right')}
+        </View>
+        <View aria-hidden style={styles.row}>
+          {WEEKDAYS.map(weekday => (
+            <Text key={weekday} type="tiny" color="greyText" style={styles.heading}>
+              {month.clone().weekday(weekday).format('dd')}
+            </Text>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label={monthNames.format(month.toDate())}>
+          {WEEKS.map(week => (
+            <View key={week} style={styles.row}>
+              {WEEKDAYS.map(weekday => cell(week * WEEKDAYS.length + weekday))}
+            </View>
+          ))}
+        </View>
       </View>
-      <View role="radiogroup" aria-label={monthNames.format(month.toDate())}>
-        {WEEKS.map(week => (
-          <View key={week} style={styles.row}>
-            {WEEKDAYS.map(weekday => cell(week * WEEKDAYS.length + weekday))}
-          </View>
-        ))}
-      </View>
-    </View>
+    </TextGrowthContext>
   );
 }
 

@@ -15,6 +15,7 @@ import { ProjectsMeter } from '../../projects/ProjectsMeter';
 import { useNewProject } from '../../projects/useNewProject';
 import { useProjectLinks } from '../../projects/useProjectLinks';
 import { useUser } from '../../store/hooks';
+import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { SidebarRow } from './SidebarRow';
 
@@ -91,26 +92,28 @@ export const Sidebar = memo(function SidebarContents({
           />
         ))}
       </ScrollView>
-      <View style={styles.meter}>
-        <ProjectsMeter
-          trailing={
-            <Text type="caption" color="greyText">
-              {t(`account:plans.${user.plan}`)}
-            </Text>
-          }
-        />
-      </View>
-      <View style={styles.footer}>
-        <IconButton
-          size={48}
-          label={t('account:settings.title')}
-          tooltipSide="above"
-          onPress={() => goTo('Settings')}
-        >
-          <Avatar name={user.displayName} size={48} />
-        </IconButton>
-        <Button icon="plus" label={t('new')} style={styles.create} onPress={newProject.start} />
-      </View>
+      <TextGrowthContext value={TEXT_GROWTH.slight}>
+        <View style={styles.meter}>
+          <ProjectsMeter
+            trailing={
+              <Text type="caption" color="greyText">
+                {t(`account:plans.${user.plan}`)}
+              </Text>
+            }
+          />
+        </View>
+        <View style={styles.footer}>
+          <IconButton
+            size={48}
+            label={t('account:settings.title')}
+            tooltipSide="above"
+            onPress={() => goTo('Settings')}
+          >
+            <Avatar name={user.displayName} size={48} />
+          </IconButton>
+          <Button icon="plus" label={t('new')} style={styles.create} onPress={newProject.start} />
+        </View>
+      </TextGrowthContext>
       {newProject.sheet}
     </View>
   );

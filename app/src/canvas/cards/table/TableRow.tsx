@@ -2,6 +2,7 @@ import { isEqual, type ColumnLook } from '@corkloom/core';
 import { memo, type ReactElement } from 'react';
 import { Text, View, type ViewStyle } from 'react-native';
 import { useStartAlignment } from '../../../components/useStartAlignment';
+import { useScaledText } from '../../../theme/textScale';
 import { makeStyles } from '../../../theme/theme';
 import { useCardHost } from '../../parts/cardHost';
 import { CardInput, type CardInputProps } from '../../parts/CardInput';
@@ -33,8 +34,10 @@ export const TableRow = memo(function Row({
 }: TableRowProps): ReactElement {
   const styles = useStyles();
   const host = useCardHost();
-  const [base, start] = [useCardTextStyle(), useStartAlignment()];
+  const cellText = useScaledText([useCardTextStyle(), styles.cell]);
+  const start = useStartAlignment();
   const end = start.textAlign === 'left' ? styles.right : styles.left;
+  const role = isHeader ? 'columnheader' : 'cell';
   const whole = columns.reduce((sum, { width }) => sum + width, 0);
 
   return (
@@ -42,24 +45,25 @@ export const TableRow = memo(function Row({
       {columns.map((column, at) => {
         const share = { width: `${(100 * column.width) / whole}%` } satisfies ViewStyle;
         const box = [share, hasLines && at > 0 && styles.parted];
-        const look = [styles.cell, column.isFigures ? end : start, isHeader && styles.heading];
+        const look = [column.isFigures ? end : start, isHeader && styles.heading];
         const placeholder = at === 0 ? hint : undefined;
         return at === field?.column ? (
-          <CardInput
-            key={at}
-            hasCaret
-            {...field}
-            placeholder={placeholder}
-            value={texts[at] ?? ''}
-            style={look}
-            boxStyle={[box, styles.active]}
-          />
+          <View key={at} role={role} style={[box, styles.active]}>
+            <CardInput
+              hasCaret
+              {...field}
+              placeholder={placeholder}
+              value={texts[at] ?? ''}
+              style={[styles.cell, look]}
+              boxStyle={styles.field}
+            />
+          </View>
         ) : (
           <Text
             key={at}
-            role={isHeader ? 'columnheader' : 'cell'}
-            allowFontScaling={false}
-            style={[base, look, box, !!placeholder && styles.hint]}
+            role={role}
+            {...cellText}
+            style={[cellText.style, look, box, !!placeholder && styles.hint]}
             {...editsOnTap(host, cellField(id, column.id))}
           >
             {texts[at] || placeholder}
@@ -75,6 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
   ruled: { minHeight: 31, borderTopWidth: 1, borderColor: colors.pressed },
   header: { backgroundColor: colors.hover },
   cell: { paddingTop: 6, paddingBottom: 6, paddingHorizontal: 10, fontSize: 13, lineHeight: 18 },
+  field: { flexGrow: 1 },
   heading: { fontWeight: '600' },
   hint: { color: colors.greyText },
   left: { textAlign: 'left' },
