@@ -19,7 +19,7 @@ import { BalanceCard } from './BalanceCard';
 import { ClientMenu } from './ClientMenu';
 import { ClientTabs } from './ClientTabs';
 
-const LEAST_WIDTH_FOR_TWO_PANES = 800;
+const LEAST_WIDTH_FOR_TWO_PANES = 960;
 
 export function ClientPage({
   route: { params },
