@@ -1,4 +1,4 @@
-import { byOrder, creation, newId } from '@corkloom/core';
+import { byOrder, creation, newId, update } from '@corkloom/core';
 import { INVALID, overLimit, times, together, useServer } from './harness';
 
 const server = useServer();
@@ -64,6 +64,18 @@ test('the last column stays, and a deleted column’s cards are kept', async () 
   expect(await board.list('work-cards')).toMatchObject(
     [...'ABCD'].map(title => ({ title, columnId: toDo })),
   );
+});
+
+test('a card goes below the others when it is given no place, or one in a deleted column', async () => {
+  const board = await newBoard(robin);
+  const [toDo, doing] = board.columnIds;
+  const [c, d] = [await board.addCard('C', 2), await board.addCard('D', 2)];
+  for (const title of 'AB') await board.addCard(title);
+  await board.batch([update('work-cards', c.id, { columnId: toDo })]);
+  await board.batch([update('work-cards', d.id, { columnId: toDo.toUpperCase() })]);
+  await robin.api('DELETE', `/columns/${doing}`);
+  await board.batch([creation('work-cards', newId(), { title: 'E', columnId: doing, order: -1 })]);
+  expect(await board.titles('work-cards')).toEqual([...'ABCDE']);
 });
 
 test('checklist rows get ids, by which two people’s ticks are merged', async () => {

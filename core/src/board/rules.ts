@@ -1,4 +1,4 @@
-import type { Settling, Written } from '../records/definition';
+import type { Fields, Settling, Written } from '../records/definition';
 import type { Tables } from '../records/tables';
 import { Refusal } from '../refusal';
 import { byOrder, CARD_ORDER_STEP, lastColumnIdOf } from './order';
@@ -37,6 +37,11 @@ export function settleColumns(written: Written<Column>[], write: Settling): Colu
   if (!columnSchema.shape.order.safeParse(highest).success)
     throw new Refusal('invalid', 'order: Too big to leave a place for the last column');
   return settled;
+}
+
+/** Whether a card with these fields may go to the end of a column, which only the other cards can tell. */
+export function needsPlacing({ columnId, order }: Fields, { columns }: Tables): boolean {
+  return typeof columnId === 'string' && (order === undefined || !columns[columnId]);
 }
 
 /** Gives each card a column that exists, a place in it, and the `doneAt` that goes with it. */

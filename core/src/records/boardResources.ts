@@ -1,4 +1,10 @@
-import { objectToDeleting, settleColumns, settleLabels, settleWorkCards } from '../board/rules';
+import {
+  needsPlacing,
+  objectToDeleting,
+  settleColumns,
+  settleLabels,
+  settleWorkCards,
+} from '../board/rules';
 import type { Definitions, ResourceDefinition } from './definition';
 import {
   columnSchema,
@@ -52,7 +58,8 @@ export const BOARD_RESOURCES: Definitions<BoardRecords> = {
     guarded: ['title', 'description', 'checklist'],
     references: [{ field: 'columnId', to: 'columns', onDelete: 'clear' }],
     countsToward: 'elements',
-    reads: ['columns', 'work-cards'],
+    reads: ['columns'],
+    alsoReads: (fields, found) => (needsPlacing(fields, found) ? ['work-cards'] : []),
     settle: settleWorkCards,
   },
   updates: {

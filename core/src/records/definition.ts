@@ -64,6 +64,8 @@ export interface ResourceDefinition<Shape = AnyRecord> {
   listedBy?: string;
   /** Resources that the rules below may read beyond the record's own references. */
   reads?: ResourceName[];
+  /** Those that they read only for some fields, given what has been found so far. */
+  alsoReads?(fields: Fields, found: Tables): ResourceName[];
   /** Names a field whose value cannot stand beside the other records. */
   objection?(record: Shape, find: FindRecord): { field: string; message: string } | undefined;
   /** Says why a record has to stay. */

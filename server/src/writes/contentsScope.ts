@@ -55,10 +55,14 @@ export class ContentsScope implements Scope {
       named,
       operations.flatMap(({ resource }) => RESOURCES[resource].reads ?? []),
     );
-    const tables = withChanges(
-      found,
-      await this.dependantsOf(operations.filter(({ action }) => action === 'delete')),
+    const further = operations.flatMap(operation =>
+      operation.action === 'delete'
+        ? []
+        : (RESOURCES[operation.resource].alsoReads?.(operation.fields, found) ?? []),
     );
+    const more = await this.dependantsOf(operations.filter(({ action }) => action === 'delete'));
+    for (const resource of new Set(further)) more.push(...(await this.rows.all(resource)));
+    const tables = withChanges(found, more);
     this.buried = await this.rows.tombstonesAmong(
       named.filter(({ resource, id }) => !tables[resource][id]),
     );
