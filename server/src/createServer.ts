@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import { constants } from 'node:zlib';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
@@ -13,6 +14,9 @@ import type { ServerOptions } from './options';
 import { PostgresIoAdapter } from './realtime/postgresIo.adapter';
 import { HOUR } from './time';
 
+/** The default levels take three to five times as long over a large answer, to save a sixth of it at most. */
+const QUICKLY = { level: 2, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 /** Migrates the database and builds the server. The caller listens, and closes it. */
 export async function createServer(options: ServerOptions): Promise<NestExpressApplication> {
   const database = await openDatabase(options.databaseUrl);
@@ -26,7 +30,7 @@ export async function createServer(options: ServerOptions): Promise<NestExpressA
   server.getHttpServer().requestTimeout = HOUR;
   server.set('etag', false);
   server.use(securityHeaders(options.publicUrl));
-  server.use('/api', noStore, compression(), bodies());
+  server.use('/api', noStore, compression(QUICKLY), bodies());
   if (options.webAppDir) server.use(webApp(options.webAppDir));
   server.setGlobalPrefix('api');
   server.useGlobalFilters(new RefusalFilter());

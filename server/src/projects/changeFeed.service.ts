@@ -1,4 +1,3 @@
-import type { Change, ChangePage } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { between, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -21,10 +20,10 @@ export class ChangeFeed {
   ) {}
 
   /**
-   * What changed after `since`, in a project or else among the user's client records. Zero gives
-   * every living record, in one page.
+   * A `ChangePage` in JSON: what changed after `since`, in a project or else among the user's client
+   * records. Zero gives every living record, in one page.
    */
-  read(userId: string, projectId: string | null, since: number): Promise<ChangePage> {
+  read(userId: string, projectId: string | null, since: number): Promise<string> {
     const place = placeOf(userId, projectId);
     // One snapshot, so that the timestamp and the rows describe the same moment.
     return this.database.transaction(
@@ -39,10 +38,10 @@ export class ChangeFeed {
           since > 0
             ? await rows.tombstones(between(tombstones.updatedAt, since + 1, timestamp))
             : [];
-        let changes: Change[] = deleted.map(key => ({ ...key, record: null }));
+        const changes = deleted.map(key => JSON.stringify({ ...key, record: null }));
         for (const resource of resourcesAt(place))
-          changes = changes.concat(await rows.all(resource, since, timestamp));
-        return { changes, timestamp, more: timestamp < updatedAt };
+          changes.push(...(await rows.changesAsJson(resource, since, timestamp)));
+        return `{"changes":[${changes.join()}],"timestamp":${timestamp},"more":${timestamp < updatedAt}}`;
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

@@ -9,6 +9,7 @@ import {
   withChanges,
   writeJsonCanvas,
   type CanvasImport,
+  type ChangePage,
   type Clip,
   type Project,
   type SkippedEdge,
@@ -80,7 +81,7 @@ export class JsonCanvasController {
   ): Promise<void> {
     const project = await this.access.require(userId, id);
     requireCanvas(project);
-    const { changes } = await this.feed.read(userId, id, 0);
+    const { changes } = JSON.parse(await this.feed.read(userId, id, 0)) as ChangePage;
     const file = writeJsonCanvas(withChanges(EMPTY_TABLES, changes));
     asAttachment(response, `${project.name}.canvas`).type('json').send(file);
   }

@@ -2,12 +2,22 @@ import {
   batchSchema,
   deletion,
   type AnyRecord,
-  type ChangePage,
   type Commit,
   type Operation,
   type Project,
 } from '@corkloom/core';
-import { Body, Controller, Delete, Get, HttpCode, Param, Patch, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Header,
+  HttpCode,
+  Param,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { ProjectAccess } from '../access/projectAccess.service';
 import { CurrentCaller, type Caller } from '../auth/caller';
 import { asId, parsedBy } from '../http/parse.pipe';
@@ -67,11 +77,12 @@ export class ProjectsController {
   }
 
   @Get(':id/changes')
+  @Header('Content-Type', 'application/json')
   changes(
     @CurrentCaller() caller: Caller,
     @Param('id', asId) id: string,
     @Query(parsedBy(feedQuery)) query: { since: number },
-  ): Promise<ChangePage> {
+  ): Promise<string> {
     return this.feed.read(caller.userId, id, query.since);
   }
 }

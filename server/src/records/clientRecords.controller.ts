@@ -1,5 +1,5 @@
-import { batchSchema, type ChangePage, type Commit, type Operation } from '@corkloom/core';
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { batchSchema, type Commit, type Operation } from '@corkloom/core';
+import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
 import { CurrentCaller, type Caller } from '../auth/caller';
 import { parsedBy } from '../http/parse.pipe';
 import { ChangeFeed, feedQuery } from '../projects/changeFeed.service';
@@ -24,10 +24,11 @@ export class ClientRecordsController {
   }
 
   @Get('changes')
+  @Header('Content-Type', 'application/json')
   changes(
     @CurrentCaller() caller: Caller,
     @Query(parsedBy(feedQuery)) { since }: { since: number },
-  ): Promise<ChangePage> {
+  ): Promise<string> {
     return this.feed.read(caller.userId, null, since);
   }
 }

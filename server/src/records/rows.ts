@@ -16,8 +16,10 @@ import { prepared } from '../database/prepared';
 import { tombstones } from '../database/schema';
 import { deleting, inserting, step, type Step } from '../database/steps';
 import { idsOf, type RecordKey } from '../writes/scope';
-import { contentTable, type ContentTable } from './contentTables';
+import { contentTable } from './contentTables';
 import { idOf, isAt, type Place } from './place';
+
+const PLACE_ID = sql.placeholder('placeId');
 
 /** The rows of one place, for any resource. The caller has checked access. */
 export class Rows {
@@ -26,23 +28,33 @@ export class Rows {
     private readonly place: Place,
   ) {}
 
-  /** With timestamps, only those last written after the one and no later than the other. */
-  all(resource: ResourceName, since = 0, until = Number.MAX_SAFE_INTEGER): Promise<Change[]> {
-    return this.select(resource, { from: since + 1, until }, ({ updatedAt }) =>
-      between(updatedAt, sql.placeholder('from'), sql.placeholder('until')),
-    );
+  all(resource: ResourceName): Promise<Change[]> {
+    return this.select(resource, {});
   }
 
   /** The rows in which any of the fields holds one of the ids given for it. */
   async matching(resource: ResourceName, idsByField: Record<string, string[]>): Promise<Change[]> {
     const given = Object.entries(idsByField).filter(([, ids]) => ids.length > 0);
-    if (given.length === 0) return [];
-    return this.select(resource, Object.fromEntries(given), table => {
-      const columns = getTableColumns(table);
-      return or(
-        ...given.map(([field]) => isOneOf(columns[field] as AnyPgColumn, sql.placeholder(field))),
-      );
-    });
+    return given.length > 0 ? this.select(resource, Object.fromEntries(given)) : [];
+  }
+
+  /**
+   * The rows last written after `since` and no later than `until`, as `Change`s in JSON with commas
+   * between. Parsing a full account only to write it out again would hold up every other request.
+   */
+  async changesAsJson(resource: ResourceName, since: number, until: number): Promise<string[]> {
+    const [found] = await prepared(this.queries, `${resource} as JSON`, queries => {
+      const table = contentTable(resource);
+      const change = sql`concat('{"resource":"', ${resource}::text, '","id":"', ${table.id}, '","record":', ${wholeRow(table)}, '}')`;
+      const isInSpan = between(table.updatedAt, sql.placeholder('from'), sql.placeholder('until'));
+      return queries
+        .select({
+          json: sql<string | null>`string_agg(${change}, ',' order by ${table.updatedAt})`,
+        })
+        .from(table)
+        .where(and(isAt(this.place, table, PLACE_ID), isInSpan));
+    }).execute({ placeId: idOf(this.place), from: since + 1, until });
+    return found?.json ? [found.json] : [];
   }
 
   /** Deletes rows that were read from this place, and leaves tombstones so that other devices learn of it. */
@@ -75,24 +87,23 @@ export class Rows {
     return this.tombstones(or(...resources.map(resource => isOf(resource, idsOf(keys, resource)))));
   }
 
-  /** `condition` has a placeholder for each of the `values`, whose names tell statements apart. */
   private async select(
     resource: ResourceName,
-    values: Record<string, unknown>,
-    condition: (table: ContentTable) => SQL | undefined,
+    idsByField: Record<string, string[]>,
   ): Promise<Change[]> {
-    const rows = await prepared(
-      this.queries,
-      `${resource} by ${Object.keys(values).join()}`,
-      queries => {
-        const table = contentTable(resource);
-        return queries
-          .select({ record: sql<AnyRecord>`${wholeRow(table)}` })
-          .from(table)
-          .where(and(isAt(this.place, table, sql.placeholder('placeId')), condition(table)))
-          .orderBy(table.updatedAt);
-      },
-    ).execute({ placeId: idOf(this.place), ...values });
+    const fields = Object.keys(idsByField);
+    const rows = await prepared(this.queries, `${resource} by ${fields.join()}`, queries => {
+      const table = contentTable(resource);
+      const columns = getTableColumns(table);
+      const tests = fields.map(field =>
+        isOneOf(columns[field] as AnyPgColumn, sql.placeholder(field)),
+      );
+      return queries
+        .select({ record: sql<AnyRecord>`${wholeRow(table)}` })
+        .from(table)
+        .where(and(isAt(this.place, table, PLACE_ID), or(...tests)))
+        .orderBy(table.updatedAt);
+    }).execute({ placeId: idOf(this.place), ...idsByField });
     return rows.map(({ record }) => ({ resource, id: record.id, record }));
   }
 }
