@@ -1,4 +1,4 @@
-import { planInForce, Refusal, type Invite, type Person, type Project } from '@corkloom/core';
+import { planInForce, Refusal, type PlanHolder, type Project, type Sharing } from '@corkloom/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, desc, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { DATABASE, type Database, type Queries } from '../database/database';
@@ -16,13 +16,17 @@ export function noSuchProject(projectId: string): Refusal {
 }
 
 // Part of the project's own query, so that a write pays no further round trip for them.
-const collaborators = sql<Person[]>`array(
-  select json_build_object('id', member.id, 'displayName', member.display_name, 'email', member.email)
-  from ${users} member where member.id = any(${projects.memberIds})
-  order by array_position(${projects.memberIds}, member.id))`;
-const waiting = sql<Invite[]>`array(
-  select json_build_object('id', ${invites.id}, 'email', ${invites.email})
-  from ${invites} where ${invites.projectId} = ${projects.id} order by ${invites.createdAt})`;
+const everyone = sql`(${projects.ownerId} || ${projects.memberIds})`;
+const related = sql<Sharing & PlanHolder>`json_build_object(
+  'plan', ${users.plan},
+  'planEndsAt', ${users.planEndsAt},
+  'people', array(
+    select json_build_object('id', person.id, 'displayName', person.display_name, 'email', person.email)
+    from ${users} person where person.id = any(${everyone})
+    order by array_position(${everyone}, person.id)),
+  'invites', array(
+    select json_build_object('id', ${invites.id}, 'email', ${invites.email})
+    from ${invites} where ${invites.projectId} = ${projects.id} order by ${invites.createdAt}))`;
 
 /** The one gate to a project. Someone else's project gets the same answer as a missing one. */
 @Injectable()
@@ -76,13 +80,7 @@ export class ProjectAccess {
             ? undefined
             : eq(projects.id, sql.placeholder('projectId'));
         const query = connection
-          .select({
-            project: wholeRow(projects),
-            owner: { id: users.id, displayName: users.displayName, email: users.email },
-            payer: { plan: users.plan, planEndsAt: users.planEndsAt },
-            collaborators,
-            waiting,
-          })
+          .select({ project: wholeRow(projects), related })
           .from(projects)
           .innerJoin(users, eq(users.id, projects.ownerId))
           .where(and(isNamed, isOpenTo(sql.placeholder('userId'))));
@@ -91,11 +89,13 @@ export class ProjectAccess {
           : query.orderBy(desc(projects.updatedAt));
       },
     ).execute(wanted);
-    return rows.map(row => ({
-      ...row.project,
-      people: [row.owner, ...row.collaborators],
-      invites: row.waiting,
-      elementLimit: this.options.plans[planInForce(row.payer, Date.now())].elements,
-    }));
+    // Spreading would make V8 a new shape for every project.
+    return rows.map(row =>
+      Object.assign(row.project, {
+        people: row.related.people,
+        invites: row.related.invites,
+        elementLimit: this.options.plans[planInForce(row.related, Date.now())].elements,
+      }),
+    );
   }
 }

@@ -27,7 +27,7 @@ export class PostgresIoAdapter extends IoAdapter {
     }) as Server;
   }
 
-  /** Nest closes the HTTP server by force, but would leave the adapter holding the pool open. */
+  /** Nest closes the HTTP server, but would leave the adapter holding the pool open. */
   override async close(server: Server): Promise<void> {
     server.engine.close();
     await server.sockets.adapter.close();

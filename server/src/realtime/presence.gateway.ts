@@ -1,10 +1,8 @@
 import { activitySchema, NO_ACTIVITY, type Peer } from '@corkloom/core';
 import {
-  ConnectedSocket,
-  MessageBody,
-  SubscribeMessage,
   WebSocketGateway,
   WebSocketServer,
+  type OnGatewayConnection,
   type OnGatewayInit,
 } from '@nestjs/websockets';
 import type { Server } from 'socket.io';
@@ -26,7 +24,7 @@ interface Gathering {
 
 /** Who has which project open, and what they are doing. It lives in memory, and ends with the socket. */
 @WebSocketGateway()
-export class PresenceGateway implements OnGatewayInit {
+export class PresenceGateway implements OnGatewayInit, OnGatewayConnection {
   @WebSocketServer() private readonly server!: Server;
   private readonly gatherings = new Map<string, Gathering>();
   private readonly peers = new Map<string, Peer>();
@@ -41,12 +39,24 @@ export class PresenceGateway implements OnGatewayInit {
     });
   }
 
+  /** Nest's `SubscribeMessage` would hold 5 kB for each event of each socket. */
+  handleConnection(socket: CallerSocket): void {
+    const answer = (event: string, handle: (body: unknown) => boolean): unknown =>
+      socket.on(event, (...sent: unknown[]) => {
+        const ok = handle(sent[0]);
+        const acknowledge = sent.at(-1);
+        if (acknowledge instanceof Function) acknowledge.call(null, { ok });
+      });
+    answer('presence:enter', body => this.enter(socket, body));
+    answer('presence:act', body => this.act(socket, body));
+    answer('presence:leave', () => this.dismiss(socket.id));
+  }
+
   /** Entering again changes nothing, and tells the sender once more who is there. */
-  @SubscribeMessage('presence:enter')
-  enter(@ConnectedSocket() socket: CallerSocket, @MessageBody() body: unknown): { ok: boolean } {
+  private enter(socket: CallerSocket, body: unknown): boolean {
     const projectId = joinSchema.safeParse(body).data?.projectId;
     if (!projectId || !socket.rooms.has(rooms.project(projectId)) || this.isHasty(socket))
-      return { ok: false };
+      return false;
     const { id, data } = socket;
     if (this.peers.get(id)?.projectId !== projectId) this.dismiss(id);
 
@@ -56,23 +66,17 @@ export class PresenceGateway implements OnGatewayInit {
     gathering.peers.set(id, peer);
     this.peers.set(id, peer);
     this.publish('arrived', peer);
-    return { ok: true };
+    return true;
   }
 
-  @SubscribeMessage('presence:act')
-  act(@ConnectedSocket() socket: CallerSocket, @MessageBody() body: unknown): { ok: boolean } {
+  private act(socket: CallerSocket, body: unknown): boolean {
     const peer = this.peers.get(socket.id);
     const activity = activitySchema.safeParse(body).data;
-    if (!peer || !activity) return { ok: false };
+    if (!peer || !activity) return false;
     Object.assign(peer, activity);
-    if (this.isHasty(socket)) return { ok: false };
+    if (this.isHasty(socket)) return false;
     this.publish('update', peer);
-    return { ok: true };
-  }
-
-  @SubscribeMessage('presence:leave')
-  leave(@ConnectedSocket() socket: CallerSocket): { ok: boolean } {
-    return { ok: this.dismiss(socket.id) };
+    return true;
   }
 
   private dismiss(socketId: string): boolean {

@@ -1,15 +1,18 @@
 import type { Commit } from '@corkloom/core';
 import type { Server } from 'socket.io';
 
-export type Announcement = [audience: string[], event: string, commit: Commit];
+type Announcement = [audience: string[], event: string, commit: Commit];
 
 const EVENT = 'relay';
 const PAUSE_MS = 20;
+/** Much more would not fit in a NOTIFY, and have to go through a table. */
+const ENOUGH_CHARACTERS = 5_000;
 
 /** Hands commits to the other server processes. Each message costs a NOTIFY, so those in a rush share one. */
 export class Relay {
-  private waiting: Announcement[] = [];
-  private timer?: NodeJS.Timeout;
+  /** As JSON, since the adapter would repack every value in JavaScript. */
+  private waiting = '';
+  private pause?: NodeJS.Timeout;
 
   constructor(
     private readonly server: Server,
@@ -21,16 +24,18 @@ export class Relay {
   }
 
   send(...announcement: Announcement): void {
-    this.waiting.push(announcement);
-    this.timer ??= setTimeout(() => this.flush());
+    this.waiting += (this.waiting && ',') + JSON.stringify(announcement);
+    if (!this.pause || this.waiting.length > ENOUGH_CHARACTERS) queueMicrotask(() => this.flush());
   }
 
   flush(): void {
-    clearTimeout(this.timer);
-    this.timer = undefined;
-    if (this.waiting.length === 0) return;
-    // As text, since the adapter would repack every value in JavaScript.
-    this.server.serverSideEmit(EVENT, JSON.stringify(this.waiting.splice(0)));
-    this.timer = setTimeout(() => this.flush(), PAUSE_MS);
+    if (!this.waiting) return;
+    this.server.serverSideEmit(EVENT, `[${this.waiting}]`);
+    this.waiting = '';
+    clearTimeout(this.pause);
+    this.pause = setTimeout(() => {
+      this.pause = undefined;
+      this.flush();
+    }, PAUSE_MS);
   }
 }

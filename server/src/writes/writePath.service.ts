@@ -133,11 +133,18 @@ export class WritePath {
       write.plan && project
         ? write.plan(project, await scope.current([], PROJECT_CONTENTS))
         : write.operations;
-    const { tables, timestamp: previous, audience, ...known } = await scope.load(operations);
+    const {
+      tables,
+      timestamp: previous,
+      audience,
+      inherited,
+      wasDeleted,
+    } = await scope.load(operations);
     const timestamp = Math.max(Date.now(), previous + 1);
     const { userId, idempotency } = writer;
     const { changes, skipped } = applyOperations(tables, operations, {
-      ...known,
+      inherited,
+      wasDeleted,
       userId,
       timestamp,
       forgiving,
