@@ -33,7 +33,7 @@ export function WideControls(): ReactElement {
     () => editor.camera.size.w < ONE_ROW_WIDTH,
   );
   const hasMinimap = useAppSelector(state => state.preferences.minimapOpen);
-  const corner = { bottom: bottom + (isCrowded ? 72 : 8) };
+  const corner = isCrowded && isPicking ? styles.hidden : { bottom: bottom + (isCrowded ? 72 : 8) };
 
   return (
     <>
@@ -118,11 +118,12 @@ const styles = StyleSheet.create({
     gap: 10,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   start: { start: 16 },
   end: { end: 16 },
   zoom: { padding: 0 },
   level: {
-    width: 48,
+    minWidth: 48,
     height: 44,
     borderRadius: 22,
     alignItems: 'center',
