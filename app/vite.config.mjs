@@ -32,12 +32,5 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2_500,
-    rolldownOptions: {
-      output: {
-        // Apart, so that the service worker does not fetch every language.
-        chunkFileNames: ({ facadeModuleId }) =>
-          `assets/${/\/locales?\//.test(facadeModuleId) ? 'languages/' : ''}[name]-[hash].js`,
-      },
-    },
   },
 }));
