@@ -8,7 +8,7 @@ import { useEditor, useSignal, useSignalPart } from '../context';
 import { useSummaryWording } from '../parts/useSummaryWording';
 import { CardFrame } from './CardFrame';
 import { OWN_LAYER } from '../../theme/compositing';
-import { SectionFrame } from './SectionFrame';
+import { needsFill, SectionFrame } from './SectionFrame';
 import { titleRoom } from '../editor/headerLayout';
 
 /**
@@ -52,6 +52,7 @@ function Lifted({ layer }: { layer: SceneNode['resource'] }): ReactElement {
           <SectionFrame
             key={node.id}
             node={node}
+            hasFill={needsFill(scene, node)}
             rect={rects.get(node.id)}
             detail={detail}
             titleRoom={titleRoom(scene, node)}

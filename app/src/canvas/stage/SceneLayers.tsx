@@ -9,7 +9,7 @@ import { ArrowLine } from './ArrowLine';
 import { CardFrame } from './CardFrame';
 import { FarLines } from './FarLines';
 import { Ink } from './Ink';
-import { SectionFrame } from './SectionFrame';
+import { needsFill, SectionFrame } from './SectionFrame';
 import { SectionHeader } from './SectionHeader';
 import { Silhouettes } from './Silhouettes';
 import { WorldSvg, WorldViews } from './Stage';
@@ -69,6 +69,7 @@ export function SceneLayers({
           <SectionFrame
             key={node.id}
             node={node}
+            hasFill={needsFill(scene, node)}
             detail={detail}
             titleRoom={titleRoom(scene, node)}
             hasHeader={!isFar || node.id === typedId}

@@ -23,8 +23,14 @@ export function coverWhileBusy({ surface, cover, pointers, signal }: WebInput): 
     update();
   };
 
+  const onMove = ({ pointerId, buttons }: PointerEvent): void => {
+    setWheeling(false);
+    // Nor is there any search for a captured pointer, and it wakes no toolbar that it passes.
+    if (buttons && !cover.hidden) cover.setPointerCapture(pointerId);
+  };
+
   surface.addEventListener('wheel', () => setWheeling(true), { signal, passive: true });
-  cover.addEventListener('pointermove', () => setWheeling(false), { signal });
+  cover.addEventListener('pointermove', onMove, { signal });
   for (const stop of [
     pointers.activity.subscribe(update),
     pointers.editor.camera.resting.subscribe(() => setWheeling(false)),
