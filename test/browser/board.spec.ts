@@ -104,7 +104,11 @@ test('on touch a swipe scrolls, a hold lifts, and the edges scroll both ways', a
     { x: 150, y: 830 },
     {
       holdMs: 1_000,
-      beforeLift: () => expect(board.card('Card 39')).toBeInViewport({ ratio: 1 }),
+      async beforeLift() {
+        await expect(board.card('Card 39')).toBeInViewport({ ratio: 1 });
+        // It was too far down to move at the lift, and has closed the gap since.
+        await expect(board.card('Card 35').locator('..')).toHaveCSS('transform', /, -\d\d[\d.]*\)/);
+      },
     },
   );
   const moved = [[...numbered(40).slice(2), 'Card 1'], [], ['Card 0']];

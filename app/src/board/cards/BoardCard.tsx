@@ -29,7 +29,10 @@ export const BoardCard = memo(function CardInColumn({
   const { id } = face.card;
   const view = useRef<View>(null);
   const shift = useSharedValue(0);
-  const aside = useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
+  // Even a transform of zero gives a browser work for each card in each frame of a drag.
+  const aside = useAnimatedStyle(() => ({
+    transform: shift.get() ? [{ translateY: shift.get() }] : [],
+  }));
 
   useLayoutEffect(() => {
     if (view.current) drag.layout.cards.set(id, { view: view.current, shift });

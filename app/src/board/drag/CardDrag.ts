@@ -35,6 +35,8 @@ interface Carry extends Held {
 /** A browser follows a drag with a click on the card where it began. */
 const STRAY_PRESS_MS = 500;
 const LONGEST_FRAME_MS = 50;
+/** Cards step aside only this near to the screen, which leaves them time to settle before they scroll in. */
+const NEAR = 300;
 
 /** Carries a card over the board. React hears only of the lift and the drop. */
 export class CardDrag {
@@ -141,15 +143,21 @@ export class CardDrag {
   private part(carry: Carry): void {
     const { card: lifted, gap, columns } = carry;
     const height = this.heightOf(carry, lifted);
+    const board = this.layout.frame?.getBoundingClientRect();
     for (const { column, cards } of columns) {
+      const mounted = this.layout.columns.get(column.id);
+      if (!board || !mounted) continue;
       const from = cards.indexOf(lifted);
       const isTarget = column.id === gap.columnId;
-      this.displace(this.layout.columns.get(column.id)?.room, isTarget && from < 0 ? height : 0);
-      for (const [position, { id }] of cards.entries()) {
+      this.displace(mounted.room, isTarget && from < 0 ? height : 0);
+      let y = mounted.stack.getBoundingClientRect().top;
+      for (const [position, card] of cards.entries()) {
+        if (y - height > board.bottom + NEAR) break;
+        y += this.heightOf(carry, card);
         const closes = from >= 0 && position > from ? 1 : 0;
         const opens = isTarget && position - closes >= gap.at ? 1 : 0;
-        if (position !== from)
-          this.displace(this.layout.cards.get(id)?.shift, (opens - closes) * height);
+        if (position !== from && y + height > board.top - NEAR)
+          this.displace(this.layout.cards.get(card.id)?.shift, (opens - closes) * height);
       }
     }
   }
