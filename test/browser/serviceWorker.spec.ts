@@ -147,3 +147,19 @@ test('where a page may not show a reminder the worker does, and a tap opens the 
   await ticks.first().click();
   await expect.poll(tray).toEqual([]);
 });
+
+test('with no worker, Retry brings a screen whose script failed to arrive', async ({
+  browser,
+  baseURL,
+  newAccount,
+}) => {
+  // Unwatched, since React logs the failure.
+  const page = await browser.newPage({ baseURL, serviceWorkers: 'block' });
+  await page.route('**/laterScreens-*', route => route.abort());
+  await signIn(page, await newAccount(), '/firms');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Add your first firm')).toBeVisible();
+  await page.close();
+});

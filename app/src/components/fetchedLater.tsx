@@ -12,6 +12,9 @@ export function fetchSoon(load: () => Promise<unknown>): void {
   setTimeout(() => void load().catch(() => undefined));
 }
 
+/** A page never asks again for a script that failed to arrive, so only a reload mends this. */
+export class MissingScript extends Error {}
+
 /** A component that the first script leaves out. */
 export function fetchedLater<Props extends object>(
   fetchComponent: () => Promise<ComponentType<Props>>,
@@ -19,7 +22,9 @@ export function fetchedLater<Props extends object>(
 ): ComponentType<Props> {
   let fetched: ComponentType<Props> | undefined;
   const load = async (): Promise<{ default: ComponentType<Props> }> => ({
-    default: (fetched = await fetchComponent()),
+    default: (fetched = await fetchComponent().catch((cause: unknown) => {
+      throw new MissingScript('Failed to load a script', { cause });
+    })),
   });
   const Awaited = lazy(load) as ComponentType<Props>;
   fetchSoon(load);

@@ -1,4 +1,5 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { PromptsProvider } from '../../components/Prompts';
 import { useServices } from '../../services';
 import { RemindersProvider } from '../visits/RemindersProvider';
@@ -23,7 +24,9 @@ export function ClientViewGate({
     <LockContext value={keeper}>
       <PromptsProvider key={lock ? 'client' : 'owner'}>
         <RemindersProvider isDiscreet={lock !== null}>
-          {lock ? <ClientViewScreen lock={lock} /> : renderOwnersApp(leftClientId)}
+          <ErrorBoundary>
+            {lock ? <ClientViewScreen lock={lock} /> : renderOwnersApp(leftClientId)}
+          </ErrorBoundary>
         </RemindersProvider>
       </PromptsProvider>
     </LockContext>
