@@ -76,6 +76,7 @@ test('a file that is broken or too large imports nothing, and says why', async (
   ]) {
     await canvas.importFile(fileOf(text));
     await expect(page.getByRole('dialog')).toContainText(reason);
+    await expect(page.getByRole('dialog').getByRole('button').first()).toBeFocused();
     await page.keyboard.press('Escape');
   }
   await expect(canvas.counter).toContainText('0/50');

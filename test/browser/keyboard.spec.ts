@@ -11,9 +11,12 @@ test('the space bar works tabs, ticks, menu items and choices', async ({ page, n
   await kept.press('Space');
   await expect(kept).toBeChecked();
 
+  // So low that the menu scrolls.
+  await page.setViewportSize({ width: 1440, height: 140 });
   await button(page, 'More').press('Space');
   const items = page.getByRole('menuitem');
   await expect(items.first()).toBeFocused();
+  await page.setViewportSize({ width: 1440, height: 900 });
   await page.keyboard.press('ArrowUp');
   await expect(items.last()).toBeFocused();
   await page.keyboard.press('ArrowDown');
@@ -47,4 +50,21 @@ test('the drawer takes the focus from the page, and Escape gives it back', async
   await button(drawer, 'Projects').press('Escape');
   await expect(drawer).toBeHidden();
   await expect(button(page, 'Menu')).toBeFocused();
+});
+
+test('a form takes the focus, even over another, and gives it back', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  await signIn(page, account, `${(await addClient(account)).address}?tab=payments`);
+  const openers = [button(page, 'Add a payment'), button(page, 'Other')];
+  await openers[0].press('Enter');
+  await expect(page.getByRole('textbox').first()).toBeFocused();
+  await openers[1].press('Enter');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  for (const opener of openers.reverse()) {
+    await page.keyboard.press('Escape');
+    await expect(opener).toBeFocused();
+  }
 });

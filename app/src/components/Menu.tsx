@@ -4,6 +4,7 @@ import { makeStyles } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { afterClosing } from './afterClosing';
 import { MENU_KEYS } from './keys';
+import { FOCUSED_FIRST } from './overlayFocus';
 import { Popover, type PopoverProps } from './Popover';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,6 +36,7 @@ export function Menu({
             {group.map(({ label, icon, onPress, shortcut, checked, destructive }, row) => (
               <Touchable
                 key={row}
+                {...(position === 0 && row === 0 && FOCUSED_FIRST)}
                 role="menuitem"
                 aria-label={label}
                 style={styles.item}

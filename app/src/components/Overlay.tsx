@@ -18,6 +18,7 @@ import { useDirection } from '../i18n/direction';
 import { TEXT_GROWTH, TextGrowthContext } from '../theme/textScale';
 import { useTheme } from '../theme/theme';
 import { DirectionView } from './DirectionView';
+import { useOverlayFocus } from './overlayFocus';
 import { TopmostSlot } from './Topmost';
 
 interface OverlayProps extends PropsWithChildren {
@@ -40,6 +41,7 @@ export function Overlay({ label, onDismiss, dimmed, style, children }: OverlayPr
     coverOuter?.(true);
     return () => coverOuter?.(false);
   }, [coverOuter]);
+  useOverlayFocus();
 
   return (
     <Modal

@@ -5,6 +5,7 @@ import { useScaledText } from '../theme/textScale';
 import { makeStyles, useTheme } from '../theme/theme';
 import { TYPE } from '../theme/typography';
 import { Icon } from './Icon';
+import { FOCUSED_FIRST } from './overlayFocus';
 import { InputContext } from './TextField';
 
 export function SearchField({ label, ...props }: TextInputProps & { label: string }): ReactElement {
@@ -23,6 +24,7 @@ export function SearchField({ label, ...props }: TextInputProps & { label: strin
         autoCorrect={false}
         enterKeyHint="search"
         {...props}
+        {...(props.autoFocus && FOCUSED_FIRST)}
         {...useScaledText([TYPE.body, styles.input, styles[useDirection()]])}
       />
     </View>

@@ -12,6 +12,7 @@ import { useDirection } from '../i18n/direction';
 import { useScaledText } from '../theme/textScale';
 import { makeStyles, useTheme } from '../theme/theme';
 import { TYPE } from '../theme/typography';
+import { FOCUSED_FIRST } from './overlayFocus';
 import { Text } from './Text';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -54,6 +55,7 @@ export function TextField({
           aria-invalid={error !== undefined}
           placeholderTextColor={colors.greyText}
           {...props}
+          {...(props.autoFocus && FOCUSED_FIRST)}
           {...useScaledText([
             TYPE.body,
             styles.input,

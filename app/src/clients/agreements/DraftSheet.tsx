@@ -55,7 +55,7 @@ export function DraftSheet({
       form={form}
       onClose={onClose}
     >
-      <TextField label={t('agreements.title')} {...form.field('title')} />
+      <TextField autoFocus={!model} label={t('agreements.title')} {...form.field('title')} />
       <TextField
         multiline
         label={t('agreements.terms')}
