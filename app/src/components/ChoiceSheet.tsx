@@ -31,7 +31,7 @@ interface ChoiceSheetProps {
 }
 
 const MOST_SHOWN = 60;
-const MOST_WITHOUT_SEARCH = 5;
+const MOST_AT_A_GLANCE = 5;
 
 /** A list to choose one thing from, which narrows as the person types. Enter takes the marked row. */
 export function ChoiceSheet({
@@ -54,9 +54,9 @@ export function ChoiceSheet({
     onClose();
     choice.onChoose();
   };
+  const isLong = startsWithSearch || choices.length > MOST_AT_A_GLANCE;
   // On a wide screen the field is also how the keyboard chooses.
-  const hasSearch = isWide || startsWithSearch || choices.length > MOST_WITHOUT_SEARCH;
-  const search = hasSearch && (
+  const search = (isLong || isWide) && (
     <SearchField
       label={t('search')}
       autoFocus={isWide || startsWithSearch}
@@ -71,7 +71,7 @@ export function ChoiceSheet({
   );
 
   return (
-    <Sheet tall={hasSearch} title={title} pinned={search} width={480} onClose={onClose}>
+    <Sheet tall={isLong} title={title} pinned={search} width={480} onClose={onClose}>
       <View style={styles.list}>
         {shown.map((choice, position) => (
           <View key={choice.key} style={styles.line}>

@@ -13,7 +13,7 @@ interface NoticeProps {
   action?: { label: string; onPress: () => void };
 }
 
-const LONGEST_BESIDE_ACTION = 60;
+const LONGEST_BESIDE_ACTION = 80;
 
 /** A message that stands in the page, beside what it is about. */
 export function Notice({ message, tone = 'error', icon, action }: NoticeProps): ReactElement {

@@ -77,7 +77,7 @@ function Grabber(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  root: { flex: 1, pointerEvents: 'box-none' },
+  root: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 560, pointerEvents: 'box-none' },
   background: {
     position: 'absolute',
     inset: 0,

@@ -6,6 +6,7 @@ import type { MenuGroup } from '../../components/Menu';
 import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { ShareButton } from '../../sharing/ShareButton';
 import type { CanvasViewProps } from '../CanvasView';
+import { useEditor, useSignal } from '../context';
 import { useCanvasFiles } from '../exchange/useCanvasFiles';
 import { CommandButton, HistoryButton, MenuButton } from './buttons';
 import { Counter } from './Counter';
@@ -13,7 +14,8 @@ import { HAS_KEYBOARD, useCommands } from './useCommands';
 
 export function CanvasHeader({ projectId, name, projectItems }: CanvasViewProps): ReactElement {
   const { t } = useTranslation('canvas');
-  const { isWide } = useLayoutClass();
+  const { isWide, hasSidebar } = useLayoutClass();
+  const isCrowded = useSignal(useEditor().isOutlineOpen) && !hasSidebar;
   const { items } = useCommands();
   const files = useCanvasFiles();
 
@@ -50,7 +52,7 @@ export function CanvasHeader({ projectId, name, projectItems }: CanvasViewProps)
       }
       end={
         <>
-          <ShareButton projectId={projectId} />
+          {!isCrowded && <ShareButton projectId={projectId} />}
           <Capsule>
             <CommandButton name="search" tooltipSide="below" />
             <CommandButton name="outline" tooltipSide="below" />

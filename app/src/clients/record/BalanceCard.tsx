@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Group } from '../../components/Group';
 import { Text } from '../../components/Text';
+import { useLayoutClass } from '../../hooks/useLayoutClass';
+import { useIsTextLarge } from '../../theme/textScale';
 import { ClientViewButton } from '../clientView/ClientViewButton';
 import { ReachButtons } from '../contacts/ReachButtons';
 import { useClientTables } from '../useClientRecords';
@@ -15,12 +17,19 @@ export function BalanceCard({ client, now }: { client: Client; now: number }): R
   const { money } = useWording();
   const payments = ofClient(useClientTables().payments, client.id);
   const { owed, overdueCount } = balanceOf(payments, localDay(now));
+  const { isWide } = useLayoutClass();
+  const isInRow = !useIsTextLarge() && isWide;
+  const filling = !isInRow && styles.growing;
   return (
     <Group>
-      <View style={styles.card}>
-        <View role="group" aria-label={t('balance.total')} style={styles.totals}>
+      <View style={[styles.card, isInRow && styles.inRow]}>
+        <View
+          role="group"
+          aria-label={t('balance.total')}
+          style={[styles.totals, isInRow && styles.growing]}
+        >
           <View style={styles.line}>
-            <Text type="caption" color="greyText" style={styles.growing}>
+            <Text type="caption" color="greyText" style={filling}>
               {t('balance.total')}
             </Text>
             {overdueCount > 0 && (
@@ -35,7 +44,7 @@ export function BalanceCard({ client, now }: { client: Client; now: number }): R
           ))}
         </View>
         <View style={styles.line}>
-          <View style={styles.growing}>
+          <View style={filling}>
             <ClientViewButton client={client} />
           </View>
           <ReachButtons people={[client, ...client.contacts]} />
@@ -47,6 +56,7 @@ export function BalanceCard({ client, now }: { client: Client; now: number }): R
 
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 16 },
+  inRow: { flexDirection: 'row', alignItems: 'center' },
   totals: { gap: 4 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   growing: { flex: 1 },

@@ -18,13 +18,13 @@ const UNSEEN: CSSProperties = {
   cursor: 'pointer',
 };
 const SEEN: CSSProperties = {
-  height: 34,
+  minHeight: 34,
   margin: '5px 0',
   padding: '0 8px',
   border: 0,
   borderRadius: 10,
   background: 'none',
-  font: `500 15px ${FONTS.sans}`,
+  font: `500 0.9375rem ${FONTS.sans}`,
 };
 
 /** The browser's input lies unseen over the words. A press opens its picker, and the keyboard reveals it. */

@@ -130,7 +130,7 @@ const useStyles = makeStyles(({ colors }) => ({
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  meter: { marginHorizontal: 28, marginVertical: 16 },
+  meter: { marginStart: 28, marginEnd: 16, marginVertical: 16 },
   footer: {
     flexDirection: 'row',
     justifyContent: 'space-between',

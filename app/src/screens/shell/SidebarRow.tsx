@@ -42,6 +42,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
+    paddingVertical: 6,
     paddingHorizontal: 12,
     borderRadius: 12,
   },
