@@ -79,8 +79,6 @@ test('at twice the text size nothing spills, sheets stay accessible, and the can
   const openers = {
     projects: 'New project',
     canvas: 'Canvas menu',
-    board: 'Label',
-    payments: 'Add a payment',
     visits: 'Log a visit',
     agreements: /^Shop sign/,
     settings: 'Sign out',

@@ -21,7 +21,7 @@ test('the space bar works tabs, ticks, menu items and choices', async ({ page, n
   await expect(items.last()).toBeFocused();
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Space');
-  await expect(page.getByRole('dialog', { name: 'Edit client' })).toBeVisible();
+  await expect(button(page.getByRole('dialog', { name: 'Edit client' }), 'Close')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'More')).toBeFocused();
 
