@@ -37,7 +37,7 @@ export const DARK_THEME: Theme = {
   colors: DARK_COLORS,
   palette: DARK_PALETTE,
   shadows: {
-    control: '0 0 0 1px #ffffff0f, 0 1px 8px #00000066',
+    control: '0 0 0 1px #ffffff1f, 0 1px 8px #00000066',
     card: '0 0 0 1px #ffffff0d',
     menu: '0 0 0 1px #ffffff1f, 0 6px 24px #000000a6',
     lifted: '0 8px 18px #00000099',
