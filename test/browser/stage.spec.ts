@@ -80,3 +80,15 @@ test('a zoom in from far out ends with the words of every card on screen', async
   await expect.poll(() => words.count()).toBeGreaterThan(80);
   await expect(page.getByTestId('canvas').locator('path')).toHaveCount(0);
 });
+
+test('what another device puts on an empty canvas comes into view', async ({
+  page,
+  newAccount,
+}) => {
+  const { account, projectId } = await CanvasPage.open(page, await newAccount());
+  await expect(page.getByText('0/50')).toBeVisible();
+  const operations = [note('Near', 0, 0), note('Far', 2000, 1500)];
+  await account.api('POST', `/projects/${projectId}/batch`, { operations });
+  for (const words of ['Near', 'Far'])
+    await expect(page.getByText(words, { exact: true })).toBeInViewport();
+});

@@ -1,11 +1,13 @@
+import { containsRect } from '@corkloom/core';
 import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useLayoutClass } from '../hooks/useLayoutClass';
+import { selectUnsent } from '../store/selectors';
 import { viewChanged } from '../store/viewsSlice';
 import { HEADER_HEIGHT } from '../theme/layout';
-import { isAnythingIn } from './actions/navigating';
+import { fitAll, isAnythingIn } from './actions/navigating';
 import { useSignalPart } from './context';
 import type { Editor } from './editor/Editor';
 
@@ -20,6 +22,19 @@ function openView(editor: Editor): void {
   if (!saved || (bounds && !isAnythingIn(editor, camera.visible())))
     camera.jumpTo(camera.fitting(bounds ?? { x: 0, y: 0, w: 0, h: 0 }));
   camera.settle();
+}
+
+/** Brings into view what another device puts on an empty canvas. Gives the way to stop. */
+function fitFirstArrivals(editor: Editor): () => void {
+  const { camera, host, live } = editor;
+  let wasEmpty = !editor.scene.bounds();
+  return editor.picture.subscribe(() => {
+    const bounds = editor.scene.bounds();
+    const isAtWork =
+      !!live.hints.get().ink || selectUnsent(host.workspace.store.getState()).length > 0;
+    if (wasEmpty && bounds && !isAtWork && !containsRect(camera.visible(), bounds)) fitAll(editor);
+    wasEmpty = !bounds;
+  });
 }
 
 /** Tells the camera about the view that it fills, opens it once, and remembers where it comes to rest. */
@@ -60,6 +75,8 @@ export function useCamera(editor: Editor): {
       stopSaving();
     };
   }, [camera, host, isLaidOut]);
+
+  useEffect(() => (isLaidOut ? fitFirstArrivals(editor) : undefined), [editor, isLaidOut]);
 
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen that another covers measures zero.
