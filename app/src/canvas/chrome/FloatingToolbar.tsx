@@ -1,5 +1,5 @@
 import { clamp, overlaps } from '@corkloom/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { boundsOfIds } from '../actions/navigating';
 import { usePointers, useSignal, useSignalPart } from '../context';
@@ -33,9 +33,16 @@ export function FloatingToolbar(): ReactElement | null {
   const isShown = isStill && isIdle && overlaps(shown, { x: 0, y: 0, ...camera.size });
   return (
     <View style={[styles.lane, isShown ? place : styles.hidden]}>
-      <SelectionToolbar />
+      <ToolbarOnceShown isShown={isShown} />
     </View>
   );
+}
+
+/** A drag selects what it lifts, and mounting the toolbar then would hold up its first frame. */
+function ToolbarOnceShown({ isShown }: { isShown: boolean }): ReactElement | null {
+  const [wasShown, setWasShown] = useState(isShown);
+  if (isShown && !wasShown) setWasShown(true);
+  return wasShown ? <SelectionToolbar /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -17,6 +17,7 @@ import {
 } from 'react-native';
 import { DirectionView } from '../../components/DirectionView';
 import { DirectionContext, directionOfText, useDirection } from '../../i18n/direction';
+import { UNLAYERED } from '../../theme/compositing';
 import { FONTS } from '../../theme/fonts';
 import { useScaledText } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
@@ -95,9 +96,9 @@ export function CardWords({ text, field, style, children }: CardWordsProps): Rea
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  text: { fontFamily: FONTS.sans, fontSize: 14, lineHeight: 21, color: colors.text },
+  text: { ...UNLAYERED, fontFamily: FONTS.sans, fontSize: 14, lineHeight: 21, color: colors.text },
   hint: { color: colors.greyText },
-  words: { maxWidth: '100%' },
+  words: { ...UNLAYERED, maxWidth: '100%' },
   ltr: { marginRight: 'auto' },
   rtl: { marginLeft: 'auto' },
 }));

@@ -2,6 +2,7 @@ import { centredOn, LABEL_WIDEST, type Link, type Point } from '@corkloom/core';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UNLAYERED } from '../../theme/compositing';
 import { placedAt } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { CardText } from '../parts/CardWords';
@@ -72,6 +73,7 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   pill: {
+    ...UNLAYERED,
     maxWidth: '100%',
     paddingVertical: 3,
     paddingHorizontal: 9,

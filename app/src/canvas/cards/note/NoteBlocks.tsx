@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { useStartAlignment } from '../../../components/useStartAlignment';
 import { useDirection } from '../../../i18n/direction';
+import { UNLAYERED } from '../../../theme/compositing';
 import { FONTS } from '../../../theme/fonts';
 import { makeStyles } from '../../../theme/theme';
 import { CardText, FollowsText } from '../../parts/CardWords';
@@ -90,7 +91,7 @@ function Marker({ done, number }: { done?: boolean; number?: number }): ReactEle
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  blocks: { flexShrink: 1, gap: 6 },
+  blocks: { ...UNLAYERED, flexShrink: 1, gap: 6 },
   heading: { fontWeight: '600' },
   largest: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   large: { fontSize: 16, lineHeight: 23, fontWeight: '700' },
