@@ -92,3 +92,13 @@ test('what another device puts on an empty canvas comes into view', async ({
   for (const words of ['Near', 'Far'])
     await expect(page.getByText(words, { exact: true })).toBeInViewport();
 });
+
+test('a field opens exactly over the words that it edits', async ({ page, newAccount }) => {
+  const list = card('checklist', { items: [{ text: 'Pack' }] }, 400, 0);
+  const canvas = await CanvasPage.open(page, await newAccount(), [note('Tent', 0, 0), list]);
+  for (const text of ['Tent', 'Pack']) {
+    const { x, y, height } = await canvas.box(page.getByText(text, { exact: true }));
+    await page.mouse.dblclick(x + 8, y + 8);
+    expect(await canvas.box(page.locator('textarea:focus'))).toMatchObject({ x, y, height });
+  }
+});

@@ -35,7 +35,12 @@ export function CardText({
   ...props
 }: TextProps & { isHint?: boolean }): ReactElement {
   const styles = useStyles();
-  return <Text {...props} {...useScaledText([styles.text, isHint && styles.hint, style])} />;
+  return (
+    <Text
+      {...props}
+      {...useScaledText([styles.text, styles.unlayered, isHint && styles.hint, style])}
+    />
+  );
 }
 
 // In a browser, drawing a view that sets a direction draws every view and text inside it again.
@@ -96,7 +101,8 @@ export function CardWords({ text, field, style, children }: CardWordsProps): Rea
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  text: { ...UNLAYERED, fontFamily: FONTS.sans, fontSize: 14, lineHeight: 21, color: colors.text },
+  unlayered: UNLAYERED,
+  text: { fontFamily: FONTS.sans, fontSize: 14, lineHeight: 21, color: colors.text },
   hint: { color: colors.greyText },
   words: { ...UNLAYERED, maxWidth: '100%' },
   ltr: { marginRight: 'auto' },
