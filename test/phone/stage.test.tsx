@@ -67,6 +67,16 @@ test('a long pan mounts only the cards near the screen, and no SVG outgrows it',
     }
 });
 
+test('a zoom out mounts a few cards in each frame, until all on screen are there', async () => {
+  const [canvas] = await openAt(310);
+  const { camera, scene } = canvas.editor;
+  act(() => camera.jumpTo(camera.centredOn(camera.centre(), 0.49)));
+  expect(renderedIds()).toHaveLength(14);
+  for (let frame = 0; frame < 20; frame += 1) await settle(17);
+  for (const { id } of scene.within(camera.visible()))
+    expect(screen.getByTestId(`card-${id}`)).toBeOnTheScreen();
+});
+
 test('a far card lies inside its layer, which draws it where the camera says', async () => {
   const [canvas, id] = await openAt(31);
   const card = screen.getByTestId(`card-${id}`);
