@@ -5,7 +5,7 @@ export function installable() {
   return VitePWA({
     strategies: 'injectManifest',
     srcDir: '.',
-    filename: 'serviceWorker.ts',
+    filename: 'sw.ts',
     injectRegister: false,
     manifest: {
       name: 'Corkloom',

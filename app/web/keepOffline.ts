@@ -1,7 +1,7 @@
 import { Workbox } from 'workbox-window';
 
 if ('serviceWorker' in navigator) {
-  const worker = new Workbox('/serviceWorker.js');
+  const worker = new Workbox('/sw.js');
   // The typefaces of a first visit arrive before the worker can see them.
   worker.addEventListener('activated', () => {
     const urlsToCache = performance

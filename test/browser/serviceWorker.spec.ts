@@ -70,7 +70,7 @@ test('the app starts with no network, and a queued edit outlives a new build', a
   await context.setOffline(false);
   await deployNextBuild(page);
   await expect(nextScript(page)).not.toBeAttached();
-  await page.reload({ waitUntil: 'commit' });
+  await page.reload();
   await expect(nextScript(page)).toBeAttached();
   await expect(canvas.view(card)).toContainText('After');
   await expect(canvas.pending).toBeVisible();
@@ -102,9 +102,29 @@ test('an open tab keeps its build whole, and the next one starts offline in the 
 
   await otherTab.close();
   await context.setOffline(true);
-  await page.reload({ waitUntil: 'commit' });
+  await page.reload();
   await expect(nextScript(page)).toBeAttached();
   await expect(heading).toBeVisible();
+
+  const laterTab = await context.newPage();
+  await laterTab.goto('/firms');
+  await expect(nextScript(laterTab)).toBeAttached();
+
+  // With every tab closed the next worker takes over, and clears away the old build.
+  await Promise.all([page.close(), laterTab.close()]);
+  const oldScripts = () =>
+    context
+      .serviceWorkers()
+      .at(-1)
+      .evaluate(async () => {
+        const name = (await caches.keys()).find(each => each.includes('precache'));
+        const kept = await (await caches.open(name)).keys();
+        return kept.filter(({ url }) => /(?<!next)\.js$/.test(url)).length;
+      });
+  await expect.poll(oldScripts, { timeout: 45_000 }).toBe(0);
+  const reopened = await context.newPage();
+  await reopened.goto('/settings');
+  await expect(reopened.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
 });
 
 test('where a page may not show a reminder the worker does, and a tap opens the client', async ({
