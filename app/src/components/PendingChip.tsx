@@ -13,7 +13,10 @@ export function PendingChip({
   id: string;
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
-  const { t } = useTranslation('sync');
   const isPending = useAppSelector(state => selectPendingIds(state).has(id));
-  return isPending ? <Badge label={t('pending')} style={style} /> : null;
+  return isPending ? <PendingBadge style={style} /> : null;
+}
+
+function PendingBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  return <Badge label={useTranslation('sync').t('pending')} style={style} />;
 }

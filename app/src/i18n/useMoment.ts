@@ -1,9 +1,11 @@
 import moment, { type Moment, type MomentInput } from 'moment';
-import { useTranslation } from 'react-i18next';
+import { use } from 'react';
+import { I18nContext } from 'react-i18next';
 import { momentLocale } from './i18n';
 
 /** Makes moments in the chosen language. They are for display only. */
 export function useMoment(): (input: MomentInput) => Moment {
-  const { language } = useTranslation().i18n;
+  // Every row of a list calls this, and `useTranslation` is slow to mount.
+  const { language } = use(I18nContext).i18n;
   return input => moment(input).locale(momentLocale(language));
 }

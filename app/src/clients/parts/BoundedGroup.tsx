@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Row';
@@ -12,6 +12,8 @@ interface BoundedGroupProps<Item> {
 }
 
 const STEP = 50;
+/** The first frame has only these, and the rest follow it. */
+const SCREENFUL = 16;
 
 /** A group that draws a long list a part at a time. */
 export function BoundedGroup<Item>({
@@ -22,10 +24,11 @@ export function BoundedGroup<Item>({
 }: BoundedGroupProps<Item>): ReactElement | null {
   const { t } = useTranslation('clients');
   const [shown, setShown] = useState(first);
+  const most = useDeferredValue(Infinity, items.length > SCREENFUL ? SCREENFUL : undefined);
   if (items.length === 0) return null;
   return (
     <Group label={label}>
-      {items.slice(0, shown).map(renderRow)}
+      {items.slice(0, Math.min(shown, most)).map(renderRow)}
       {items.length > shown && (
         <Row
           icon="chevron-down"
