@@ -31,6 +31,7 @@ export class CanvasPage {
   async openOn(page, account = this.account) {
     await signIn(page, account, `/projects/${this.projectId}`);
     await expect(page.getByTestId('canvas')).toBeVisible();
+    await expect(page.getByTestId('canvas')).toHaveAttribute('aria-busy', 'false');
     return new CanvasPage(page, account, this.projectId);
   }
 

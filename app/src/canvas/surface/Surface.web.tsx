@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DirectionView } from '../../components/DirectionView';
-import { usePointers } from '../context';
+import { usePointers, useSignalPart } from '../context';
 import { coverWhileBusy } from './web/coverWhileBusy';
 import { listenToClipboard } from './web/listenToClipboard';
 import { listenToKeys } from './web/listenToKeys';
@@ -41,6 +41,7 @@ export function Surface({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation('canvas');
   const pointers = usePointers();
   const isFocused = useIsFocused();
+  const isOpening = useSignalPart(pointers.editor.camera.mounted, mounted => !mounted);
   const element = useRef<HTMLDivElement>(null);
   const cover = useRef<HTMLDivElement>(null);
 
@@ -58,6 +59,7 @@ export function Surface({ children }: PropsWithChildren): ReactElement {
       data-testid="canvas"
       role="application"
       aria-label={t('surface')}
+      aria-busy={isOpening}
       tabIndex={0}
       style={STYLE}
     >
