@@ -10,7 +10,6 @@ import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { useLayoutClass } from '../hooks/useLayoutClass';
 import { useAppSelector } from '../store/hooks';
-import { selectUser } from '../store/selectors';
 import { makeStyles } from '../theme/theme';
 
 export function SignInScreen(): ReactElement {
@@ -18,7 +17,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common', 'sync', 'account']);
   const signOut = useSignOut();
   const { hasSidebar } = useLayoutClass();
-  const expiredUser = useAppSelector(selectUser);
+  const expiredUser = useAppSelector(({ session }) => (session.expired ? session.user : null));
   const storageFault = useAppSelector(state => state.status.storageFault);
 
   return (

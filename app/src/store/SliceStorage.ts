@@ -1,9 +1,5 @@
 import type { Storage } from 'redux-persist';
 import type { Shelf } from './Shelf';
-import type { StorageFault } from './statusSlice';
-import { throttled } from './throttled';
-
-const SAVE_INTERVAL_MS = 100;
 
 export type Slice = Record<string, unknown>;
 
@@ -13,22 +9,25 @@ export interface Layout {
   join(stored: Slice): Slice;
 }
 
+interface Outstanding {
+  entries: [key: string, value: unknown][];
+  markWritten: () => void;
+}
+
 /**
- * A redux-persist storage that gives each key of a slice a value of its own, and writes only those
+ * A redux-persist storage that gives each key of a slice a value of its own, and offers only those
  * that changed. A key that could not be read therefore stays as it is until there is something real
  * to put there.
  */
 export class SliceStorage implements Storage {
   private written: Slice;
   private latest?: Slice;
-  private writing = Promise.resolve(true);
-  private readonly saveSoon = throttled(() => void this.save(), SAVE_INTERVAL_MS);
 
   constructor(
     private readonly shelf: Shelf,
     private readonly name: string,
     initialState: object,
-    private readonly onFault: (fault: StorageFault) => void,
+    private readonly listener: { onChange: () => void; onReadFault: () => void },
     private readonly layout?: Layout,
   ) {
     this.written = { ...initialState };
@@ -40,9 +39,9 @@ export class SliceStorage implements Storage {
     try {
       const { values, failed } = await this.shelf.read(await this.shelf.keys(prefix));
       for (const [key, value] of values) slice[key.slice(prefix.length)] = value;
-      if (failed.length > 0) this.onFault('read');
+      if (failed.length > 0) this.listener.onReadFault();
     } catch {
-      this.onFault('read');
+      this.listener.onReadFault();
     }
     Object.assign(this.written, slice);
     return this.layout?.join(slice) ?? slice;
@@ -51,7 +50,7 @@ export class SliceStorage implements Storage {
   setItem(_key: string, slice: Slice): Promise<void> {
     this.latest = { ...slice };
     delete this.latest._persist;
-    this.saveSoon();
+    this.listener.onChange();
     return Promise.resolve();
   }
 
@@ -59,25 +58,14 @@ export class SliceStorage implements Storage {
     return this.setItem(this.name, {});
   }
 
-  /** Writes whatever is outstanding, a failed write included. Tells whether all is now stored. */
-  save(): Promise<boolean> {
-    this.writing = this.writing.then(async () => {
-      const { latest, written, layout } = this;
-      const wanted = latest ? (layout?.split(latest) ?? latest) : written;
-      const changed = Object.keys({ ...written, ...wanted }).filter(
-        key => wanted[key] !== written[key],
-      );
-      try {
-        await this.shelf.write(
-          Object.fromEntries(changed.map(key => [`${this.name}/${key}`, wanted[key]])),
-        );
-        this.written = wanted;
-        return true;
-      } catch {
-        this.onFault('write');
-        return false;
-      }
-    });
-    return this.writing;
+  outstanding(): Outstanding {
+    const { latest, written, layout } = this;
+    const wanted = latest ? (layout?.split(latest) ?? latest) : written;
+    return {
+      entries: Object.keys({ ...written, ...wanted })
+        .filter(key => wanted[key] !== written[key])
+        .map(key => [`${this.name}/${key}`, wanted[key]]),
+      markWritten: () => void (this.written = wanted),
+    };
   }
 }

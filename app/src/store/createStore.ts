@@ -1,6 +1,7 @@
 import type { ServerConfig } from '@corkloom/core';
 import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { CacheWriter } from './CacheWriter';
 import { preferencesSlice, type Preferences } from './preferencesSlice';
 import { progressSlice } from './progressSlice';
 import { queueReducer, type QueuedWrite } from './queueSlice';
@@ -35,6 +36,19 @@ export interface PersistedStore {
 
 export function createStore(shelf: Shelf): PersistedStore {
   const storages: SliceStorage[] = [];
+  const writer = new CacheWriter({
+    shelf,
+    gather() {
+      // This hands over at once what redux-persist would hand over a key at a time.
+      void persistor.flush();
+      return storages;
+    },
+    onFault: () => store.dispatch(storageFaultChanged('write')),
+  });
+  const listener = {
+    onChange: writer.saveSoon,
+    onReadFault: () => store.dispatch(storageFaultChanged('read')),
+  };
 
   function persisted<State extends object>(
     key: string,
@@ -42,13 +56,7 @@ export function createStore(shelf: Shelf): PersistedStore {
     layout?: Layout,
   ): Reducer<State> {
     const initialState = reducer(undefined, { type: 'start' });
-    const storage = new SliceStorage(
-      shelf,
-      key,
-      initialState,
-      fault => store.dispatch(storageFaultChanged(fault)),
-      layout,
-    );
+    const storage = new SliceStorage(shelf, key, initialState, listener, layout);
     storages.push(storage);
     // Without `timeout: 0`, a slow read is taken for an empty one.
     const config = {
@@ -80,12 +88,5 @@ export function createStore(shelf: Shelf): PersistedStore {
   const rehydrated = new Promise<void>(resolve => (markRehydrated = resolve));
   const persistor = persistStore(store, null, () => markRehydrated());
 
-  return {
-    store,
-    rehydrated,
-    async flush() {
-      await persistor.flush();
-      return (await Promise.all(storages.map(storage => storage.save()))).every(Boolean);
-    },
-  };
+  return { store, rehydrated, flush: () => writer.save() };
 }

@@ -54,3 +54,10 @@ test('no order of late answers undoes the last choice, or leaves it unstored', (
     { seed: 7 },
   );
 });
+
+test('a device that could not read its preferences takes the account’s again', () => {
+  expect(after(userFetched({ ...ROBIN, theme: 'dark', localeChosen: true }))).toMatchObject({
+    theme: 'dark',
+    language: 'ar',
+  });
+});

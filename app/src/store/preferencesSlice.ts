@@ -39,8 +39,9 @@ function adopt(
   state: Preferences,
   { id, profileVersion, theme, locale, localeChosen }: User,
 ): void {
-  if (state.source?.id !== id || profileVersion < state.source.profileVersion) return;
-  state.source.profileVersion = profileVersion;
+  const { source } = state;
+  if (source && (source.id !== id || profileVersion < source.profileVersion)) return;
+  if (source) source.profileVersion = profileVersion;
   Object.assign(state, { theme, language: localeChosen ? locale : null, ...state.unsent });
 }
 

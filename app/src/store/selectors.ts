@@ -11,8 +11,8 @@ const selectQueue = (state: AppState): readonly QueuedWrite[] => state.queue;
 const pickScopeId = (_state: AppState, scopeId: string): string => scopeId;
 
 export const selectUser = (state: AppState): User | null => state.session.user;
-export const selectIsSignedIn = ({ session }: AppState): boolean =>
-  session.user !== null && !session.expired;
+export const selectIsSignedIn = ({ session, status }: AppState): boolean =>
+  session.user !== null && !session.expired && !status.isStoringSignIn;
 
 /** Writes that are on their way, oldest first. */
 export const selectUnsent = createSelector(selectQueue, queue =>

@@ -17,9 +17,16 @@ export interface StatusState {
   connection: Connection;
   storageFault: StorageFault | null;
   limitHit: LimitHit | null;
+  /** The screens wait for this to end, so that a sign-in which has shown outlasts a reload. */
+  isStoringSignIn: boolean;
 }
 
-const initialState: StatusState = { connection: 'connecting', storageFault: null, limitHit: null };
+const initialState: StatusState = {
+  connection: 'connecting',
+  storageFault: null,
+  limitHit: null,
+  isStoringSignIn: false,
+};
 
 export const statusSlice = createSlice({
   name: 'status',
@@ -31,12 +38,20 @@ export const statusSlice = createSlice({
     storageFaultChanged(state, { payload }: PayloadAction<StorageFault | null>) {
       state.storageFault = payload;
     },
+    storingSignInChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isStoringSignIn = payload;
+    },
     limitHitChanged(state, { payload }: PayloadAction<LimitHit | null>) {
       state.limitHit = payload;
     },
   },
   extraReducers: builder =>
-    builder.addCase(accountForgotten, ({ storageFault }) => ({ ...initialState, storageFault })),
+    builder.addCase(accountForgotten, state => ({
+      ...state,
+      connection: initialState.connection,
+      limitHit: null,
+    })),
 });
 
-export const { connectionChanged, storageFaultChanged, limitHitChanged } = statusSlice.actions;
+export const { connectionChanged, storageFaultChanged, storingSignInChanged, limitHitChanged } =
+  statusSlice.actions;

@@ -7,7 +7,7 @@ import { createStore, type AppStore, type PersistedStore } from '../store/create
 import type { QueuedWrite } from '../store/queueSlice';
 import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
 import { Shelf } from '../store/Shelf';
-import { storageFaultChanged } from '../store/statusSlice';
+import { storageFaultChanged, storingSignInChanged } from '../store/statusSlice';
 import { Belongings } from './Belongings';
 import type { WriteOptions, WriteResult } from './Outbox';
 import { Sync } from './Sync';
@@ -99,7 +99,8 @@ export class Workspace {
     await this.stopSync();
     const isHeir = await this.inherit(user);
     await this.keepTokens(tokens);
-    await this.enter(user, isHeir);
+    this.store.dispatch(storingSignInChanged(true));
+    await this.enter(user, isHeir).finally(() => this.store.dispatch(storingSignInChanged(false)));
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
   }
 
