@@ -87,6 +87,19 @@ describe.each(['curved', 'elbow'])('%s arrows', route => {
     expect(router.update(nodes, [kept]).get('ba').labelAt.x).toBe(420);
   });
 
+  test('the labels of crossing arrows part, and return when the crossing has gone', () => {
+    const nodes = [card('a', 0, 300), card('b', 600, 300), card('c', 300, 0), card('d', 300, 600)];
+    const links = [link('a', 'b', { label: 'approved' }), link('c', 'd', { label: 'sent back' })];
+    const router = new ArrowRouter();
+    const routes = router.update(nodes, links);
+    const [first, second] = links.map(({ id, label }) =>
+      centredOn(routes.get(id).labelAt, labelSize(label)),
+    );
+    expect(overlaps(first, second)).toBe(false);
+    expect(routes.get('ab').labelAt).toEqual({ x: 370, y: 335 });
+    expect(router.update(nodes, [links[1]]).get('cd').labelAt).toEqual({ x: 370, y: 335 });
+  });
+
   test('a label moves off a card beside the line', () => {
     const beside = card('m', 300, 46, 60, 70);
     const [{ labelAt }] = routesOf(

@@ -1,6 +1,7 @@
-import { boundsOf, centreOf, clamp, toBox, translate, type Point, type Rect } from '../geometry';
-import { BoxIndex, type OwnedBox } from './BoxIndex';
+import { boundsOf, centreOf, clamp, translate, type Point, type Rect } from '../geometry';
+import { BoxIndex, boxOf, type OwnedBox } from './BoxIndex';
 import { differences, isSameLink, isSameNode } from './differences';
+import { LabelSettler } from './LabelSettler';
 import type { Track } from './lanes';
 import { ENDS, OTHER_END, type End } from './pair';
 import { Revision, type Routed, type World } from './Revision';
@@ -18,11 +19,6 @@ function tidied({ id, rect, isObstacle }: RoutingNode): RoutingNode {
     isObstacle,
     rect: { x: tidy(rect.x), y: tidy(rect.y), w: tidy(rect.w, 0), h: tidy(rect.h, 0) },
   };
-}
-
-function boxOf(id: string, rect: Rect): OwnedBox {
-  const { minX, minY, maxX, maxY } = toBox(rect);
-  return { minX, minY, maxX, maxY, id };
 }
 
 function obstacleBoxes(
@@ -47,6 +43,7 @@ export class ArrowRouter {
   private readonly obstacles = new BoxIndex();
   /** The areas that each arrow looked at. Only a card that touches one can change its route. */
   private readonly watched = new BoxIndex();
+  private readonly labels = new LabelSettler();
   private readonly world: World = {
     nodeOf: id => this.nodes.get(id),
     obstacles: this.obstacles.within,
@@ -70,7 +67,10 @@ export class ArrowRouter {
       this.setLink(id, link);
       staleIds.add(id);
     });
-    if (staleIds.size > 0) this.keep(new Revision(this.world, staleIds, area));
+    if (staleIds.size === 0 && this.labels.slid.size === 0) return this.routes;
+    const revision = new Revision(this.world, staleIds, area);
+    this.labels.settle(revision.routed, this.obstacles.within, area).keep();
+    this.keep(revision);
     return this.routes;
   }
 
@@ -93,9 +93,12 @@ export class ArrowRouter {
     const { staleIds, area } = this.effectOf(nodes);
     const ownIds = new Set([...nodes.keys()].flatMap(id => [...world.linkIdsAt(id)]));
     const plannedIds = staleIds.size - ownIds.size > mostPassing ? ownIds : staleIds;
-    new Revision(world, plannedIds, area).routed.forEach((arrow, id) => {
-      if (arrow?.route && arrow.route !== this.routes.get(id)) routes.set(id, arrow.route);
-    });
+    const { routed } = new Revision(world, plannedIds, area);
+    const { slid } = this.labels.settle(routed, world.obstacles, area);
+    for (const id of [...routed.keys(), ...slid.keys(), ...this.labels.slid.keys()]) {
+      const route = slid.get(id) ?? (routed.get(id) ?? this.routed.get(id))?.route;
+      if (route && route !== this.routes.get(id)) routes.set(id, route);
+    }
     return routes;
   }
 
@@ -173,7 +176,7 @@ export class ArrowRouter {
 
     const routes = new Map<string, ArrowRoute>();
     for (const { id } of this.given.links) {
-      const route = this.routed.get(id)?.route;
+      const route = this.labels.slid.get(id) ?? this.routed.get(id)?.route;
       if (route) routes.set(id, route);
     }
     this.routes = routes;

@@ -7,6 +7,15 @@ export interface OwnedBox extends BBox {
 
 export type Lookup<Box = OwnedBox> = (area: Rect) => Box[];
 
+export function boxOf(id: string, rect: Rect): OwnedBox {
+  const { minX, minY, maxX, maxY } = toBox(rect);
+  return { minX, minY, maxX, maxY, id };
+}
+
+export function rectOf({ minX, minY, maxX, maxY }: BBox): Rect {
+  return { x: minX, y: minY, w: maxX - minX, h: maxY - minY };
+}
+
 /** A spatial index in which the boxes of one owner are replaced together. */
 export class BoxIndex<Box extends OwnedBox = OwnedBox> {
   private readonly tree = new RBush<Box>();

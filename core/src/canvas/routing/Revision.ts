@@ -204,7 +204,12 @@ export class Revision {
       const survey = this.surveyFor(arrow, notes);
       const terrain = new Terrain(survey, arrow.pair, arrow.plan.manner);
       const shape = shapeOf(inLanes(line, arrow.shifts));
-      const labelAt = labelPlace(shape.points, arrow.link.label, terrain, taken);
+      const labelAt = labelPlace(
+        shape.points,
+        arrow.link.label,
+        area => terrain.within(area),
+        taken,
+      );
       arrow.drawn = { shape, labelAt, taken, notes: survey.notes() };
     }
     const route = placed(arrow.drawn.shape, arrow.drawn.labelAt, arrow.origin);

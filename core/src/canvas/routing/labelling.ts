@@ -1,6 +1,5 @@
 import { centredOn, inflate, type Point, type Rect } from '../geometry';
 import { labelSize } from '../labels';
-import type { Terrain } from './Terrain';
 import { advanced, headingOf, lengthBetween, toEighths } from './vectors';
 
 const MARGIN = 2;
@@ -24,11 +23,11 @@ function sharedArea(a: Rect, b: Rect): number {
   return Math.max(0, w) * Math.max(0, h);
 }
 
-/** The place nearest the middle of a line at which a label covers least of cards, heads and `taken`. */
+/** The place nearest the middle of a line at which a label covers least of solids, heads and `taken`. */
 export function labelPlace(
   points: readonly Point[],
   label: string | null,
-  terrain: Terrain,
+  solidsIn: (area: Rect) => Rect[],
   taken: readonly Rect[],
 ): Point {
   const lengths = points.slice(1).map((point, at) => lengthBetween(points[at] as Point, point));
@@ -44,7 +43,7 @@ export function labelPlace(
     const place = pointAlong(points, lengths, whole * (0.5 + offset));
     const box = inflate(centredOn(place, size), MARGIN);
     const covered = taken
-      .concat(heads, terrain.within(box))
+      .concat(heads, solidsIn(box))
       .reduce((sum, rect) => sum + sharedArea(box, rect), 0);
     if (covered >= leastCovered) continue;
     leastCovered = covered;
