@@ -15,7 +15,7 @@ import { wholeRow } from '../database/json';
 import { prepared } from '../database/prepared';
 import { tombstones } from '../database/schema';
 import { deleting, inserting, step, type Step } from '../database/steps';
-import { idsOf, type RecordKey } from '../writes/scope';
+import { idsAmong, type RecordKey } from '../writes/scope';
 import { contentTable } from './contentTables';
 import { idOf, isAt, type Place } from './place';
 
@@ -84,7 +84,9 @@ export class Rows {
   async tombstonesAmong(keys: RecordKey[]): Promise<RecordKey[]> {
     if (keys.length === 0) return [];
     const resources = [...new Set(keys.map(({ resource }) => resource))];
-    return this.tombstones(or(...resources.map(resource => isOf(resource, idsOf(keys, resource)))));
+    return this.tombstones(
+      or(...resources.map(resource => isOf(resource, idsAmong(keys, resource)))),
+    );
   }
 
   private async select(

@@ -15,7 +15,7 @@ import { inserting, replacing, type Step } from '../database/steps';
 import { contentTable } from '../records/contentTables';
 import { Rows } from '../records/rows';
 import type { Holder } from './holders';
-import { idsOf, type RecordKey, type Scope, type WorkingSet } from './scope';
+import { idsAmong, type RecordKey, type Scope, type WorkingSet } from './scope';
 
 /** The record that an operation is about, and those that it refers to. */
 function keysNamedBy(operation: Operation): RecordKey[] {
@@ -90,7 +90,7 @@ export class ContentsScope implements Scope {
       const created = records.filter(({ id }) => !before[resource][id]);
       const updated = records.filter(({ id }) => before[resource][id]);
       const deletedIds = own.filter(({ record }) => !record).map(({ id }) => id);
-      const revivedIds = idsOf(revived, resource);
+      const revivedIds = idsAmong(revived, resource);
       const table = contentTable(resource);
       if (created.length > 0) steps.push(inserting(this.transaction, table, created));
       if (updated.length > 0) steps.push(replacing(this.transaction, table, updated));
@@ -103,7 +103,7 @@ export class ContentsScope implements Scope {
   async current(keys: RecordKey[], whole: ResourceName[] = []): Promise<Tables> {
     const found: Change[] = [];
     for (const resource of this.resources) {
-      const id = idsOf(keys, resource);
+      const id = idsAmong(keys, resource);
       if (whole.includes(resource)) found.push(...(await this.rows.all(resource)));
       else if (id.length > 0) found.push(...(await this.rows.matching(resource, { id })));
     }
@@ -118,7 +118,7 @@ export class ContentsScope implements Scope {
     for (const resource of this.resources) {
       const targets = [...doomed, ...found];
       const wanted = RESOURCES[resource].references.map(
-        ({ field, to }) => [field, idsOf(targets, to)] as const,
+        ({ field, to }) => [field, idsAmong(targets, to)] as const,
       );
       found.push(...(await this.rows.matching(resource, Object.fromEntries(wanted))));
     }

@@ -3,7 +3,7 @@ import type { Step } from '../database/steps';
 
 export type RecordKey = Omit<Change, 'record'>;
 
-export function idsOf(keys: RecordKey[], resource: ResourceName): string[] {
+export function idsAmong(keys: RecordKey[], resource: ResourceName): string[] {
   return keys.filter(key => key.resource === resource).map(({ id }) => id);
 }
 
