@@ -141,6 +141,12 @@ test('where a page may not show a reminder the worker does, and a tap opens the 
         throw new TypeError('Illegal constructor');
       },
     });
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    window.shownCount = 0;
+    ServiceWorkerRegistration.prototype.showNotification = async function (...parts) {
+      await showNotification.apply(this, parts);
+      window.shownCount += 1;
+    };
   });
   await signIn(page, account);
   await untilInstalled(page);
@@ -152,7 +158,9 @@ test('where a page may not show a reminder the worker does, and a tap opens the 
 
   const times = { at: '2020-01-01T10:00:00Z', followUpAt: '2020-01-02T10:00:00Z' };
   for (const summary of ['Colours', 'Sizes']) await client.add('visits', { summary, ...times });
-  await expect.poll(tray).toEqual(['Colours', 'Sizes']);
+  // Chromium forgets a notification if the tray is read while it is being shown.
+  await page.waitForFunction(() => window.shownCount === 2);
+  expect(await tray()).toEqual(['Colours', 'Sizes']);
   await worker.evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
     const tap = new self.NotificationEvent('notificationclick', { notification });
