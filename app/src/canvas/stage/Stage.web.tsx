@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { placedAt } from '../../theme/layout';
 import { OWN_LAYER } from '../../theme/compositing';
+import type { Mounted } from '../editor/mounting';
+import { Signal } from '../editor/Signal';
 import type { StageProps } from './stageTypes';
+import { useSharedSignal } from './useSharedSignal';
+
+const NEVER_MOUNTED = new Signal<Mounted | null>(null);
 
 // Contained, so that a change in one layer lays out and paints none of the others.
 const VIEWS_STYLE: CSSProperties = {
@@ -27,8 +32,15 @@ const SVG_STYLE: CSSProperties = {
  * contents, which makes a pan ten times cheaper than with no size. The outer one moves that picture
  * without painting it again: by whole pixels in a pan, and stretching it between the steps of a zoom.
  */
-export function Stage({ view, extent, mounted, isMoving, children }: StageProps): ReactElement {
-  const painted = useDerivedValue(() => mounted?.get()?.scale ?? view.get().zoom);
+export function Stage({
+  view,
+  extent,
+  mounted = NEVER_MOUNTED,
+  isMoving,
+  children,
+}: StageProps): ReactElement {
+  const drawing = useSharedSignal(mounted);
+  const painted = useDerivedValue(() => drawing.get()?.scale ?? view.get().zoom);
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: painted.get() }] }));
   const panned = useAnimatedStyle(() => {
     const { x, y, zoom } = view.get();

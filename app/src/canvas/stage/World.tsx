@@ -47,14 +47,13 @@ export const World = memo(function CanvasWorld(): ReactElement {
 function MovingStage({ children }: PropsWithChildren): ReactElement {
   const { camera, picture } = useEditor();
   const view = useSharedSignal(camera.view);
-  const mounted = useSharedSignal(camera.mounted);
   const isMoving = useSignalPart(camera.motion, motion => motion !== 'rest');
   const bounds = useSignalPart(picture, ({ scene }) => scene.bounds());
   const extent = useMemo(() => roundedOut(bounds ?? { x: 0, y: 0, w: 0, h: 0 }), [bounds]);
   return (
     <>
       <Grid view={view} isMoving={isMoving} />
-      <Stage view={view} extent={extent} mounted={mounted} isMoving={isMoving}>
+      <Stage view={view} extent={extent} mounted={camera.mounted} isMoving={isMoving}>
         {children}
       </Stage>
     </>
