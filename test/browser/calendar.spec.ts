@@ -34,4 +34,9 @@ test('in Arabic the calendar mirrors, though the browser is English', async ({
   await expect
     .poll(() => api('GET', `/work-cards/${id}`))
     .toMatchObject({ dueAt: '2027-02-15T09:00:00.000Z' });
+
+  await button(page, /^تاريخ الاستحقاق/).press('Enter');
+  await expect(day(15)).toBeFocused();
+  for (const key of ['ArrowLeft', 'ArrowDown']) await page.keyboard.press(key);
+  await expect(day(23)).toBeFocused();
 });

@@ -76,7 +76,7 @@ test.each([
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   const { card, edit, saved } = await showCard('date', { date: '2027-02-14' });
   edit();
-  fireEvent.press(card.getByLabelText(label));
+  fireEvent.press(card.getByRole('button', { name: new RegExp(`^${label}`) }));
   const picker =
     Platform.OS === 'android'
       ? open.mock.lastCall[0]

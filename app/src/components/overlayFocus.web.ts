@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 /** Props for a field that has `autoFocus`, or the first item of a menu. */
 export const FOCUSED_FIRST = { dataSet: { focusedFirst: true } };
@@ -29,4 +29,16 @@ export function useOverlayFocus(): void {
       });
     };
   }, [keyboardOpener, isOverAnother]);
+
+  // A control that goes while it has the focus, as Sign does, would leave the keyboard nowhere.
+  const lastFocused = useRef<Element>(null);
+  useEffect(() => {
+    const note = (): void => void (lastFocused.current = document.activeElement);
+    document.addEventListener('focusin', note);
+    return () => document.removeEventListener('focusin', note);
+  }, []);
+  useEffect(() => {
+    if (lastFocused.current?.isConnected === false && document.activeElement === document.body)
+      topLayer()?.querySelector<HTMLElement>('button')?.focus();
+  });
 }

@@ -8,6 +8,8 @@ import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
+import { CALENDAR_KEYS, SKIPPED_BY_TAB } from '../keys';
+import { FOCUSED_FIRST } from '../overlayFocus';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { STORED_AS } from './when';
@@ -42,6 +44,9 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
     );
   };
 
+  const preferredStop = toMoment(value ?? Date.now());
+  const tabStop = preferredStop.isSame(month, 'month') ? preferredStop : month;
+
   const cell = (place: number): ReactElement => {
     const day = month.clone().weekday(place);
     const isChosen = stored(day) === value;
@@ -49,6 +54,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
     return (
       <Touchable
         key={place}
+        {...(day.isSame(tabStop, 'day') ? FOCUSED_FIRST : SKIPPED_BY_TAB)}
         role="radio"
         aria-checked={isChosen}
         aria-label={day.format('LL')}
@@ -84,7 +90,7 @@ export function Calendar({ value, onChange }: CalendarProps): ReactElement {
             </Text>
           ))}
         </View>
-        <View role="radiogroup" aria-label={monthNames.format(month.toDate())}>
+        <View {...CALENDAR_KEYS} role="radiogroup" aria-label={monthNames.format(month.toDate())}>
           {WEEKS.map(week => (
             <View key={week} style={styles.row}>
               {WEEKDAYS.map(weekday => cell(week * WEEKDAYS.length + weekday))}

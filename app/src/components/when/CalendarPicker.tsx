@@ -1,42 +1,17 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
-import { Popover, useAnchored } from '../Popover';
-import { Touchable } from '../Touchable';
 import { Calendar } from './Calendar';
+import { PickerButton } from './PickerButton';
 import type { WhenPickerProps } from './when';
 
-export function CalendarPicker({
-  label,
-  value,
-  wording,
-  onChange,
-  children,
-}: WhenPickerProps): ReactElement {
-  const { trigger, popover } = useAnchored();
-  return (
-    <>
-      <Touchable
-        {...trigger}
-        feedback="fade"
-        aria-label={wording ? `${label}: ${wording}` : label}
-        onPress={() => {
-          Keyboard.dismiss();
-          trigger.onPress();
-        }}
-      >
-        {children}
-      </Touchable>
-      {popover && (
-        <Popover {...popover} label={label}>
-          <Calendar
-            value={value}
-            onChange={day => {
-              onChange(day);
-              popover.onClose();
-            }}
-          />
-        </Popover>
-      )}
-    </>
+export function CalendarPicker({ value, onChange, ...button }: WhenPickerProps): ReactElement {
+  const picker = (close: () => void): ReactElement => (
+    <Calendar
+      value={value}
+      onChange={day => {
+        onChange(day);
+        close();
+      }}
+    />
   );
+  return <PickerButton {...button} picker={picker} />;
 }

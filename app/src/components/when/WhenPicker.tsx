@@ -2,31 +2,21 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
-import { Popover, useAnchored } from '../Popover';
-import { Touchable } from '../Touchable';
+import { PickerButton } from './PickerButton';
 import { STORED_AS, type WhenPickerProps } from './when';
 
 /** Android has a dialog of its own. On iOS the picker is a view, which a popover holds. */
-export function WhenPicker({
-  mode,
-  label,
-  value,
-  wording,
-  onChange,
-  children,
-}: WhenPickerProps): ReactElement {
+export function WhenPicker({ mode, value, onChange, ...button }: WhenPickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
-  const { trigger, popover } = useAnchored();
   const [picked, setPicked] = useState(() => new Date());
   const save = (date: Date): void => onChange(moment(date).format(STORED_AS[mode]));
 
-  const open = (): void => {
+  const open = (showPopover: () => void): void => {
     const current = value ? moment(value, STORED_AS[mode]).toDate() : new Date();
-    Keyboard.dismiss();
     if (Platform.OS === 'android')
       return DateTimePickerAndroid.open({
         mode,
@@ -38,43 +28,32 @@ export function WhenPicker({
         onValueChange: (_event, date) => save(date),
       });
     setPicked(current);
-    trigger.onPress();
+    showPopover();
   };
 
-  return (
+  const picker = (close: () => void): ReactElement => (
     <>
-      <Touchable
-        {...trigger}
-        feedback="fade"
-        aria-label={label}
-        aria-valuetext={wording}
-        onPress={open}
-      >
-        {children}
-      </Touchable>
-      {popover && (
-        <Popover {...popover} label={label}>
-          <DateTimePicker
-            mode={mode}
-            display={mode === 'date' ? 'inline' : 'spinner'}
-            locale={i18n.language}
-            themeVariant={isDark ? 'dark' : 'light'}
-            value={picked}
-            onValueChange={(_event, date) => {
-              setPicked(date);
-              save(date);
-            }}
-          />
-          {/* The picker reports only changes, so this is how the day that it opened on is chosen. */}
-          <Button
-            label={t('done')}
-            onPress={() => {
-              if (!value) save(picked);
-              popover.onClose();
-            }}
-          />
-        </Popover>
-      )}
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        locale={i18n.language}
+        themeVariant={isDark ? 'dark' : 'light'}
+        value={picked}
+        onValueChange={(_event, date) => {
+          setPicked(date);
+          save(date);
+        }}
+      />
+      {/* The picker reports only changes, so this is how the day that it opened on is chosen. */}
+      <Button
+        label={t('done')}
+        onPress={() => {
+          if (!value) save(picked);
+          close();
+        }}
+      />
     </>
   );
+
+  return <PickerButton {...button} picker={picker} onPress={open} />;
 }
