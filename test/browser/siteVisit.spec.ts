@@ -137,6 +137,34 @@ test('a signature binds the words on screen, and the copy keeps them as text', a
   expect(grey[(height / 2) * width + width / 2]).toBeLessThan(60);
 });
 
+test('a photo that was chosen but never saved waits in Not saved, unless it was discarded', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  const { address } = await addClient(account);
+  const choose = async () => {
+    await button(page, 'Add photos').click();
+    await choosePhoto(page, 'Add the before photo', 'sienna');
+    await expect(button(page, 'Replace the before photo')).toBeVisible();
+  };
+  await signIn(page, account, `${address}?tab=photos`);
+  await choose();
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await choose();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await choose();
+
+  await account.api('DELETE', address);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await button(page, /not saved/i).click();
+  const entry = page.getByRole('group', { name: 'Harbour Café · Before' });
+  await expect(entry).toContainText('You added this photo');
+  await expect(entry.locator('img')).toHaveJSProperty('naturalWidth', 2000);
+});
+
 test.describe('on a phone', () => {
   test.use(PHONE);
 
@@ -188,6 +216,7 @@ test.describe('on a phone', () => {
     await page.getByText('Standard terms').click();
     await button(page, 'Save').click();
     await signByFinger(page);
+    await expect(page.getByRole('dialog').locator(':focus')).toBeVisible();
     await button(page.getByRole('dialog'), 'Close').click();
 
     await openTab(page, 'Visits');

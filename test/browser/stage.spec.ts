@@ -63,6 +63,14 @@ test('signing in and editing a canvas take at most 500 kB of script', async ({
   expect(bytes).toBeLessThanOrEqual(500_000);
 });
 
+test('Tidy says so if its script never arrived', async ({ page, newAccount }) => {
+  await page.route(/\/assets\/tidying-.*\.js$/, route => route.abort());
+  await CanvasPage.open(page, await newAccount(), [note('Tent', 0, 0), note('Pegs', 300, 90)]);
+  await page.keyboard.press('Control+a');
+  await page.keyboard.press('t');
+  await expect(page.getByText(/^This tool did not load/)).toBeVisible();
+});
+
 test('a zoom in from far out ends with the words of every card on screen', async ({
   page,
   newAccount,

@@ -53,13 +53,15 @@ export class MemoryFolders {
     const at = key => `${name}/${key}`;
     const keys = () =>
       [...files.keys()].flatMap(path => (path.startsWith(at('')) ? path.replace(at(''), '') : []));
+    const put = async (key, uri) => {
+      if (this.isFull) throw new Error('The device is full');
+      files.set(at(key), uri);
+    };
     return {
       keys: async () => keys(),
       has: async key => files.has(at(key)),
-      keep: async (key, uri) => {
-        if (this.isFull) throw new Error('The device is full');
-        files.set(at(key), uri);
-      },
+      keep: put,
+      copy: put,
       pictureUri: async key => `memory:${files.get(at(key))}`,
       upload: (key, fields, transfer) => {
         transfer.onProgress(0.5);

@@ -284,7 +284,10 @@ describe('two tabs', () => {
   });
 
   it('put words in Not saved only once the tab that held them has let go', async () => {
-    const [dropped, left] = [other.workspace.holdWords(), other.workspace.holdWords()];
+    const [dropped, left] = [
+      other.workspace.keeper.holdWords(),
+      other.workspace.keeper.holdWords(),
+    ];
     dropped.keep('New firm', 'Saved after all');
     left.keep('New visit', 'Oak');
     left.keep('New visit', 'Oak, not ash');
@@ -295,6 +298,22 @@ describe('two tabs', () => {
     left.release();
     await pause();
     expect(client.notSavedWords).toEqual([['New visit', 'Oak, not ash']]);
+  });
+
+  it('keep a form’s photo once its tab has let go, and no copy of one that was saved', async () => {
+    const [dropped, left] = ['Saved after all', 'Front door'].map(name =>
+      other.workspace.keeper.holdPicture(name, { clientId: newId() }, chosenFile(name)),
+    );
+    dropped.drop();
+    await pause();
+    expect(client.notSavedWords).toEqual([]);
+    await other.close();
+    left.release();
+    await pause();
+    await client.restart();
+    await client.workspace.files.sweep();
+    expect(client.notSavedWords).toEqual([['Front door', '']]);
+    expect([...client.device.folders.files.values()]).toEqual([chosenFile('Front door').uri]);
   });
 
   it('sign out together', async () => {

@@ -43,7 +43,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
         {t('deletion.message')}
       </Text>
       {billing && plan === 'pro' && <Notice tone="plain" message={t('deletion.subscription')} />}
-      <ProofField byCode={byCode} field={form.field} onCodeSent={() => setByCode(true)} />
+      <ProofField byCode={byCode} field={form.secretField} onCodeSent={() => setByCode(true)} />
       <FormFailure form={form} />
       <Button
         look="danger"

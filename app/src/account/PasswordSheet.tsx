@@ -39,13 +39,13 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
       hasUnsavedInput={form.dirty}
       onClose={onClose}
     >
-      <ProofField byCode={byCode} field={form.field} onCodeSent={() => setByCode(true)} />
+      <ProofField byCode={byCode} field={form.secretField} onCodeSent={() => setByCode(true)} />
       <PasswordField
         label={t('password.new')}
         hint={t('password.hint')}
         autoComplete="new-password"
         onSubmitEditing={form.submit}
-        {...form.field('newPassword')}
+        {...form.secretField('newPassword')}
       />
       <FormFailure form={form} />
       <Button label={t('common:save')} busy={form.isSubmitting} onPress={form.submit} />

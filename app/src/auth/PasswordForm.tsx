@@ -33,7 +33,7 @@ export function PasswordForm({ email, onStep }: StepProps): ReactElement {
         ref={password}
         autoComplete="current-password"
         onSubmitEditing={form.submit}
-        {...form.field('password')}
+        {...form.secretField('password')}
       />
       <FormFailure form={form} />
       <Button label={t('signIn')} busy={form.isSubmitting} onPress={form.submit} />

@@ -34,7 +34,7 @@ export function ProofForm({
       <CodeField
         autoFocus
         hint={t('codeSent', { email: isolate(email) })}
-        {...form.field('code')}
+        {...form.secretField('code')}
       />
       {purpose === 'signup' && (
         <TextField label={t('yourName')} autoComplete="name" {...form.field('displayName')} />
@@ -43,7 +43,7 @@ export function ProofForm({
         hint={t('passwordHint')}
         autoComplete="new-password"
         onSubmitEditing={form.submit}
-        {...form.field('password')}
+        {...form.secretField('password')}
       />
       <FormFailure form={form} />
       <Button label={t(`${purpose}.action`)} busy={form.isSubmitting} onPress={form.submit} />

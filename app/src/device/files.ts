@@ -66,6 +66,8 @@ export interface FileFolder {
   has(key: string): Promise<boolean>;
   /** Moves a chosen file in. */
   keep(key: string, uri: string): Promise<void>;
+  /** Copies one in, and leaves it where it is. */
+  copy(key: string, uri: string): Promise<void>;
   /** An address that an image view can show. */
   pictureUri(key: string): Promise<string>;
   /** Posts the fields and then the file, as multipart. */

@@ -9,8 +9,8 @@ interface FormOptions<Values, Parsed> {
   /** The same schema that the server checks with. */
   schema: z.ZodType<Parsed>;
   initialValues: Values;
-  /** What it throws becomes `failure`. */
-  onSubmit: (parsed: Parsed) => Promise<void> | void;
+  /** What it throws becomes `failure`. False tells of a failure that it shows itself. */
+  onSubmit: (parsed: Parsed) => Promise<void | false> | void;
   /** Words a problem that the general wording would not explain. */
   describeIssue?: (issue: z.core.$ZodIssue) => string | undefined;
 }
@@ -29,6 +29,8 @@ export interface Form<Values>
   set: <Name extends keyof Values & string>(name: Name, value: Values[Name]) => void;
   errorOf: (name: keyof Values & string) => string | undefined;
   field: (name: keyof Values & string) => FieldBinding;
+  /** For a password, PIN or code, which must stay out of `words`: those are stored on the device. */
+  secretField: (name: keyof Values & string) => FieldBinding;
 }
 
 function generalWording(t: TFunction, issue: z.core.$ZodIssue): string {
@@ -65,7 +67,7 @@ export function useForm<Values extends FormikValues, Parsed>(
       try {
         // Set first, since saving closes the form before it returns.
         saved.current = true;
-        await onSubmit(schema.parse(values));
+        if ((await onSubmit(schema.parse(values))) === false) saved.current = false;
         setFailure(undefined);
       } catch (error) {
         saved.current = false;
@@ -77,6 +79,11 @@ export function useForm<Values extends FormikValues, Parsed>(
   const errorOf = (name: string): string | undefined =>
     formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined;
   const set = (name: string, value: unknown): void => void formik.setFieldValue(name, value);
+  const bind = (name: string): FieldBinding => ({
+    value: String(formik.values[name]),
+    error: errorOf(name),
+    onChangeText: text => set(name, text),
+  });
 
   return {
     values: formik.values,
@@ -91,9 +98,9 @@ export function useForm<Values extends FormikValues, Parsed>(
     submit: () => void (formik.isSubmitting || formik.submitForm()),
     set,
     errorOf,
+    secretField: bind,
     field: name => ({
-      value: String(formik.values[name]),
-      error: errorOf(name),
+      ...bind(name),
       onChangeText(text) {
         typedIn.add(name);
         saved.current = false;

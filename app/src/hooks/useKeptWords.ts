@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useEffect, useRef } from 'react';
 import { useServices } from '../services';
-import type { Hold } from '../sync/WordKeeper';
+import type { WordHold } from '../sync/Keeper';
 
 /** Names the client or the card that the fields within belong to. */
 export const SubjectContext = createContext('');
@@ -18,14 +18,14 @@ export interface UnsavedWords {
 export function useKeptWords({ words, isSaved }: UnsavedWords, label = ''): () => void {
   const { workspace } = useServices();
   const title = [use(SubjectContext), label].filter(Boolean).join(' · ');
-  const hold = useRef<Hold>(undefined);
+  const hold = useRef<WordHold>(undefined);
   const drop = useCallback(() => {
     hold.current?.drop();
     hold.current = undefined;
   }, []);
 
   useEffect(() => {
-    if (words.trim()) (hold.current ??= workspace.holdWords())?.keep(title, words);
+    if (words.trim()) (hold.current ??= workspace.keeper?.holdWords())?.keep(title, words);
     else drop();
   }, [workspace, title, words, drop]);
   useEffect(() => () => (isSaved?.() ? drop() : hold.current?.release()), [isSaved, drop]);

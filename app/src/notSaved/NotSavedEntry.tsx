@@ -45,6 +45,7 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
   const recordIds = new Set(writes.flatMap(({ operations }) => operations.map(({ id }) => id)));
   const count = recordIds.size || uploads.length || 1;
   const ownReason = limit === 'storage' ? limit : code;
+  const isUnsavedPhoto = code === 'unfinished' && uploads.length > 0;
   const reason = obstacle ?? (limit && isGuest ? 'ownersPlan' : ownReason);
   const discard = async (): Promise<void> => {
     const question = {
@@ -68,7 +69,9 @@ export function NotSavedEntry({ writes }: { writes: QueuedWrite[] }): ReactEleme
       <View style={styles.row}>
         <Icon name="alert-circle-outline" size={20} color="red" />
         <Text type="small" color="red" style={styles.reason}>
-          {t(`reasons.${reason}`, { defaultValue: t('reasons.invalid') })}
+          {t(`reasons.${isUnsavedPhoto ? 'unfinishedPhoto' : reason}`, {
+            defaultValue: t('reasons.invalid'),
+          })}
         </Text>
       </View>
       {uploads.map(({ id, upload }) => (

@@ -13,7 +13,7 @@ interface Upload {
   isPicture: boolean;
 }
 
-/** Why something is in Not saved: it was refused, lost by a restore, or typed and never saved. */
+/** Why something is in Not saved: it was refused, lost by a restore, or entered and never saved. */
 export interface Reason extends Pick<RefusalBody, 'limit' | 'details'> {
   code: RefusalBody['code'] | 'lost' | 'unfinished';
 }
@@ -40,7 +40,7 @@ export interface QueuedWrite {
   upload?: Upload;
   /** Makes this text that was typed but never saved. It then has no operations. */
   words?: string;
-  /** A field still shows the words, so Not saved does not. */
+  /** A field still shows the words or the picture, so Not saved does not. */
   isHeld?: boolean;
 }
 

@@ -1,33 +1,38 @@
 import { newId } from '@corkloom/core';
 import type { Tabs } from '../device/device';
+import type { FileFolder, Picture } from '../device/files';
 import type { AppState, AppStore } from '../store/createStore';
-import { nextOrder, type QueuedWrite } from '../store/queueSlice';
+import { nextOrder, type FileOwner, type QueuedWrite } from '../store/queueSlice';
 import { PROJECT_LIST } from '../store/recordsSlice';
 import { selectIsLoaded, selectProject, selectTables } from '../store/selectors';
 import { draftChanged } from '../store/viewsSlice';
 import type { Journal } from './Journal';
 
-interface WordKeeperParts {
+interface KeeperParts {
   store: AppStore;
   journal: Journal;
   tabs: Tabs;
+  folder: FileFolder;
   stopped: AbortSignal;
 }
 
-/** A field's claim on the unsaved words that it shows. */
+/** A field's claim on what it shows and has not saved. */
 export interface Hold {
-  keep(title: string, words: string): void;
-  /** They have been saved, or the person chose to discard them. */
+  /** It has been saved, or the person chose to discard it. */
   drop(): void;
-  /** Puts them in Not saved. */
+  /** Puts it in Not saved. */
   release(): void;
+}
+
+export interface WordHold extends Hold {
+  keep(title: string, words: string): void;
 }
 
 const lockOf = (id: string): string => `words/${id}`;
 
 function entryOf(
   state: AppState,
-  fields: Pick<QueuedWrite, 'id' | 'title' | 'words' | 'isHeld'>,
+  fields: Pick<QueuedWrite, 'id' | 'title' | 'words' | 'upload' | 'isHeld'>,
   groupId = fields.id,
 ): QueuedWrite {
   return {
@@ -51,11 +56,11 @@ function isGone(state: AppState, projectId: string, cardId?: string): boolean {
   );
 }
 
-/** Stores words that are typed but not saved, and puts them in Not saved if their place goes away. */
-export class WordKeeper {
+/** Stores words and pictures that are entered but not saved, and puts them in Not saved if their place goes away. */
+export class Keeper {
   private readonly watched = new Set<string>();
 
-  constructor(private readonly parts: WordKeeperParts) {}
+  constructor(private readonly parts: KeeperParts) {}
 
   /** Call once the queue has been read. */
   start(): void {
@@ -76,13 +81,9 @@ export class WordKeeper {
     look();
   }
 
-  /** It is a lock, so it also ends with a tab or an app that is closed without warning. */
-  hold(): Hold {
-    const { store, journal, tabs } = this.parts;
-    const id = newId();
-    let release!: () => void;
-    const released = new Promise<void>(resolve => (release = resolve));
-    void tabs.exclusively(lockOf(id), () => released);
+  holdWords(): WordHold {
+    const { store, journal } = this.parts;
+    const { id, release } = this.lock();
     return {
       keep(title, words) {
         void journal.change({
@@ -92,6 +93,38 @@ export class WordKeeper {
       drop: () => void journal.change({ remove: [id] }).then(release),
       release,
     };
+  }
+
+  holdPicture(title: string, owner: FileOwner, { uri, name, mimeType, bytes }: Picture): Hold {
+    const { store, journal, tabs, folder } = this.parts;
+    const { id, release } = this.lock();
+    const upload = { owner, name, mimeType, bytes, isPicture: true };
+    // In turn with saving, which moves the original away. A full device is reported when saving.
+    const copied = tabs
+      .exclusively('files', async () => {
+        await folder.copy(id, uri);
+        await journal.change({
+          put: [entryOf(store.getState(), { id, title, upload, isHeld: true })],
+        });
+      })
+      .catch(() => undefined);
+    const drop = async (): Promise<void> => {
+      await copied;
+      await journal.change({ remove: [id] });
+      release();
+      // A copy that cannot be removed now is swept at the next start.
+      await folder.remove(id).catch(() => undefined);
+    };
+    return { drop: () => void drop(), release: () => void copied.then(release) };
+  }
+
+  /** A hold is a lock, so that it also ends with a tab or an app that is closed without warning. */
+  private lock(): { id: string; release: () => void } {
+    const id = newId();
+    let release!: () => void;
+    const released = new Promise<void>(resolve => (release = resolve));
+    void this.parts.tabs.exclusively(lockOf(id), () => released);
+    return { id, release };
   }
 
   private watch(id: string): void {

@@ -12,12 +12,12 @@ import { connectionChanged, type Connection } from '../store/statusSlice';
 import { throttled } from '../store/throttled';
 import { Backoff } from './Backoff';
 import { Journal } from './Journal';
+import { Keeper } from './Keeper';
 import { Outbox } from './Outbox';
 import { Receiver } from './Receiver';
 import { Salvager } from './Salvager';
 import { Sender } from './Sender';
 import type { TabMessage } from './tabMessage';
-import { WordKeeper } from './WordKeeper';
 
 const UNHURRIED_MS = 250;
 const SLOW_MS = 1_500;
@@ -36,7 +36,7 @@ export class Sync {
   readonly journal: Journal;
   readonly receiver: Receiver;
   readonly files: Files;
-  readonly wordKeeper: WordKeeper;
+  readonly keeper: Keeper;
   private readonly sender: Sender;
   private readonly uploader: Uploader;
   private readonly connection: RealtimeConnection;
@@ -68,7 +68,7 @@ export class Sync {
     const salvager = new Salvager(sending);
     this.receiver = new Receiver({ ...shared, salvager, connection: this.connection });
     this.sender = new Sender({ ...sending, receiver: this.receiver });
-    this.wordKeeper = new WordKeeper(sending);
+    this.keeper = new Keeper(sending);
     const uploading = { ...sending, onChange: () => void this.run() };
     this.uploader = new Uploader(uploading, () => void this.refresh());
     this.files = new Files(uploading);

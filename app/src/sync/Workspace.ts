@@ -9,10 +9,10 @@ import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlic
 import { Shelf } from '../store/Shelf';
 import { storageFaultChanged, storingSignInChanged } from '../store/statusSlice';
 import { Belongings } from './Belongings';
+import type { Keeper } from './Keeper';
 import type { WriteOptions, WriteResult } from './Outbox';
 import { Sync } from './Sync';
 import type { TabMessage } from './tabMessage';
-import type { Hold } from './WordKeeper';
 
 const SIGN_OUT_TIMEOUT_MS = 4_000;
 
@@ -58,6 +58,10 @@ export class Workspace {
     return this.sync?.files;
   }
 
+  get keeper(): Keeper | undefined {
+    return this.sync?.keeper;
+  }
+
   /** Queues an edit to a project or to CLIENT_RECORDS and shows it at once, or refuses it and changes nothing. */
   write(placeId: string, operations: Operation[], options?: WriteOptions): WriteResult {
     return (
@@ -66,10 +70,6 @@ export class Workspace {
         refusal: new Refusal('unauthorized', 'Nobody is signed in.'),
       }
     );
-  }
-
-  holdWords(): Hold | undefined {
-    return this.sync?.wordKeeper.hold();
   }
 
   retry(groupId: string): void {
@@ -207,7 +207,7 @@ export class Workspace {
     const sync = new Sync(user.id, { cache, shelf, api, device, realtime: this.backend.realtime });
     this.sync = sync;
     await sync.journal.load();
-    sync.wordKeeper.start();
+    sync.keeper.start();
     void sync.refresh();
     // What cannot be freed now is tried again at the next start.
     sync.files.sweep().catch(() => undefined);

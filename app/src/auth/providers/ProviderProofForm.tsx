@@ -38,7 +38,7 @@ export function ProviderProofForm({
         autoFocus
         hint={t('codeSent', { email: isolate(email) })}
         onSubmitEditing={form.submit}
-        {...form.field('code')}
+        {...form.secretField('code')}
       />
       <FormFailure form={form} />
       <Button label={t('signIn')} busy={form.isSubmitting} onPress={form.submit} />

@@ -39,7 +39,7 @@ export type Panel =
   | { name: 'menu'; at: Point };
 
 export type NoticeName =
-  'tooLong' | 'clipboardRefused' | 'nothingToPaste' | 'locked' | 'deletedWhileTyping';
+  'tooLong' | 'clipboardRefused' | 'nothingToPaste' | 'locked' | 'deletedWhileTyping' | 'notLoaded';
 
 export interface EditorHost {
   projectId: string;

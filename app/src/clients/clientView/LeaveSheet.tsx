@@ -71,7 +71,7 @@ function PinExit(): ReactElement {
         inputMode="numeric"
         label={t('clientView.pin.label')}
         onSubmitEditing={form.submit}
-        {...form.field('pin')}
+        {...form.secretField('pin')}
       />
       {wrong && (
         <Notice
@@ -113,7 +113,7 @@ function PasswordExit({ email: lockedBy }: { email?: string }): ReactElement {
         hint={email || undefined}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
-        {...form.field('password')}
+        {...form.secretField('password')}
       />
       <FormFailure form={form} />
       <Button label={t('auth:signIn')} busy={form.isSubmitting} onPress={form.submit} />

@@ -35,14 +35,14 @@ export function NewPinSheet({ reason, onChoose, onClose }: NewPinSheetProps): Re
         label={t('clientView.pin.label')}
         hint={rule}
         onSubmitEditing={() => repeated.current?.focus()}
-        {...form.field('pin')}
+        {...form.secretField('pin')}
       />
       <SecretField
         ref={repeated}
         inputMode="numeric"
         label={t('clientView.pin.repeat')}
         onSubmitEditing={form.submit}
-        {...form.field('repeated')}
+        {...form.secretField('repeated')}
       />
       <Button label={t('clientView.open')} busy={form.isSubmitting} onPress={form.submit} />
     </Sheet>

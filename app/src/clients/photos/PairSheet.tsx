@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { Picture } from '../../device/files';
 import { useForm } from '../../hooks/useForm';
+import { useKeptPicture } from '../../hooks/useKeptPicture';
 import { FormSheet } from '../parts/FormSheet';
 import { saving, useClientTables, useClientWrites } from '../useClientRecords';
 import { ChoosablePhoto } from './photoFrames';
@@ -35,18 +36,28 @@ export function PairSheet({ clientId, pair, onClose }: PairSheetProps): ReactEle
   const form = useForm({
     schema: formSchema.refine(({ before }) => before ?? stored, { path: ['before'] }),
     initialValues: { ...NONE_CHOSEN, caption: pair?.caption ?? '' },
-    onSubmit: async ({ caption, ...chosen }): Promise<void> => {
+    onSubmit: async ({ caption, ...chosen }): Promise<void | false> => {
       for (const side of SIDES) {
         const picture = chosen[side];
-        if (picture && !(await keepPhoto(side, picture))) return setFailed(true);
+        if (picture && !(await keepPhoto(side, picture))) {
+          setFailed(true);
+          return false;
+        }
         // A kept picture has left its first address, and a second try must not look for it there.
         form.set(side, null);
       }
       if (stored) save(saving('photo-pairs', pair ?? stored, { caption: caption.trim() }));
-      onClose();
+      return close();
     },
   });
   const keepPhoto = useKeepPhoto({ id, clientId, caption: form.values.caption.trim() });
+  const dropBefore = useKeptPicture(form.values.before, { clientId }, t('photos.before.name'));
+  const dropAfter = useKeptPicture(form.values.after, { clientId }, t('photos.after.name'));
+  const close = (): void => {
+    dropBefore();
+    dropAfter();
+    onClose();
+  };
   const lacksBefore = !stored && !form.isSubmitting && form.errorOf('before') !== undefined;
 
   return (
@@ -61,7 +72,7 @@ export function PairSheet({ clientId, pair, onClose }: PairSheetProps): ReactEle
             message: t('clients:cannotBeUndone'),
           }))
       }
-      onClose={onClose}
+      onClose={close}
     >
       <View style={styles.field}>
         <View style={styles.photos}>

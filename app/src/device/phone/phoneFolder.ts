@@ -31,6 +31,10 @@ export function phoneFolder(name: string): FileFolder {
       await makeFolder(folder);
       await fs.mv(pathOf(uri), at(key));
     },
+    async copy(key, uri) {
+      await makeFolder(folder);
+      await fs.cp(pathOf(uri), at(key));
+    },
     pictureUri: key => Promise.resolve(`file://${encodeURI(at(key))}`),
     async upload(key, fields, transfer) {
       const headers = { ...transfer.headers, 'Content-Type': 'multipart/form-data' };

@@ -26,6 +26,8 @@ export function webFolder(name: string): FileFolder {
     caches.match(addressOf(key), { cacheName });
   const put = async (key: string, body: Blob): Promise<void> =>
     (await caches.open(cacheName)).put(addressOf(key), new Response(body));
+  const copy = async (key: string, uri: string): Promise<void> =>
+    put(key, await (await fetch(uri)).blob());
   // Never under the file's own type: opened at a blob address, a page or an SVG would run as ours.
   const read = async (key: string, type = 'application/octet-stream'): Promise<Blob> => {
     const response = await find(key);
@@ -38,9 +40,10 @@ export function webFolder(name: string): FileFolder {
       (await (await caches.open(cacheName)).keys()).map(({ url }) => url.replace(/^.*\//, '')),
     has: async key => (await find(key)) !== undefined,
     async keep(key, uri) {
-      await put(key, await (await fetch(uri)).blob());
+      await copy(key, uri);
       URL.revokeObjectURL(uri);
     },
+    copy,
     pictureUri: async key => URL.createObjectURL(await read(key, 'image/jpeg')),
     async upload(key, fields, transfer) {
       const form = new FormData();

@@ -1,0 +1,32 @@
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+import type { Picture } from '../device/files';
+import { useServices } from '../services';
+import type { FileOwner } from '../store/queueSlice';
+import type { Hold } from '../sync/Keeper';
+import { SubjectContext } from './useKeptWords';
+
+/**
+ * Sends a picture to Not saved if its form goes away with it: one from the camera has no other copy.
+ * Gives the way to discard it.
+ */
+export function useKeptPicture(
+  picture: Picture | null,
+  owner: FileOwner,
+  label: string,
+): () => void {
+  const { workspace } = useServices();
+  const title = `${use(SubjectContext)} · ${label}`;
+  const hold = useRef<Hold>(undefined);
+  const drop = (): void => {
+    hold.current?.drop();
+    hold.current = undefined;
+  };
+  const replace = useEffectEvent((next: Picture | null) => {
+    drop();
+    if (next) hold.current = workspace.keeper?.holdPicture(title, owner, next);
+  });
+
+  useEffect(() => replace(picture), [picture]);
+  useEffect(() => () => hold.current?.release(), []);
+  return drop;
+}
