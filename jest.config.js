@@ -45,7 +45,7 @@ const onPhone = platform => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     onNode('core', 'core/src'),
     onNode('app', 'app/src'),

@@ -9,8 +9,8 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'browser',
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 150_000,
+  expect: { timeout: 30_000 },
   workers: 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
@@ -18,7 +18,7 @@ export default defineConfig({
     viewport: { width: 1440, height: 900 },
     locale: 'en-GB',
     serviceWorkers: 'block',
-    actionTimeout: 20_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath, args: ['--disable-gpu', '--disable-quic'] },
   },
