@@ -102,3 +102,18 @@ test('a project is found by name and duplicated whole, unless the plan has no ro
   await copy.choose('Board menu', 'Duplicate project');
   await expect(page).toHaveURL(/\/upgrade/);
 });
+
+test('a tablet’s keyboard leaves the layout, and the field that called it up', async ({
+  newDevice,
+  newAccount,
+}) => {
+  const page = await newDevice({ ...PHONE, viewport: { width: 1180, height: 746 } });
+  await signIn(page, await newAccount(), '/today');
+  await button(page, 'New project').tap();
+  await page.getByLabel('Name').fill('Roof');
+  await page.setViewportSize({ width: 1180, height: 346 });
+  await page.waitForFunction(() => window.visualViewport.height < 400);
+  await page.keyboard.type(' garden');
+  await button(page, 'Create').tap();
+  await expect(page.getByRole('heading', { name: 'Roof garden' })).toBeVisible();
+});
