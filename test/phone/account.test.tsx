@@ -50,6 +50,17 @@ test('with a store, Upgrade shows its price, starts the trial and sells Pro', as
   expect(await screen.findByText(/change or cancel your subscription/)).toBeOnTheScreen();
 });
 
+test('Retry after a purchase that did not reach the server buys nothing more', async () => {
+  const { client, billing } = await customer();
+  const purchase = jest.spyOn(billing, 'purchase');
+  await renderApp(client, 'upgrade');
+  client.link.setOnline(false);
+  await tap(/Subscribe for/);
+  client.link.setOnline(true);
+  await tap('Retry');
+  expect([purchase.mock.calls.length, client.state.session.user.plan]).toEqual([1, 'pro']);
+});
+
 test('a purchase that the server never heard of is passed on at the next start', async () => {
   const { client, billing, asked } = await customer();
   const { receipt } = await billing.purchase('pro-monthly');

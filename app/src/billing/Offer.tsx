@@ -15,6 +15,8 @@ import type { BillingPlan, Entitlement } from './billing';
 import { OperatorContact } from './OperatorContact';
 import { useRedeem } from './useRedeem';
 
+const isPaid = ({ plan, receipt }: Entitlement): boolean => plan === 'pro' && !!receipt;
+
 /** The ways to Pro: the trial, then the store where there is one, and the operator where there is not. */
 export function Offer(): ReactElement | null {
   const { t } = useTranslation('account');
@@ -35,7 +37,7 @@ export function Offer(): ReactElement | null {
   }, [billing, load, planEndsAt]);
 
   if (plan === 'pro' && planEndsAt === null) return null;
-  const paidUntil = store?.granted.plan === 'pro' && store.granted.receipt && store.granted.endsAt;
+  const paidUntil = store && isPaid(store.granted) && store.granted.endsAt;
   if (plan === 'pro' && paidUntil && paidUntil <= Number(planEndsAt))
     return <SmallPrint>{t('offer.subscribed')}</SmallPrint>;
 
@@ -67,8 +69,10 @@ export function Offer(): ReactElement | null {
             look={offersTrial ? 'well' : 'ink'}
             label={t('offer.subscribe', { price: isolate(price) })}
             {...action(id, async () => {
-              const granted = await billing.purchase(id);
-              if (granted.plan === 'pro' && granted.receipt) await accept(granted);
+              // An earlier try may have been paid for, and then failed to reach our server.
+              const held = await billing.entitlement();
+              const granted = isPaid(held) ? held : await billing.purchase(id);
+              if (isPaid(granted)) await accept(granted);
             })}
           />
         ))}
