@@ -27,7 +27,7 @@ export async function addClient({ api }) {
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
-export async function choosePhoto(page, name, background) {
+export async function choosePhoto(page, name, background, meanwhile = undefined) {
   const buffer = await sharp({ create: { width: 3000, height: 2250, channels: 3, background } })
     .jpeg()
     .toBuffer();
@@ -35,6 +35,7 @@ export async function choosePhoto(page, name, background) {
     page.waitForEvent('filechooser'),
     button(page, name).click(),
   ]);
+  await meanwhile?.();
   await chooser.setFiles({ name: 'Front.jpg', mimeType: 'image/jpeg', buffer });
 }
 

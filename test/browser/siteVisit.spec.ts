@@ -158,11 +158,32 @@ test('a photo that was chosen but never saved waits in Not saved, unless it was 
   await choose();
 
   await account.api('DELETE', address);
-  await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await button(page, /not saved/i).click();
   const entry = page.getByRole('group', { name: 'Harbour Café · Before' });
   await expect(entry).toContainText('You added this photo');
   await expect(entry.locator('img')).toHaveJSProperty('naturalWidth', 2000);
+});
+
+test('an after photo whose pair is deleted meanwhile waits in Not saved', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  const client = await addClient(account);
+  await signIn(page, account, `${client.address}?tab=photos`);
+  await button(page, 'Add photos').click();
+  await choosePhoto(page, 'Add the before photo', 'sienna');
+  await expect(button(page, 'Replace the before photo')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect.poll(() => client.list('photo-pairs')).toHaveLength(1);
+
+  await choosePhoto(page, 'Add the after photo', 'teal', async () => {
+    const [{ id }] = await client.list('photo-pairs');
+    await account.api('DELETE', `/photo-pairs/${id}`);
+    await expect(page.getByText('No photos yet')).toBeVisible();
+  });
+  await button(page, /not saved/i).click();
+  await expect(page.getByRole('group', { name: 'Harbour Café · After' })).toBeVisible();
 });
 
 test.describe('on a phone', () => {

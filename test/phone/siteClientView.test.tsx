@@ -107,6 +107,17 @@ test('an account with no password gets a PIN as well, for when the passcode has 
   expectUnlocked();
 });
 
+test('with notifications denied, a follow-up that falls due says so and no more', async () => {
+  await openClient();
+  system.allows = false;
+  const followUpAt = new Date(Date.now() + MINUTE / 2).toISOString();
+  await site.writeElsewhere(site.creation('visits', { summary: 'Haggled', followUpAt }));
+  await press('Client view');
+  await settle(MINUTE / 2);
+  expect(screen.getByText('A follow-up is due')).toBeOnTheScreen();
+  expectLocked();
+});
+
 test('a lock that cannot be stored does not open, and one that cannot be read holds', async () => {
   await openClient();
   site.device.storage.isFull = true;

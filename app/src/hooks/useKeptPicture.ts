@@ -5,6 +5,15 @@ import type { FileOwner } from '../store/queueSlice';
 import type { Hold } from '../sync/Keeper';
 import { SubjectContext } from './useKeptWords';
 
+export function useHoldPicture(
+  owner: FileOwner,
+  label: string,
+): (picture: Picture) => Hold | undefined {
+  const { workspace } = useServices();
+  const title = `${use(SubjectContext)} · ${label}`;
+  return picture => workspace.keeper?.holdPicture(title, owner, picture);
+}
+
 /**
  * Sends a picture to Not saved if its form goes away with it: one from the camera has no other copy.
  * Gives the way to discard it.
@@ -14,8 +23,7 @@ export function useKeptPicture(
   owner: FileOwner,
   label: string,
 ): () => void {
-  const { workspace } = useServices();
-  const title = `${use(SubjectContext)} · ${label}`;
+  const holdPicture = useHoldPicture(owner, label);
   const hold = useRef<Hold>(undefined);
   const drop = (): void => {
     hold.current?.drop();
@@ -23,7 +31,7 @@ export function useKeptPicture(
   };
   const replace = useEffectEvent((next: Picture | null) => {
     drop();
-    if (next) hold.current = workspace.keeper?.holdPicture(title, owner, next);
+    if (next) hold.current = holdPicture(next);
   });
 
   useEffect(() => replace(picture), [picture]);

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { PendingChip } from '../../components/PendingChip';
 import { Text } from '../../components/Text';
+import type { Picture } from '../../device/files';
+import { useHoldPicture } from '../../hooks/useKeptPicture';
 import { makeStyles } from '../../theme/theme';
 import { useWording } from '../useWording';
 import { CompareSheet } from './CompareSheet';
@@ -16,10 +18,17 @@ export function PairCard({ pair, onEdit }: { pair: PhotoPair; onEdit?: () => voi
   const { t } = useTranslation('site');
   const { day } = useWording();
   const keepPhoto = useKeepPhoto(pair);
+  const holdPicture = useHoldPicture({ clientId: pair.clientId }, t('photos.after.name'));
   const [isComparing, setComparing] = useState(false);
   const { id, beforePath, afterPath, caption, createdAt } = pair;
+  // The pair may have gone, or the storage be full, and a photo from the camera has no other copy.
+  const addAfter = async (picture: Picture): Promise<void> => {
+    const hold = holdPicture(picture);
+    if (await keepPhoto('after', picture)) hold?.drop();
+    else hold?.release();
+  };
   const absent = onEdit ? (
-    <ChoosablePhoto side="after" onChoose={picture => void keepPhoto('after', picture)} />
+    <ChoosablePhoto side="after" onChoose={picture => void addAfter(picture)} />
   ) : (
     <AwaitedPhoto />
   );

@@ -39,11 +39,9 @@ export function useRinging(isDiscreet: boolean): Ringing {
       due.length > most ? [unnamed(due.length)] : due;
     const showInApp = (due: Reminder[]): void => {
       const [shown] = atMost(1, due);
-      if (shown && !isDiscreet)
-        toast(shown.title, {
-          label: t('reminders.open'),
-          onPress: () => reminders.taps.report(shown),
-        });
+      if (!shown) return;
+      const open = { label: t('reminders.open'), onPress: () => reminders.taps.report(shown) };
+      toast(shown.title, isDiscreet ? undefined : open);
     };
 
     return {
