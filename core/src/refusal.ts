@@ -22,6 +22,7 @@ export const REFUSAL_STATUS = {
   already_exists: 409,
   already_member: 409,
   sealed: 409,
+  changed: 409,
   email_taken: 409,
   receipt_taken: 409,
   trial_unavailable: 409,

@@ -1,6 +1,7 @@
-import { creation, deletion, newId, startingColumns, update } from '@corkloom/core';
+import { creation, deletion, newId, replaceLabel, startingColumns, update } from '@corkloom/core';
+import { draftsWithWords } from '@corkloom/app/src/store/draftsSlice';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Client } from '../memory/Client';
@@ -121,7 +122,7 @@ test.each([
   client.link.server.commit(client.state.session.user.id, projectId, [deleting()]);
   await settle();
   expect(client.notSavedWords).toEqual([['Proof', 'Until noon\n\nRing Ines']]);
-  expect(client.state.views[projectId].drafts).toEqual({});
+  expect(draftsWithWords(client.state.drafts)).toEqual([]);
 });
 
 test('restoring another version can be undone, and then both are there again', async () => {
@@ -129,8 +130,22 @@ test('restoring another version can be undone, and then both are there again', a
   await press(/Proof/);
   const mine = update('work-cards', cardId, { description: 'Mine' });
   await act(async () => void client.write(projectId, { ...mine, base: { description: '' } }));
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await press('Restore');
+  expect(dismiss).toHaveBeenCalled();
   expect(card()).toMatchObject({ description: 'Theirs', replaced: [] });
   await press('Undo');
   expect(card()).toMatchObject({ description: 'Mine', replaced: [{ value: 'Theirs' }] });
+});
+
+test('a filter lets go of a label that someone has renamed', async () => {
+  await openBoard({ labels: ['Bug'] });
+  await press('Label');
+  await press(/Bug/, 'radio');
+  const renaming = replaceLabel(client.tables(projectId), 'Bug', {
+    name: 'Defect',
+    color: 'peach',
+  });
+  await act(async () => void client.write(projectId, ...renaming));
+  expect(screen.getByText('Proof', { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { CLIENT_RECORDS, creation, deletion, isEqual, newId, update } from '@corkloom/core';
 import { preferred } from '@corkloom/app/src/store/preferencesSlice';
 import { selectProjects } from '@corkloom/app/src/store/selectors';
+import { draftChanged } from '@corkloom/app/src/store/draftsSlice';
 import { Client } from '../memory/Client';
 import { chosenFile } from '../memory/MemoryFiles';
 import { MemoryLink } from '../memory/MemoryLink';
@@ -44,6 +45,21 @@ describe('the session', () => {
     await client.workspace.signOut();
     await signInAs(user);
     expect(onServer()).toEqual(['Waiting']);
+  });
+
+  it('counts, before signing out, a file with its write, a photo that has none, and a draft', async () => {
+    const { workspace } = client;
+    await client.setOnline(false);
+    const card = path => creation('cards', newId(), { kind: 'image', content: { path } });
+    await workspace.files.add(
+      { projectId },
+      chosenFile('Plan'),
+      path => client.write(projectId, card(path)).ok,
+    );
+    workspace.keeper.holdPicture('Door', { clientId: newId() }, chosenFile('Door')).release();
+    workspace.store.dispatch(draftChanged({ key: `${projectId}/title`, text: 'Half a thought' }));
+    await pause();
+    expect([client.state.queue.length, await workspace.countUnsaved()]).toEqual([3, 3]);
   });
 
   it('leaves nothing of the account on the device after signing out', async () => {
@@ -314,6 +330,15 @@ describe('two tabs', () => {
     await client.workspace.files.sweep();
     expect(client.notSavedWords).toEqual([['Front door', '']]);
     expect([...client.device.folders.files.values()]).toEqual([chosenFile('Front door').uri]);
+  });
+
+  it('keep each other’s drafts', async () => {
+    const drafts = { [`${projectId}/title`]: 'Proof', [`${projectId}/column`]: 'Review' };
+    for (const [at, [key, text]] of Object.entries(drafts).entries())
+      [client, other][at].workspace.store.dispatch(draftChanged({ key, text }));
+    await other.close();
+    await client.restart();
+    expect(client.state.drafts).toMatchObject(drafts);
   });
 
   it('sign out together', async () => {

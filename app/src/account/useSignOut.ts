@@ -8,8 +8,7 @@ export function useSignOut(onConfirmed?: () => void): () => Promise<void> {
   const { workspace } = useServices();
   const { confirm } = usePrompts();
   return async () => {
-    // A file counts as the write that names it.
-    const count = (await workspace.unsavedWrites()).filter(({ upload }) => !upload).length;
+    const count = await workspace.countUnsaved();
     const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
     if (
       !(await confirm({

@@ -3,6 +3,7 @@ import {
   isFiltering,
   NO_FILTER,
   startingColumns,
+  withoutLostLabels,
   type Language,
 } from '@corkloom/core';
 import { useState, type ReactElement } from 'react';
@@ -41,7 +42,8 @@ export function BoardView({ projectId, name, projectItems }: BoardViewProps): Re
   const tables = useShownTables(projectId);
   const cards = Object.values(tables['work-cards']);
   const now = useDueClock(cards);
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenFilter, setFilter] = useState(NO_FILTER);
+  const filter = withoutLostLabels(chosenFilter, tables);
   const columns = filterBoard(tables, filter, now);
   const newColumn = useNewColumn(projectId, columns.length);
   const { besideId, open, close } = useOpenCard(projectId);

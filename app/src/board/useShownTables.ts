@@ -28,6 +28,7 @@ function lookAlike(before: Tables, after: Tables): boolean {
   const cards = Object.values(after['work-cards']);
   return (
     before.columns === after.columns &&
+    before.labels === after.labels &&
     Object.keys(before['work-cards']).length === cards.length &&
     cards.every(card => {
       const earlier = before['work-cards'][card.id];
@@ -37,6 +38,8 @@ function lookAlike(before: Tables, after: Tables): boolean {
 }
 
 /** A board's columns and cards, as of the last change that shows on it. Typing a description draws nothing. */
-export function useShownTables(projectId: string): Pick<Tables, 'columns' | 'work-cards'> {
+export function useShownTables(
+  projectId: string,
+): Pick<Tables, 'columns' | 'labels' | 'work-cards'> {
   return useAppSelector(state => selectTables(state, projectId), lookAlike);
 }

@@ -7,7 +7,7 @@ import {
 } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useServices } from '../services';
 import type { WriteResult } from '../sync/Outbox';
 import { makeStyles } from '../theme/theme';
@@ -36,8 +36,11 @@ export function ReplacedValues({
   const { t } = useTranslation();
   const { workspace } = useServices();
   const { toast } = usePrompts();
-  const write = (change: Pick<UpdateOperation, 'fields' | 'base' | 'dismiss'>): WriteResult =>
-    workspace.write(scopeId, [{ action: 'update', resource, id: record.id, ...change }]);
+  const write = (change: Pick<UpdateOperation, 'fields' | 'base' | 'dismiss'>): WriteResult => {
+    // A field that has the caret goes on showing what was typed in it.
+    Keyboard.dismiss();
+    return workspace.write(scopeId, [{ action: 'update', resource, id: record.id, ...change }]);
+  };
 
   const restore = (value: unknown): void => {
     const result = write({ fields: { [field]: value } });

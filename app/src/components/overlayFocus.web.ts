@@ -19,7 +19,8 @@ export function useOverlayFocus(): void {
     const timer = setTimeout(() => {
       const [layer, focused] = [topLayer(), document.activeElement];
       const first = layer?.querySelector<HTMLElement>('[data-focused-first]') ?? null;
-      if (isOverAnother || !layer?.contains(focused) || focused?.contains(first)) first?.focus();
+      const isModalsChoice = focused?.contains(first) || focused === layer?.querySelector('button');
+      if (isOverAnother || !layer?.contains(focused) || isModalsChoice) first?.focus();
     });
     return () => {
       clearTimeout(timer);

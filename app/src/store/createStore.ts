@@ -2,6 +2,7 @@ import type { ServerConfig } from '@corkloom/core';
 import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { CacheWriter } from './CacheWriter';
+import { draftsSlice, type Drafts } from './draftsSlice';
 import { preferencesSlice, type Preferences } from './preferencesSlice';
 import { progressSlice } from './progressSlice';
 import { queueReducer, type QueuedWrite } from './queueSlice';
@@ -20,6 +21,7 @@ export interface AppState {
   session: SessionState;
   records: RecordsState;
   views: Record<string, ProjectView>;
+  drafts: Drafts;
   queue: readonly QueuedWrite[];
   progress: Record<string, number>;
   status: StatusState;
@@ -77,6 +79,7 @@ export function createStore(shelf: Shelf): PersistedStore {
       session: persisted('session', sessionSlice.reducer),
       records: persisted('records', recordsReducer, new RecordsLayout()),
       views: persisted('views', viewsSlice.reducer),
+      drafts: persisted('drafts', draftsSlice.reducer),
       queue: queueReducer,
       progress: progressSlice.reducer,
       status: statusSlice.reducer,

@@ -7,8 +7,6 @@ export interface ProjectView {
   /** The world point in the middle of the screen, so that it suits any screen size. */
   camera?: { centre: Point; zoom: number };
   foldedIds?: string[];
-  /** By the field's name, followed by `/` and the work card's id if it is on one. */
-  drafts?: Record<string, string>;
 }
 
 const initialState: Record<string, ProjectView> = {};
@@ -23,18 +21,8 @@ export const viewsSlice = createSlice({
     ) {
       state[projectId] = { ...state[projectId], ...view };
     },
-    draftChanged(
-      state,
-      {
-        payload: { projectId, key, text },
-      }: PayloadAction<{ projectId: string; key: string; text: string }>,
-    ) {
-      const drafts = ((state[projectId] ??= {}).drafts ??= {});
-      if (text) drafts[key] = text;
-      else delete drafts[key];
-    },
   },
   extraReducers: builder => builder.addCase(accountForgotten, () => initialState),
 });
 
-export const { viewChanged, draftChanged } = viewsSlice.actions;
+export const { viewChanged } = viewsSlice.actions;

@@ -2,10 +2,10 @@ import { newId } from '@corkloom/core';
 import type { Tabs } from '../device/device';
 import type { FileFolder, Picture } from '../device/files';
 import type { AppState, AppStore } from '../store/createStore';
+import { draftChanged, draftsWithWords } from '../store/draftsSlice';
 import { nextOrder, type FileOwner, type QueuedWrite } from '../store/queueSlice';
 import { PROJECT_LIST } from '../store/recordsSlice';
 import { selectIsLoaded, selectProject, selectTables } from '../store/selectors';
-import { draftChanged } from '../store/viewsSlice';
 import type { Journal } from './Journal';
 
 interface KeeperParts {
@@ -141,20 +141,18 @@ export class Keeper {
   /** Takes the drafts whose card or board has gone. */
   private rescueDrafts(state: AppState, earlier: AppState): void {
     const { store, journal } = this.parts;
-    for (const [projectId, { drafts = {} }] of Object.entries(state.views)) {
-      for (const [key, words] of Object.entries(drafts)) {
-        const [, cardId = ''] = key.split('/');
-        if (!words.trim() || !isGone(state, projectId, cardId)) continue;
-        const card = selectTables(earlier, projectId)['work-cards'][cardId];
-        const title = card?.title ?? selectProject(earlier, projectId)?.name ?? '';
-        const entry = entryOf(
-          store.getState(),
-          { id: newId(), title, words },
-          `${projectId}/${cardId}`,
-        );
-        void journal.change({ put: [entry] });
-        store.dispatch(draftChanged({ projectId, key, text: '' }));
-      }
+    for (const [key, words] of draftsWithWords(state.drafts)) {
+      const [projectId = '', , cardId = ''] = key.split('/');
+      if (!isGone(state, projectId, cardId)) continue;
+      const card = selectTables(earlier, projectId)['work-cards'][cardId];
+      const title = card?.title ?? selectProject(earlier, projectId)?.name ?? '';
+      const entry = entryOf(
+        store.getState(),
+        { id: newId(), title, words },
+        `${projectId}/${cardId}`,
+      );
+      void journal.change({ put: [entry] });
+      store.dispatch(draftChanged({ key, text: '' }));
     }
   }
 }

@@ -4,11 +4,13 @@ import type { Backend } from '../api/backend';
 import type { SyncDevice, Unsubscribe } from '../device/device';
 import type { Files } from '../files/Files';
 import { createStore, type AppStore, type PersistedStore } from '../store/createStore';
-import type { QueuedWrite } from '../store/queueSlice';
+import { draftsWithWords } from '../store/draftsSlice';
+import { selectIsSignedIn } from '../store/selectors';
 import { accountForgotten, sessionExpired, signedIn } from '../store/sessionSlice';
 import { Shelf } from '../store/Shelf';
 import { storageFaultChanged, storingSignInChanged } from '../store/statusSlice';
 import { Belongings } from './Belongings';
+import { filesNamedBy } from './dependencies';
 import type { Keeper } from './Keeper';
 import type { WriteOptions, WriteResult } from './Outbox';
 import { Sync } from './Sync';
@@ -99,15 +101,19 @@ export class Workspace {
     await this.stopSync();
     const isHeir = await this.inherit(user);
     await this.keepTokens(tokens);
-    this.store.dispatch(storingSignInChanged(true));
+    this.store.dispatch(storingSignInChanged(!selectIsSignedIn(this.store.getState())));
     await this.enter(user, isHeir).finally(() => this.store.dispatch(storingSignInChanged(false)));
     this.device.tabs.tell({ type: 'session', user } satisfies TabMessage);
   }
 
   /** What the server never got. An expired session may have it only in storage. */
-  async unsavedWrites(): Promise<readonly QueuedWrite[]> {
-    const { queue, session } = this.store.getState();
-    return this.sync || !session.user ? queue : this.belongings.queueOf(session.user.id);
+  async countUnsaved(): Promise<number> {
+    const { queue, session, drafts } = this.store.getState();
+    const writes =
+      this.sync || !session.user ? queue : await this.belongings.queueOf(session.user.id);
+    // A file counts as the write that names it, if there is one.
+    const namedPaths = new Set(writes.flatMap(filesNamedBy));
+    return writes.filter(({ id }) => !namedPaths.has(id)).length + draftsWithWords(drafts).length;
   }
 
   /** Clears the account from the device, unsent writes and files included. The screen asks first. */
@@ -190,7 +196,7 @@ export class Workspace {
   private async forget(): Promise<void> {
     this.store.dispatch(accountForgotten());
     await this.cache.flush();
-    await this.shelf.clear(['records/', 'views/']).catch(this.reportWriteFault);
+    await this.shelf.clear(['records/', 'views/', 'drafts/']).catch(this.reportWriteFault);
   }
 
   private async keepTokens(tokens: Tokens | null): Promise<void> {

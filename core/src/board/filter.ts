@@ -1,5 +1,5 @@
 import type { Tables } from '../records/tables';
-import { hasLabel } from './labels';
+import { boardLabels, hasLabel } from './labels';
 import { isLate } from './lateness';
 import { cardsInColumn, columnsInOrder } from './order';
 import type { Column, WorkCard } from './records';
@@ -22,6 +22,16 @@ export const NO_FILTER: BoardFilter = { lateOnly: false, labels: [], ownerIds: [
 
 export function isFiltering({ lateOnly, labels, ownerIds }: BoardFilter): boolean {
   return lateOnly || labels.length > 0 || ownerIds.length > 0;
+}
+
+/** A label that has been renamed or deleted could no longer be unticked. */
+export function withoutLostLabels(
+  filter: BoardFilter,
+  tables: Pick<Tables, 'labels' | 'work-cards'>,
+): BoardFilter {
+  if (filter.labels.length === 0) return filter;
+  const names = boardLabels(tables).map(({ name }) => name);
+  return { ...filter, labels: filter.labels.filter(name => hasLabel(names, name)) };
 }
 
 export function filterBoard(

@@ -38,9 +38,10 @@ export function paymentsInOrder(payments: readonly Payment[]): Payment[] {
 /** One write: the part becomes a paid payment of its own, and the rest stays owed. */
 export function partPayment(payment: Payment, part: number, paidAt: string): Operation[] {
   const { id, clientId, description, amount, currency, dueAt } = payment;
-  if (part === amount) return [update('payments', id, { paidAt })];
+  const base = { amount, currency };
+  if (part === amount) return [{ ...update('payments', id, { paidAt }), base }];
   return [
-    { ...update('payments', id, { amount: amount - part }), base: { amount } },
+    { ...update('payments', id, { amount: amount - part }), base },
     creation('payments', newId(), { clientId, description, amount: part, currency, dueAt, paidAt }),
   ];
 }

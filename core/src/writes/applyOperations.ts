@@ -14,6 +14,7 @@ import { parseOrRefuse, Refusal } from '../refusal';
 import { Draft } from './Draft';
 import { guardWords } from './guardWords';
 import { update, type CreateOperation, type Operation, type UpdateOperation } from './operation';
+import { sumsAfter } from './sums';
 
 export interface WriteContext {
   userId: string;
@@ -145,7 +146,7 @@ class Write {
 
   private update(operation: UpdateOperation, stored: AnyRecord): boolean {
     const { resource, id, fields } = operation;
-    const { noun, schema, fixed, guarded, appendOnly, summed = [] } = RESOURCES[resource];
+    const { noun, schema, fixed, guarded, appendOnly } = RESOURCES[resource];
     if (appendOnly) throw new Refusal('invalid', `A ${noun} cannot be changed, only deleted.`);
     if (RESOURCES[resource].isSealed?.(stored))
       throw new Refusal('sealed', `This ${noun} is signed. It can only be deleted.`);
@@ -155,12 +156,7 @@ class Write {
     );
     if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
 
-    const wanted = this.takeGiven(resource, id, fields);
-    for (const field of summed) {
-      const [seen, mine] = [operation.base?.[field], wanted[field]];
-      if (typeof seen === 'number' && typeof mine === 'number')
-        wanted[field] = Number(current[field]) + mine - seen;
-    }
+    const wanted = { ...this.takeGiven(resource, id, fields), ...sumsAfter(operation, current) };
     const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
     const { values, ...kept } = guarded.length
       ? guardWords(

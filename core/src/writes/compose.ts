@@ -1,8 +1,16 @@
 import isEqual from 'fast-deep-equal';
+import { RESOURCES } from '../records/resources';
 import type { Operation, UpdateOperation } from './operation';
 
 function carriesOn(earlier: Operation, later: UpdateOperation): boolean {
   if (earlier.action === 'delete' || later.dismiss !== undefined) return false;
+  // A sum's base belongs to its own update.
+  if (
+    earlier.action === 'update' &&
+    RESOURCES[later.resource].summed &&
+    (earlier.base ?? later.base)
+  )
+    return false;
   // A base that differs from the earlier value has someone else's change in it, and must stay apart.
   return Object.entries(later.base ?? {}).every(
     ([field, seen]) =>

@@ -28,7 +28,7 @@ export function EditLabelSheet({
   const { confirm } = usePrompts();
   const write = useBoardWrite(projectId);
   const replace = (next: LabelFields | null): void => {
-    if (write(tables => replaceLabel(tables, name, next))) onClose();
+    if (write(tables => replaceLabel(tables, name, next))) close();
   };
   const taken = others.map(other => other.name);
   const form = useForm({
