@@ -12,6 +12,7 @@ import {
   Refusal,
   requireRoom,
   RESOURCES,
+  skippedCreations,
   withChanges,
 } from '@corkloom/core';
 
@@ -89,7 +90,7 @@ export class MemoryDatabase {
     const { before, previous, audience, save, ...known } = scope;
     const timestamp = Math.max(Date.now(), previous + 1);
     const outcome = applyOperations(before, operations, { ...known, userId, timestamp, forgiving });
-    save(outcome.changes, timestamp);
+    save(outcome.changes, timestamp, skippedCreations(operations, outcome.skipped));
 
     const commit = { projectId: projectId ?? CLIENT_RECORDS, previous, timestamp, ...outcome, key };
     if (key) this.receipts.set(userId + key, { commit, fingerprint });
@@ -135,7 +136,7 @@ export class MemoryDatabase {
       audience: [projectId ?? userId],
       inherited: projectId ? { projectId } : { ownerId: userId },
       wasDeleted: (resource, id) => log.get(id)?.change.resource === resource,
-      save: (changes, timestamp) => {
+      save: (changes, timestamp, unborn) => {
         for (const limit of ['elements', 'firms']) {
           const growth = growthToward(limit, before, changes);
           requireRoom(limit, limits[limit], countToward(limit, before), growth);
@@ -147,6 +148,8 @@ export class MemoryDatabase {
         held.tables = withChanges(before, changes);
         const elementCount = countToward('elements', held.tables);
         held.record = { ...record, updatedAt: timestamp, elementCount };
+        for (const { resource, id } of unborn)
+          if (!log.has(id)) log.set(id, { change: { resource, id, record: null }, timestamp });
         for (const change of changes) log.set(change.id, { change, timestamp });
       },
     };

@@ -1,4 +1,5 @@
 import { newId, PLAN_LIMITS } from '@corkloom/core';
+import { Logger } from '@nestjs/common';
 import { lastCodeFor, PASSWORD } from '../support/accounts';
 import {
   callerAt,
@@ -136,4 +137,19 @@ test('people change their profile, but not their plan', async () => {
     theme: 'dark',
   });
   expect(await call('PATCH', '/me', { plan: 'pro' })).toMatchObject(INVALID);
+});
+
+test('codes that cannot be mailed leave the earlier one good, and use up no tries', async () => {
+  const email = `${newId()}@example.test`;
+  const ask = async () => (await server.call('POST', '/auth/code', { email })).status;
+  await ask();
+  const code = lastCodeFor(server, email);
+  jest.spyOn(Logger, 'error').mockImplementation();
+  const send = jest.spyOn(server.mailer, 'send').mockRejectedValue(new Error('No SMTP'));
+  for (let tries = 0; tries < 6; tries++) expect(await ask()).toBe(503);
+  send.mockRestore();
+  const proof = { email, code, displayName: 'Robin', password: PASSWORD };
+  expect([(await server.call('POST', '/auth/signup', proof)).status, await ask()]).toEqual([
+    201, 204,
+  ]);
 });

@@ -1,5 +1,14 @@
 // Holds the in-memory server, on which the app's tests rely, to the real one's behaviour.
-import { creation, deletion, newId, RESOURCE_NAMES, RESOURCES, update } from '@corkloom/core';
+import {
+  arrowEndFields,
+  CAPS,
+  creation,
+  deletion,
+  newId,
+  RESOURCE_NAMES,
+  RESOURCES,
+  update,
+} from '@corkloom/core';
 import { MemoryFileServer } from '../memory/MemoryFiles';
 import { INVALID, NOT_FOUND, overLimit, refusal, times, together, useServer } from './harness';
 import { sampleOf } from './samples';
@@ -150,6 +159,46 @@ describe.each([
       const { id } = await api('POST', '/projects', { name: 'Gala', kind: 'board', blank });
       expect(await api('GET', `/columns?projectId=${id}`)).toHaveLength(blank ? 0 : 3);
     }
+  });
+
+  test('lets the later of two moves of an arrow’s end win, and passes over an arrow that was never made', async () => {
+    const { api } = await person();
+    const project = await api('POST', '/projects', { name: 'Gala' });
+    const batch = (...operations) => api('POST', `/projects/${project.id}/batch`, { operations });
+    const [tent, band, gone] = times(3, () => creation('cards', newId(), {}));
+    const venue = creation('sections', newId(), {});
+    const [arrow, late] = [venue, gone].map(({ resource, id }) =>
+      creation('arrows', newId(), { fromCardId: tent.id, ...arrowEndFields('to', resource, id) }),
+    );
+    await batch(tent, band, gone, venue, arrow);
+    await batch(deletion('cards', gone.id));
+    expect([await batch(late), await batch(late)]).toMatchObject([
+      { skipped: [0] },
+      { skipped: [0] },
+    ]);
+    const { skipped, changes } = await batch(
+      update('arrows', late.id, { label: 'then' }),
+      update('arrows', arrow.id, { toCardId: band.id }),
+    );
+    expect([skipped, changes]).toMatchObject([
+      [0],
+      [{ record: { toCardId: band.id, toSectionId: null } }],
+    ]);
+  });
+
+  test('refuses sections that nest past the limit, and keeps contacts that share an id', async () => {
+    const { api, call } = await person();
+    const project = await api('POST', '/projects', { name: 'Gala' });
+    const ids = times(CAPS.sectionDepth + 1, () => newId());
+    const operations = ids.map((id, at) => creation('sections', id, { parentId: ids[at - 1] }));
+    expect(await call('POST', `/projects/${project.id}/batch`, { operations })).toMatchObject(
+      INVALID,
+    );
+
+    const firm = await api('POST', '/firms', { name: 'Studio' });
+    const contacts = ['Ann', 'Bob'].map(name => ({ id: '1', name }));
+    const client = await api('POST', '/clients', { firmId: firm.id, name: 'Café', contacts });
+    expect(new Set(client.contacts.map(({ id }) => id)).size).toBe(2);
   });
 
   test('refuses a fourth project, and a client’s move to a full firm', async () => {

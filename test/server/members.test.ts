@@ -170,12 +170,14 @@ test('inviting and cancelling cannot flood an inbox, from one project or from ma
   expect((await invite(ines.email)).status).toBe(201);
 });
 
-test('an invite that cannot be mailed is taken back', async () => {
+test('an invite that cannot be mailed is taken back, and can be sent later', async () => {
   jest.spyOn(Logger, 'error').mockImplementation();
-  jest.spyOn(server.mailer, 'send').mockRejectedValue(new Error('No SMTP'));
-  for (const email of [ines.email, newAddress()])
+  const send = jest.spyOn(server.mailer, 'send').mockRejectedValue(new Error('No SMTP'));
+  for (const email of [ines.email, ines.email, ines.email, newAddress()])
     expect(await invite(email)).toMatchObject(refusal(503, 'mail_unavailable'));
   expect(await owner.project()).toMatchObject({ memberIds: [], invites: [] });
+  send.mockRestore();
+  expect((await invite(ines.email)).status).toBe(201);
 });
 
 test('names stay text in the mail', async () => {

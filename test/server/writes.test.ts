@@ -215,3 +215,14 @@ describe('queries', () => {
     ).toEqual(forNote);
   });
 });
+
+test('a write that was under way when another process started is not taken for lost', async () => {
+  const { api, batch } = await server.person();
+  const { timestamp } = (
+    await batch([creation('cards', newId(), {})], { 'Idempotency-Key': newId() })
+  ).body;
+  const gap = { after: timestamp - 1, before: timestamp + 2 };
+  await server.sql('insert into gaps values ($1, $2)', [gap.after, gap.before]);
+  expect(await api('GET', `/gaps?at=${timestamp}`)).toEqual([]);
+  expect(await api('GET', `/gaps?at=${timestamp + 1}`)).toEqual([gap]);
+});

@@ -45,6 +45,10 @@ export const CANVAS_RESOURCES: Definitions<CanvasRecords> = {
     noun: 'arrow',
     schema: arrowSchema,
     writable: Object.keys(arrowSchema.shape),
+    alternatives: [
+      ['fromCardId', 'fromSectionId'],
+      ['toCardId', 'toSectionId'],
+    ],
     references: [
       { field: 'fromCardId', to: 'cards', onDelete: 'cascade' },
       { field: 'toCardId', to: 'cards', onDelete: 'cascade' },

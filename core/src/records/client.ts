@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailField } from '../account';
 import { CAPS } from '../caps';
+import { rowIdField, rowsField } from '../cards/rows';
 import { LARGEST_AMOUNT } from '../clients/amounts';
 import { currencyField } from '../clients/currencies';
 import { asDialled } from '../clients/dialled';
@@ -24,7 +25,7 @@ const optionalEmail = z
 export const firmSchema = z.strictObject({ name: nameField });
 
 export const contactSchema = z.strictObject({
-  id: z.string().min(1).max(64).default(newId),
+  id: rowIdField.default(newId),
   name: nameField,
   role: textField(CAPS.nameLength).default(''),
   phone: phoneField,
@@ -37,7 +38,7 @@ export const clientSchema = z.strictObject({
   phone: phoneField,
   email: optionalEmail,
   notes: textField(CAPS.textLength).default(''),
-  contacts: z.array(contactSchema).max(100).default([]),
+  contacts: rowsField(contactSchema, 'c', 100).default([]),
 });
 
 export const promiseSchema = z.strictObject({

@@ -50,6 +50,8 @@ export interface ResourceDefinition<Shape = AnyRecord> {
   guarded: string[];
   /** Numbers that an update with a `base` moves by the difference, so that changes add up. */
   summed?: string[];
+  /** Sets of fields of which only one has a value. An update that sets one clears the others. */
+  alternatives?: string[][];
   references: Reference[];
   /** Created and deleted, but never changed. */
   appendOnly?: boolean;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CAPS } from '../caps';
+import { Refusal } from '../refusal';
 import { placedFields, referenceField, sizeField, textField } from './fields';
 import type { InProject } from './stamps';
 
@@ -18,8 +19,10 @@ export function liesInsideItself(
   section: Section,
   find: (id: string) => Section | undefined,
 ): boolean {
-  for (let id = section.parentId; id; id = find(id)?.parentId ?? null) {
+  for (let id = section.parentId, depth = 1; id; id = find(id)?.parentId ?? null, depth++) {
     if (id === section.id) return true;
+    if (depth >= CAPS.sectionDepth)
+      throw new Refusal('invalid', `Sections nest at most ${CAPS.sectionDepth} deep.`);
   }
   return false;
 }

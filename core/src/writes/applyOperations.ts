@@ -146,7 +146,7 @@ class Write {
 
   private update(operation: UpdateOperation, stored: AnyRecord): boolean {
     const { resource, id, fields } = operation;
-    const { noun, schema, fixed, guarded, appendOnly } = RESOURCES[resource];
+    const { noun, schema, fixed, guarded, appendOnly, alternatives = [] } = RESOURCES[resource];
     if (appendOnly) throw new Refusal('invalid', `A ${noun} cannot be changed, only deleted.`);
     if (RESOURCES[resource].isSealed?.(stored))
       throw new Refusal('sealed', `This ${noun} is signed. It can only be deleted.`);
@@ -157,6 +157,8 @@ class Write {
     if (moved) throw new Refusal('invalid', `${moved} cannot change.`);
 
     const wanted = { ...this.takeGiven(resource, id, fields), ...sumsAfter(operation, current) };
+    for (const set of alternatives)
+      if (set.some(field => wanted[field])) for (const field of set) wanted[field] ??= null;
     const parsed = parseOrRefuse(schema, { ...writableFields(resource, stored), ...wanted });
     const { values, ...kept } = guarded.length
       ? guardWords(

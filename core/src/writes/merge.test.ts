@@ -49,3 +49,20 @@ test('counts made at the same time add up as on paper', () => {
     { examples: [[3, -1, -2]] },
   );
 });
+
+test.each([
+  [
+    'a later reset stops a timer that was paused',
+    { startedAt: 9, elapsedMs: 0 },
+    { startedAt: null, elapsedMs: 0 },
+    { startedAt: null, elapsedMs: 5000 },
+  ],
+  [
+    'a later file keeps its name',
+    { path: null, name: 'plan.pdf' },
+    { path: 'b', name: 'plan.pdf' },
+    { path: 'a', name: 'a.docx' },
+  ],
+])('%s', (_name, base, mine, theirs) => {
+  expect(mergeValues(base, mine, theirs)).toEqual({ value: mine, overwrote: true });
+});

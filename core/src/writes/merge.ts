@@ -13,6 +13,12 @@ type Row = Plain & { id: string };
 /** A number under this key is a tally: changes made at the same time add up. */
 const TALLY_KEY = 'count';
 
+/** A timer's run, and a card's file. If both sides change a `leading` key, all of these come from one. */
+const UNITS = [
+  { leading: ['startedAt', 'elapsedMs'], following: [] },
+  { leading: ['path'], following: ['name', 'mimeType', 'bytes', 'aspectRatio'] },
+];
+
 function isPlain(value: unknown): value is Plain {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
@@ -39,9 +45,14 @@ export function mergeValues(base: unknown, mine: unknown, theirs: unknown, key =
 }
 
 function mergeKeys(base: Plain, mine: Plain, theirs: Plain): Merged & { value: Plain } {
-  const parts = Object.keys({ ...theirs, ...mine }).map(
-    key => [key, mergeValues(base[key], mine[key], theirs[key], key)] as const,
-  );
+  const contested = UNITS.filter(({ leading }) =>
+    [mine, theirs].every(side => leading.some(key => !isEqual(base[key], side[key]))),
+  ).flatMap(({ leading, following }) => [...leading, ...following]);
+  const merged = (key: string): Merged =>
+    contested.includes(key)
+      ? { value: mine[key], overwrote: !isEqual(mine[key], theirs[key]) }
+      : mergeValues(base[key], mine[key], theirs[key], key);
+  const parts = Object.keys({ ...theirs, ...mine }).map(key => [key, merged(key)] as const);
   return {
     value: Object.fromEntries(
       parts.flatMap(([key, { value }]) => (value === undefined ? [] : [[key, value]])),

@@ -58,3 +58,9 @@ export function update<R extends ResourceName>(
 export function deletion(resource: ResourceName, id: string): Operation {
   return { action: 'delete', resource, id };
 }
+
+export function skippedCreations(operations: readonly Operation[], skipped: number[]): Operation[] {
+  return skipped
+    .flatMap(position => operations[position] ?? [])
+    .filter(({ action }) => action === 'create');
+}

@@ -39,7 +39,6 @@ export class AuthController {
     @Ip() address: string,
   ): Promise<void> {
     await this.rateLimits.spend('attemptsByAddress', address);
-    await this.rateLimits.spend('codesByEmail', request.email);
     await this.codes.send(request);
   }
 

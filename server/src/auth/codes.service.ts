@@ -8,6 +8,7 @@ import { digest } from '../digest';
 import { codeMail } from '../mail/codeMail';
 import { ServerOptions } from '../options';
 import { MINUTE } from '../time';
+import { RateLimitsService } from './rateLimits.service';
 
 const LIFETIME_MINUTES = 10;
 const MOST_TRIES = 5;
@@ -22,10 +23,20 @@ export class CodesService {
   constructor(
     @Inject(DATABASE) private readonly database: Database,
     private readonly options: ServerOptions,
+    private readonly rateLimits: RateLimitsService,
   ) {}
 
   async send({ email, locale }: CodeRequest): Promise<void> {
+    await this.rateLimits.spend('codesByEmail', email);
     const code = String(randomInt(1_000_000)).padStart(6, '0');
+    try {
+      await this.options.mailer.send(codeMail(email, locale, code, LIFETIME_MINUTES));
+    } catch (error) {
+      Logger.error(error, 'Mail');
+      await this.rateLimits.refund('codesByEmail', email);
+      throw new Refusal('mail_unavailable', 'The code could not be mailed. Try again shortly.');
+    }
+    // Only now, so that a mail which fails leaves the earlier code good, and gives no more guesses.
     const fresh = {
       codeHash: digest(email + code),
       tries: 0,
@@ -35,12 +46,6 @@ export class CodesService {
       .insert(emailCodes)
       .values({ email, ...fresh })
       .onConflictDoUpdate({ target: emailCodes.email, set: fresh });
-    try {
-      await this.options.mailer.send(codeMail(email, locale, code, LIFETIME_MINUTES));
-    } catch (error) {
-      Logger.error(error, 'Mail');
-      throw new Refusal('mail_unavailable', 'The code could not be mailed. Try again shortly.');
-    }
   }
 
   /** Runs `action` if the code is right. The code is used up only if the action succeeds. */

@@ -55,6 +55,10 @@ export class RateLimitsService {
     }
   }
 
+  async refund(budget: Budget, key: string): Promise<void> {
+    await this.limiters[budget].reward(digest(key));
+  }
+
   async forgive(budget: Budget, key: string): Promise<void> {
     await this.limiters[budget].delete(digest(key));
   }

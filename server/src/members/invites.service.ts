@@ -79,6 +79,7 @@ export class InvitesService implements OnApplicationBootstrap {
     } catch (error) {
       Logger.error(error, 'Mail');
       await this.takeBack(callerId, projectId, email);
+      await this.budget.refund(callerId, projectId, email);
       throw new Refusal('mail_unavailable', 'The invite could not be mailed. Try again shortly.');
     }
   }

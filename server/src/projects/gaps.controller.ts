@@ -1,6 +1,6 @@
 import { liesIn, type Gap } from '@corkloom/core';
 import { Controller, Get, Inject, Query, type OnModuleInit } from '@nestjs/common';
-import { gt, max, sql } from 'drizzle-orm';
+import { gt, inArray, max, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { DATABASE, type Database } from '../database/database';
 import { accountClocks, gaps, projects, writeReceipts } from '../database/schema';
@@ -35,6 +35,14 @@ export class GapsController implements OnModuleInit {
       .select()
       .from(gaps)
       .where(gt(gaps.before, Math.min(...at)));
-    return since.filter(gap => at.some(timestamp => liesIn(gap, timestamp)));
+    const suspect = at.filter(timestamp => since.some(gap => liesIn(gap, timestamp)));
+    if (suspect.length === 0) return [];
+    // Another process may have been in the middle of a write when this one started.
+    const held = await this.database
+      .select({ timestamp: writeReceipts.createdAt })
+      .from(writeReceipts)
+      .where(inArray(writeReceipts.createdAt, suspect));
+    const lost = suspect.filter(timestamp => !held.some(write => write.timestamp === timestamp));
+    return since.filter(gap => lost.some(timestamp => liesIn(gap, timestamp)));
   }
 }

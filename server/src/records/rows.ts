@@ -59,11 +59,18 @@ export class Rows {
 
   /** Deletes rows that were read from this place, and leaves tombstones so that other devices learn of it. */
   burying(resource: ResourceName, ids: string[], updatedAt: number): Step[] {
-    const graves = ids.map(id => ({ ...this.place, resource, id, updatedAt }));
     return [
       deleting(this.queries, contentTable(resource), ids),
-      inserting(this.queries, tombstones, graves),
+      this.addingTombstones(
+        ids.map(id => ({ resource, id })),
+        updatedAt,
+      ),
     ];
+  }
+
+  addingTombstones(keys: RecordKey[], updatedAt: number): Step {
+    const graves = keys.map(({ resource, id }) => ({ ...this.place, resource, id, updatedAt }));
+    return inserting(this.queries, tombstones, graves);
   }
 
   removingTombstones(resource: ResourceName, ids: string[]): Step {

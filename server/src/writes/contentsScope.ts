@@ -80,7 +80,7 @@ export class ContentsScope implements Scope {
     return this.holder.requireRoom(before, changes);
   }
 
-  stepsToSave(before: Tables, changes: Change[], timestamp: number): Step[] {
+  stepsToSave(before: Tables, changes: Change[], timestamp: number, unborn: RecordKey[]): Step[] {
     const after = withChanges(before, changes);
     const revived = this.buried.filter(({ resource, id }) => after[resource][id]);
     const steps = [this.holder.advance(before, changes, timestamp)];
@@ -97,6 +97,12 @@ export class ContentsScope implements Scope {
       if (deletedIds.length > 0) steps.push(...this.rows.burying(resource, deletedIds, timestamp));
       if (revivedIds.length > 0) steps.push(this.rows.removingTombstones(resource, revivedIds));
     }
+    // So that queued writes which name a skipped creation are passed over in their turn, and not refused.
+    const buriedIds = new Set(this.buried.map(({ id }) => id));
+    const unburied = unborn.filter(
+      ({ resource, id }) => !buriedIds.has(id) && !before[resource][id] && !after[resource][id],
+    );
+    if (unburied.length > 0) steps.push(this.rows.addingTombstones(unburied, timestamp));
     return steps;
   }
 

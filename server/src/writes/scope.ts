@@ -23,7 +23,7 @@ export interface Scope {
   load(operations: readonly Operation[]): Promise<WorkingSet>;
   /** Checks the plan's limits. */
   requireRoom(before: Tables, changes: Change[]): Promise<void> | void;
-  stepsToSave(before: Tables, changes: Change[], timestamp: number): Step[];
+  stepsToSave(before: Tables, changes: Change[], timestamp: number, unborn: RecordKey[]): Step[];
   /** The records as they are now: those with these keys, and all of the `whole` resources. */
   current(keys: RecordKey[], whole?: ResourceName[]): Promise<Tables>;
 }

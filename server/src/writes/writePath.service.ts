@@ -5,6 +5,7 @@ import {
   planInForce,
   PROJECT_CONTENTS,
   Refusal,
+  skippedCreations,
   type AnyRecord,
   type Commit,
   type Operation,
@@ -164,7 +165,7 @@ export class WritePath {
     const ledger = quota && new FileLedger(transaction, this.fileOwners, quota);
     const freedPaths = await ledger?.remove(ownersOf(effects.filter(({ endsOwner }) => endsOwner)));
     await runAsOne(transaction, [
-      ...scope.stepsToSave(tables, changes, timestamp),
+      ...scope.stepsToSave(tables, changes, timestamp, skippedCreations(operations, skipped)),
       ...keepingReceipt(transaction, writer, commit),
     ]);
     await ledger?.follow(
