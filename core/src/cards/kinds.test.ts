@@ -1,4 +1,4 @@
-import { cardOf, portableNodeOf } from '../jsonCanvas/cardNodes';
+import { ownCardOf, portableNodeOf } from '../jsonCanvas/cardNodes';
 import { mergeValues } from '../writes/merge';
 import {
   CARD_KIND_NAMES,
@@ -82,7 +82,7 @@ test.each([
 ])('a %s has text and Markdown, and survives JSON Canvas', (kind, content, text, markdown) => {
   const card = body(kind, content);
   expect([cardText(card), cardMarkdown(card)]).toEqual([text, markdown]);
-  expect(cardOf(portableNodeOf(card), JSON.parse(JSON.stringify(card)))).toEqual(card);
+  expect(ownCardOf(portableNodeOf(card), JSON.parse(JSON.stringify(card)))).toEqual(card);
 });
 
 test.each([

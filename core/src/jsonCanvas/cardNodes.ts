@@ -22,8 +22,8 @@ export function plainCardOf(node: PortableNode): CardBody {
 }
 
 /** Our own kind and content, unless another tool has since changed what the node shows. */
-export function cardOf(node: PortableNode, extension: Fields): CardBody {
+export function ownCardOf(node: PortableNode, extension: Fields): CardBody | undefined {
   const own =
     extension.kind === undefined ? undefined : parseBody(extension.kind, extension.content);
-  return own && isEqual(portableNodeOf(own), node) ? own : plainCardOf(node);
+  return own && isEqual(portableNodeOf(own), node) ? own : undefined;
 }

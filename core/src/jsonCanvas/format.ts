@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SIDES } from '../canvas/geometry';
 import { CAPS } from '../caps';
 import { coordinateField, PALETTE_NAMES, type PaletteName } from '../records/fields';
+import { ownCardOf } from './cardNodes';
 
 // JSON Canvas 1.0, read leniently where other tools are known to stray: ids as numbers, numbers as
 // text, and null for a key that is left out.
@@ -29,10 +30,24 @@ const anyNode = z.object({
   corkloom: extension,
 });
 
+/** One of our own cards can be longer as Markdown than a note may be. */
+const textNode = anyNode
+  .extend({ type: z.literal('text'), text: z.string().nullish() })
+  .superRefine(({ text, corkloom }, context) => {
+    if (text && text.length > CAPS.textLength && !ownCardOf({ type: 'text', text }, corkloom))
+      context.addIssue({
+        code: 'too_big',
+        origin: 'string',
+        maximum: CAPS.textLength,
+        inclusive: true,
+        path: ['text'],
+      });
+  });
+
 export const nodeSchema = z.discriminatedUnion(
   'type',
   [
-    anyNode.extend({ type: z.literal('text'), text: z.string().max(CAPS.textLength).nullish() }),
+    textNode,
     anyNode.extend({ type: z.literal('file'), file: line, subpath: line.nullish() }),
     anyNode.extend({ type: z.literal('link'), url: z.string().max(CAPS.textLength) }),
     anyNode.extend({ type: z.literal('group'), label: line.nullish() }),

@@ -250,3 +250,11 @@ test.each([
 ])('a broken file is refused with %j', (details, file) => {
   expect(refusalOf(file)).toMatchObject({ code: 'invalid_canvas', details });
 });
+
+test('a card that is longer as Markdown than a note may be comes back', () => {
+  const content = { text: 'A line\n'.repeat(7_000) };
+  const tables = after(EMPTY_TABLES, [creation('cards', newId(), { kind: 'quote', content })]);
+  expect(Object.values(imported(writeJsonCanvas(tables)).cards)).toMatchObject([
+    { kind: 'quote', content },
+  ]);
+});

@@ -10,7 +10,7 @@ import { ARROW_ROUTES, arrowEndFields, arrowSchema, type ArrowFields } from '../
 import { sectionSchema } from '../records/section';
 import { strokeSchema } from '../records/stroke';
 import { Refusal } from '../refusal';
-import { cardOf } from './cardNodes';
+import { ownCardOf, plainCardOf } from './cardNodes';
 import {
   colorFromFormat,
   documentSchema,
@@ -143,7 +143,7 @@ function addNodes(clip: Clip, all: Placed[]): void {
     } else {
       clip.cards[id] = {
         ...shared,
-        ...cardOf(portablePart(node), node.corkloom),
+        ...(ownCardOf(portablePart(node), node.corkloom) ?? plainCardOf(portablePart(node))),
         sectionId: smallestHolder(groups, rect)?.id ?? null,
       };
     }

@@ -1,3 +1,4 @@
+import { asDialled } from '../../clients/dialled';
 import { asAscii, withoutUnseenMarks } from './parsed';
 
 export interface Address {
@@ -31,9 +32,7 @@ export function parseAddress(typed: string): Address | undefined {
   const [, message, mailbox] = MAIL.exec(text) ?? [];
   if (mailbox) return { type: 'mail', href: `mailto:${escaped(message)}`, target: mailbox };
   const number = PHONE.exec(asAscii(text))?.[1];
-  return number
-    ? { type: 'phone', href: `tel:${number.replace(/[^+\d]/g, '')}`, target: number }
-    : undefined;
+  return number ? { type: 'phone', href: `tel:${asDialled(number)}`, target: number } : undefined;
 }
 
 /** For text that nobody said was an address, such as a paste. */

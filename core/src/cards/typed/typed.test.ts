@@ -159,6 +159,7 @@ describe('addresses', () => {
     ['مثال.مصر', 'https://مثال.مصر', 'مثال.مصر'],
     ['ines.duarte@example.com', 'mailto:ines.duarte@example.com', 'ines.duarte@example.com'],
     ['+٤٤ 20 7946-0000', 'tel:+442079460000', '+44 20 7946-0000'],
+    ['+44 (0)20 7946 0000', 'tel:+442079460000', '+44 (0)20 7946 0000'],
     ['tel:112', 'tel:112', '112'],
   ])('%j opens %s', (typed, href, target) =>
     expect(parseAddress(typed)).toMatchObject({ href, target }),
