@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { CanvasPage, card, moved } from './CanvasPage';
@@ -236,4 +237,33 @@ test.describe('on a phone', () => {
     await button(page, 'Close').tap();
     await expect(page.getByRole('dialog')).toBeHidden();
   });
+});
+
+test('a shared picture waits for its photos, and a file that is gone can be attached', async ({
+  page,
+  newAccount,
+  newDevice,
+}) => {
+  const lost = card('file', { name: PLAN.name, path: randomUUID(), bytes: 6 }, 0, 0);
+  const canvas = await CanvasPage.open(page, await newAccount(), [lost]);
+  await canvas.click(await canvas.at(lost, 0.9, 0.5));
+  await button(canvas.view(lost), 'Download').click();
+  await pick(page, () => button(page, 'Attach missing file').click(), PLAN);
+  await expect
+    .poll(async () => (await canvas.savedAs(lost)).content.path)
+    .not.toBe(lost.fields.content.path);
+  await deliver(page, 'drop', [await photo()]);
+  await expect.poll(() => canvas.saved('cards')).toHaveLength(2);
+  await canvas.account.api('DELETE', `/cards/${lost.id}`);
+
+  const slow = await newDevice();
+  let letThrough;
+  const held = new Promise(resolve => (letThrough = resolve));
+  await slow.route('**/api/files/**', route => held.then(() => route.continue()));
+  await (await canvas.openOn(slow)).choose('Canvas menu', 'Share as picture or text…');
+  const download = slow.waitForEvent('download');
+  await slow.getByText('Save as picture').click();
+  setTimeout(letThrough, 2_000);
+  const { dominant } = await sharp(await (await download).path()).stats();
+  expect(dominant.r).toBeLessThan(dominant.g / 2);
 });

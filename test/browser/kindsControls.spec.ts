@@ -133,6 +133,12 @@ test('a timer runs on through a reload, ends, and becomes a stopwatch', async ({
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
   await button(page, 'Pause').click();
   await expectSaved(canvas, timer, ({ elapsedMs }) => elapsedMs).toBeGreaterThanOrEqual(1000);
+
+  // A timer that has begun cannot be set, so the label takes the keys.
+  await page.getByRole('timer').getByText(/^0:/).dblclick();
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await page.keyboard.press('Backspace');
+  await expectSaved(canvas, timer).toMatchObject({ label: 'Toas' });
 });
 
 test('a map is captioned by its coordinates, which stand alone when its picture fails', async ({

@@ -1,5 +1,5 @@
 import { deletion, update } from '@corkloom/core';
-import { paste } from '@corkloom/app/src/canvas/actions/clipboard';
+import { paste, takeSelection } from '@corkloom/app/src/canvas/actions/clipboard';
 import { chordOf, escape } from '@corkloom/app/src/canvas/actions/keyboard';
 import { Driver } from './Driver';
 
@@ -200,3 +200,9 @@ it.each([
   [{ key: '!', code: 'Digit1', shiftKey: true }, 'shift+1'],
   [{ key: '؟', code: 'Slash', shiftKey: true }, '?'],
 ])('reads %j as %s', (press, chord) => expect(chordOf(press)).toBe(chord));
+
+it('cuts only what is not locked', () => {
+  canvas.select(a, b, canvas.note(900, 100, { locked: true }));
+  paste(canvas.editor, takeSelection(canvas.editor, 'cut'));
+  expect(canvas.all('cards')).toHaveLength(3);
+});

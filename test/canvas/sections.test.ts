@@ -208,3 +208,44 @@ it('moves its neighbours aside when it grows without a drag, as one undo step', 
   canvas.run('undo');
   expect(tops()).toEqual([300, 348, 474, 300]);
 });
+
+describe('what a folded section hides', () => {
+  let section, member;
+  beforeEach(() => {
+    [section, member] = sectionWithMember();
+    canvas.editor.setFolded([section], true);
+  });
+
+  it('is not covered by a new card, or by a copy of the section', () => {
+    canvas.editor.camera.jumpTo({ x: 650, y: 450, zoom: 1 });
+    canvas.press('n');
+    const added = canvas.typedId;
+    canvas.select(section);
+    canvas.run('duplicate');
+    for (const id of [added, ...canvas.selection])
+      expect(overlaps(canvas.record(id), canvas.record(section))).toBe(false);
+  });
+
+  it('stays in the section when nudged, and is let go when the outline closes', () => {
+    canvas.press('o');
+    canvas.select(member);
+    canvas.press('arrowright', 'o', 'delete');
+    expect(canvas.record(member)).toMatchObject({ x: 154, sectionId: section });
+  });
+});
+
+it.each([false, true])(
+  'a duplicate stays in a full section, which grows (folded: %s)',
+  isFolded => {
+    const section = canvas.section(100, 100, 240, 180);
+    const member = canvas.note(120, 160, { sectionId: section });
+    canvas.editor.setFolded([section], isFolded);
+    canvas.press('o');
+    canvas.select(member);
+    canvas.run('duplicate');
+    const copy = canvas.all('cards').find(({ id }) => id !== member);
+    expect(copy.sectionId).toBe(section);
+    expect(containsRect(canvas.record(section), copy)).toBe(true);
+    expect(overlaps(canvas.record(member), copy)).toBe(false);
+  },
+);

@@ -37,7 +37,7 @@ async function openBoard(fields = {}) {
 
 /** Jest lays nothing out, so here the columns are 100 wide and the card is 50 high. */
 View.prototype.getBoundingClientRect = function measure() {
-  const { testID } = this.props;
+  const { testID = '' } = this.props;
   const left =
     100 *
     Math.max(
@@ -141,7 +141,7 @@ test('restoring another version can be undone, and then both are there again', a
 test('a filter lets go of a label that someone has renamed', async () => {
   await openBoard({ labels: ['Bug'] });
   await press('Label');
-  await press(/Bug/, 'radio');
+  await press('Bug', 'checkbox');
   const renaming = replaceLabel(client.tables(projectId), 'Bug', {
     name: 'Defect',
     color: 'peach',

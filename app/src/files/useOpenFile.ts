@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Unreachable } from '../api/ApiClient';
+import { isRefusal, Unreachable } from '../api/ApiClient';
 import { usePrompts } from '../components/Prompts';
 import type { FileLabel } from '../device/files';
 import { fileNameFrom } from '../hooks/useSaveDocument';
@@ -18,6 +18,7 @@ export const OPENING =
 export function useOpenFile(
   path: string,
   { name, mimeType }: FileLabel,
+  onMissing?: () => void,
 ): { open: () => void; isOpening: boolean } {
   const { t } = useTranslation('files');
   const { workspace } = useServices();
@@ -31,9 +32,10 @@ export function useOpenFile(
     setOpening(true);
     void workspace.files?.cache
       .open(path, { name: fileNameFrom(stem, extension).replace(/\.$/, ''), mimeType })
-      .catch((error: unknown) =>
-        toast(error instanceof Unreachable ? t('file.unreachable') : describe(error)),
-      )
+      .catch((error: unknown) => {
+        toast(error instanceof Unreachable ? t('file.unreachable') : describe(error));
+        if (isRefusal(error, 'not_found')) onMissing?.();
+      })
       .finally(() => setOpening(false));
   };
   return { open, isOpening };

@@ -18,9 +18,9 @@ export const CARD_GAP = 24;
 export const ARROW_GAP = 64;
 const MOST_TRIES = 400;
 
-/** Across a section's edge or header is in the way. Well inside it is not. */
+/** Across a section's edge or header is in the way. Well inside it is not, unless it is folded. */
 function isInTheWay(node: SceneNode, rect: Rect): boolean {
-  if (!overlaps(inflate(node.rect, CARD_GAP / 2), rect)) return false;
+  if (!overlaps(inflate(node.extent, CARD_GAP / 2), rect)) return false;
   if (node.resource === 'cards' || node.isFolded) return true;
   return !containsRect(
     { ...node.rect, y: node.rect.y + SECTION_HEADER, h: node.rect.h - SECTION_HEADER },
@@ -34,6 +34,8 @@ export function freeSpotNear(
   wanted: Rect,
   passableIds: ReadonlySet<string> = new Set(),
 ): Rect {
+  // The index holds only their headers.
+  const folded = scene.nodesOf(scene.foldedIds).filter(node => scene.shownAs(node.id) === node);
   const waiting = [wanted];
   const tried = new Set<string>();
   for (let spot = waiting.pop(); spot && tried.size < MOST_TRIES; spot = waiting.pop()) {
@@ -42,9 +44,10 @@ export function freeSpotNear(
     tried.add(`${here.x},${here.y}`);
     const blocker = scene
       .within(inflate(here, CARD_GAP))
+      .concat(folded)
       .find(node => !passableIds.has(node.id) && isInTheWay(node, here));
     if (!blocker) return here;
-    const { x, y, w, h } = inflate(blocker.rect, CARD_GAP);
+    const { x, y, w, h } = inflate(blocker.extent, CARD_GAP);
     waiting.push(
       { ...here, x: x - here.w },
       { ...here, y: y - here.h },

@@ -4,6 +4,7 @@ import {
   LEAST_SIZE,
   moveToSection,
   OUTWARD,
+  rearrange,
   resize,
   sameRect,
   type ArrowStyle,
@@ -66,7 +67,10 @@ export function fileInSection(editor: Editor, nodes: SceneNode[], sectionId: str
 /** Steps in a row on one selection are one undo step. */
 export function nudge(editor: Editor, side: Side, step: number): void {
   const by = { x: OUTWARD[side].x * step, y: OUTWARD[side].y * step };
-  editor.edit(edit => drop(edit, new Map(editor.movableNodes.map(node => [node, by]))), {
+  const { scene, movableNodes } = editor;
+  // No section is under a card that folding hides, and it must not leave its own for that.
+  const move = movableNodes.some(node => scene.shownAs(node.id) !== node) ? rearrange : drop;
+  editor.edit(edit => move(edit, new Map(movableNodes.map(node => [node, by]))), {
     group: editor.selection.get(),
     unhurried: true,
   });

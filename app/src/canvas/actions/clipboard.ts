@@ -3,11 +3,14 @@ import {
   cardFromText,
   centredOn,
   clipBounds,
+  containsRect,
   copyClip,
+  freeSpotInside,
   freeSpotNear,
   outlineMarkdown,
   outlineOfNodes,
   pasteClip,
+  sectionUnder,
   translate,
   type Clip,
   type Point,
@@ -37,8 +40,12 @@ function rememberedCopy(editor: Editor): Copied | undefined {
 
 /** Takes the selection, and deletes it for a cut. The caller puts the text on the clipboard. */
 export function takeSelection(editor: Editor, action: 'copy' | 'cut'): Copied | undefined {
-  const ids = editor.selectedNodes.map(({ id }) => id);
-  if (ids.length === 0) return undefined;
+  // A cut leaves what is locked where it is.
+  const ids = (action === 'cut' ? editor.movableNodes : editor.selectedNodes).map(({ id }) => id);
+  if (ids.length === 0) {
+    if (editor.selectedNodes.length > 0) editor.notice.set({ name: 'locked' });
+    return undefined;
+  }
   const text =
     outlineMarkdown(
       outlineOfNodes(editor.scene, ids).map(entry => ({ ...entry, leadsTo: [] })),
@@ -57,12 +64,22 @@ export function copyToClipboard(editor: Editor, action: 'copy' | 'cut'): void {
       .catch(() => editor.notice.set({ name: 'clipboardRefused' }));
 }
 
-function placeClip(editor: Editor, clip: Clip, choose: (bounds: Rect) => Rect): void {
+function placeClip(
+  editor: Editor,
+  clip: Clip,
+  choose: (bounds: Rect) => Rect,
+  sectionId?: string,
+): void {
   const bounds = clipBounds(clip);
   if (!bounds) return;
   const spot = choose(bounds);
   const ids = editor.edit(edit =>
-    pasteClip(edit, clip, { x: Math.round(spot.x - bounds.x), y: Math.round(spot.y - bounds.y) }),
+    pasteClip(
+      edit,
+      clip,
+      { x: Math.round(spot.x - bounds.x), y: Math.round(spot.y - bounds.y) },
+      sectionId,
+    ),
   );
   if (!ids) return;
   editor.select(ids);
@@ -96,15 +113,29 @@ export function pasteFromClipboard(editor: Editor, at?: Point): void {
   );
 }
 
+/** The copy of what is in one section stays in it, even if that is full or folded. */
 export function duplicateSelection(editor: Editor): void {
   const { scene } = editor;
+  const originals = scene.outermostOf(editor.selection.get());
   const ownSections = new Set(
-    scene
-      .outermostOf(editor.selection.get())
-      .flatMap(({ id }) => scene.ancestorsOf(id))
-      .map(({ id }) => id),
+    originals.flatMap(({ id }) => scene.ancestorsOf(id)).map(({ id }) => id),
   );
-  placeClip(editor, copyClip(scene, editor.selection.get()), bounds =>
-    freeSpotNear(scene, translate(bounds, { x: 0, y: CARD_GAP }), ownSections),
-  );
+  const [parentId = null, ...otherParentIds] = new Set(originals.map(node => node.parentId));
+  const home = otherParentIds.length === 0 ? scene.section(parentId) : undefined;
+
+  const choose = (bounds: Rect): Rect => {
+    const near = freeSpotNear(scene, translate(bounds, { x: 0, y: CARD_GAP }), ownSections);
+    if (
+      !home ||
+      (sectionUnder(scene, { resource: 'cards', rect: near }) === home &&
+        containsRect(home.rect, near))
+    )
+      return near;
+    return freeSpotInside(
+      home.extent,
+      scene.childrenOf(home.id).map(({ extent }) => extent),
+      bounds,
+    );
+  };
+  placeClip(editor, copyClip(scene, editor.selection.get()), choose, home?.id);
 }

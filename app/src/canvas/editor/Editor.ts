@@ -39,7 +39,13 @@ export type Panel =
   | { name: 'menu'; at: Point };
 
 export type NoticeName =
-  'tooLong' | 'clipboardRefused' | 'nothingToPaste' | 'locked' | 'deletedWhileTyping' | 'notLoaded';
+  | 'tooLong'
+  | 'clipboardRefused'
+  | 'nothingToPaste'
+  | 'locked'
+  | 'deletedWhileTyping'
+  | 'notLoaded'
+  | 'builtOn';
 
 export interface EditorHost {
   projectId: string;
@@ -82,7 +88,9 @@ export class Editor {
     this.history = new History(
       () => this.scene.tables,
       operations => host.workspace.write(host.projectId, operations),
+      () => this.notice.set({ name: 'builtOn' }),
     );
+    this.isOutlineOpen.subscribe(() => this.dropUnreachable());
     this.followStore();
   }
 
@@ -191,13 +199,18 @@ export class Editor {
     const routes = scene.isLaidOutAs(this.scene) ? this.routes : routeScene(this.router, scene);
     this.picture.set({ scene, routes });
 
+    const typedId = this.typing.session.get()?.id;
+    if (typedId && !scene.nodes.has(typedId) && !scene.links.has(typedId))
+      this.notice.set({ name: 'deletedWhileTyping' });
+    this.dropUnreachable();
+  }
+
+  private dropUnreachable(): void {
+    const { scene } = this;
     // The outline also reaches what folding hides.
     const isReachable = (id: string): boolean =>
       scene.links.has(id) ||
       (this.isOutlineOpen.get() ? scene.nodes.has(id) : scene.shownAs(id)?.id === id);
-    const typedId = this.typing.session.get()?.id;
-    if (typedId && !scene.nodes.has(typedId) && !scene.links.has(typedId))
-      this.notice.set({ name: 'deletedWhileTyping' });
     this.select([...this.selection.get()].filter(isReachable));
   }
 }

@@ -1,10 +1,20 @@
-import { composeWrites, invertChanges, type Operation, type Tables } from '@corkloom/core';
+import {
+  composeWrites,
+  invertChanges,
+  type AnyRecord,
+  type Change,
+  type Operation,
+  type Tables,
+} from '@corkloom/core';
 import type { WriteResult } from '../../sync/Outbox';
+import { idsBuiltOn } from './builtOn';
 import { Signal } from './Signal';
 
 interface Step {
   /** What takes the step back. */
   operations: Operation[];
+  /** The records as the step left them. */
+  left: Map<string, AnyRecord>;
   /** Edits in a row that share a group are one step, as the keystrokes of one visit to a card are. */
   group?: unknown;
 }
@@ -23,15 +33,17 @@ export class History {
   constructor(
     private readonly tables: () => Tables,
     private readonly write: (operations: Operation[]) => WriteResult,
+    private readonly onSpared: () => void,
   ) {}
 
   record({ before, changes }: Accepted, group?: unknown): void {
     const operations = invertChanges(before, changes);
     if (operations.length === 0) return;
     const last = this.undoable.at(-1);
-    if (last && group !== undefined && last.group === group)
+    if (last && group !== undefined && last.group === group) {
       last.operations = joined(operations, last.operations);
-    else this.undoable.push({ operations, group });
+      for (const [id, record] of leftBy(changes)) last.left.set(id, record);
+    } else this.undoable.push({ operations, left: leftBy(changes), group });
     if (this.undoable.length > MOST_STEPS) this.undoable.shift();
     this.redoable.length = 0;
     this.announce();
@@ -49,9 +61,15 @@ export class History {
     let applied: Accepted | undefined;
     for (let step = from.at(-1); step && !applied; step = from.at(-1)) {
       const tables = this.tables();
+      const sparedIds = idsBuiltOn(step.operations, step.left, tables);
+      const returnedIds = new Set(
+        step.operations
+          .filter(({ action, resource, id }) => action === 'create' && tables[resource][id])
+          .map(({ id }) => id),
+      );
       const result = this.write(
         step.operations.filter(
-          ({ action, resource, id }) => action !== 'create' || !tables[resource][id],
+          ({ action, id }) => !returnedIds.has(id) && !(action === 'delete' && sparedIds.has(id)),
         ),
       );
       // A step that the plan has no room for stays, for when there is. One whose target is gone is passed over.
@@ -59,9 +77,12 @@ export class History {
       from.pop();
       const operations = result.ok ? invertChanges(result.before, result.changes) : [];
       if (result.ok && operations.length > 0) {
-        to.push({ operations });
+        to.push({ operations, left: leftBy(result.changes) });
         applied = result;
       }
+      if (sparedIds.size === 0) continue;
+      this.onSpared();
+      break;
     }
     this.announce();
     return applied;
@@ -71,6 +92,10 @@ export class History {
     this.canUndo.set(this.undoable.length > 0);
     this.canRedo.set(this.redoable.length > 0);
   }
+}
+
+function leftBy(changes: Change[]): Step['left'] {
+  return new Map(changes.flatMap(({ id, record }) => (record ? [[id, record]] : [])));
 }
 
 function joined(newer: Operation[], older: Operation[]): Operation[] {

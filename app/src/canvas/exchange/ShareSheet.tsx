@@ -2,6 +2,8 @@ import { outlineMarkdown, outlineOf } from '@corkloom/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { Unreachable } from '../../api/ApiClient';
+import { useDescribeError } from '../../i18n/useDescribeError';
 import { Group } from '../../components/Group';
 import { usePrompts } from '../../components/Prompts';
 import { Row } from '../../components/Row';
@@ -24,6 +26,7 @@ export function ShareSheet({ projectName, sectionId, onClose }: ShareSheetProps)
   const editor = useEditor();
   const { toast } = usePrompts();
   const copy = useCopy();
+  const describe = useDescribeError();
   const save = useSaveDocument();
   const [isCapturing, setCapturing] = useState(false);
   const name = editor.scene.section(sectionId)?.record.title || projectName;
@@ -46,7 +49,8 @@ export function ShareSheet({ projectName, sectionId, onClose }: ShareSheetProps)
     void png
       .then(
         data => save({ name, extension: 'png', mimeType: 'image/png', encoding: 'base64', data }),
-        () => toast(t('share.pictureFailed')),
+        (error: unknown) =>
+          toast(error instanceof Unreachable ? describe(error) : t('share.pictureFailed')),
       )
       .then(onClose);
 

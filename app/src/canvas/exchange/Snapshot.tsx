@@ -13,7 +13,11 @@ import {
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { isRefusal } from '../../api/ApiClient';
 import { DirectionView } from '../../components/DirectionView';
+import type { FileCache } from '../../files/FileCache';
+import { pictureSizeFor } from '../../files/pictures';
+import { useServices } from '../../services';
 import { TEXT_GROWTH, TextGrowthContext } from '../../theme/textScale';
 import { makeStyles } from '../../theme/theme';
 import { useEditor } from '../context';
@@ -22,7 +26,7 @@ import { Stage } from '../stage/Stage';
 import { capture, LONGEST_PICTURE_SIDE } from './capture';
 
 const MARGIN = 32;
-/** For pictures in cards to appear. */
+/** For fetched pictures to be drawn. */
 const SETTLE_MS = 500;
 
 /** The whole canvas, or one section with what is in it, unfolded. */
@@ -56,6 +60,19 @@ function pictureOf(
   return { scene, routes, area: inflate(boundsOf(parts) as Rect, MARGIN) };
 }
 
+/** Rejects if a picture that exists can be shown in no size. */
+async function fetchPictures({ tables }: Scene, cache: FileCache | undefined): Promise<void> {
+  await Promise.all(
+    Object.values(tables.cards).map(async card => {
+      const path = card.kind === 'image' && card.content.path;
+      if (!path) return;
+      await cache?.loadPicture(path, pictureSizeFor(card)).catch((error: unknown) => {
+        if (!isRefusal(error, 'not_found') && !cache.peek(path, 'thumbnail')) throw error;
+      });
+    }),
+  );
+}
+
 /** Mounts the canvas's real views where nobody sees them, and captures them once. */
 export function Snapshot({
   sectionId,
@@ -71,12 +88,16 @@ export function Snapshot({
   const zoom = Math.min(1, LONGEST_PICTURE_SIDE / Math.max(area.w, area.h));
   const view = useSharedValue({ x: -area.x * zoom, y: -area.y * zoom, zoom });
   const sheet = useRef<View>(null);
-  const take = useEffectEvent(() => sheet.current && onCapture(capture(sheet.current)));
-
-  useEffect(() => {
-    const timer = setTimeout(take, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const cache = useServices().workspace.files?.cache;
+  const take = useEffectEvent(async () => {
+    const fetched = fetchPictures(picture.scene, cache);
+    await Promise.allSettled([fetched]);
+    await new Promise<void>(resolve => setTimeout(resolve, SETTLE_MS));
+    // It is gone if the sheet was closed meanwhile.
+    const drawn = sheet.current;
+    if (drawn) onCapture(fetched.then(() => capture(drawn)));
+  });
+  useEffect(() => void take(), []);
 
   return (
     <DirectionView aria-hidden direction="ltr" style={styles.beneath}>

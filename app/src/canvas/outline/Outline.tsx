@@ -48,7 +48,6 @@ export function Outline(): ReactElement {
 
   const close = useCallback((): boolean => {
     editor.typing.stop();
-    editor.select([...editor.selection.get()].filter(id => editor.scene.shownAs(id)?.id === id));
     editor.isOutlineOpen.set(false);
     return true;
   }, [editor]);

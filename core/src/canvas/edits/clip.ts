@@ -16,6 +16,7 @@ import { strokeBounds } from '../ink';
 import { sectionUnder } from '../membership';
 import type { Scene } from '../Scene';
 import type { Edit } from './Edit';
+import { makeRoomFor } from './makeRoom';
 
 /** Part of a canvas, by id, whose references all point within it. Copying and importing both make one. */
 export const clipSchema = z.object({
@@ -75,8 +76,11 @@ export function copyClip(scene: Scene, ids: Iterable<string>): Clip {
   return clip as Clip;
 }
 
-/** Adds a copy of a clip under new ids, moved by `offset`. Gives the ids of its outermost nodes. */
-export function pasteClip(edit: Edit, clip: Clip, offset: Point): string[] {
+/**
+ * Adds a copy of a clip under new ids, moved by `offset`. Gives the ids of its outermost nodes,
+ * which join the given section, or else those that they land in.
+ */
+export function pasteClip(edit: Edit, clip: Clip, offset: Point, sectionId?: string): string[] {
   const placed = (['sections', 'cards'] as const)
     .flatMap(resource =>
       Object.entries<Rect & Fields & { z: number }>(clip[resource]).map(([id, fields]) => ({
@@ -96,7 +100,7 @@ export function pasteClip(edit: Edit, clip: Clip, offset: Point): string[] {
     const copy = renamed(resource, { ...fields, ...rect, z: edit.nextZ() });
     const node = edit.create(resource, copy, newIds.get(id));
     if (copy.sectionId ?? copy.parentId) continue;
-    edit.file(node, sectionUnder(edit.scene, { resource, rect })?.id ?? null);
+    edit.file(node, sectionId ?? sectionUnder(edit.scene, { resource, rect })?.id ?? null);
     outermost.push(node.id);
   }
   for (const arrow of Object.values(clip.arrows)) edit.create('arrows', renamed('arrows', arrow));
@@ -106,5 +110,6 @@ export function pasteClip(edit: Edit, clip: Clip, offset: Point): string[] {
       points: stroke.points.map(([x, y]) => [x + offset.x, y + offset.y]),
     });
   }
+  if (sectionId) makeRoomFor(edit, sectionId);
   return outermost;
 }

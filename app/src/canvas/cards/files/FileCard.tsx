@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -19,7 +19,13 @@ import { UploadMeter } from './UploadMeter';
 
 export function FileCard(props: CardViewProps<'file'>): ReactElement {
   const { path } = props.content;
-  return path ? <AttachedFile {...props} path={path} /> : <MissingFile {...props} />;
+  // An import can name a file that was deleted, or that is another account's.
+  const [missingPath, setMissingPath] = useState<string>();
+  return path && path !== missingPath ? (
+    <AttachedFile {...props} path={path} onMissing={() => setMissingPath(path)} />
+  ) : (
+    <MissingFile {...props} />
+  );
 }
 
 function AttachedFile({
@@ -28,13 +34,14 @@ function AttachedFile({
   isEditing,
   onChange,
   onDone,
-}: CardViewProps<'file'> & { path: string }): ReactElement {
+  onMissing,
+}: CardViewProps<'file'> & { path: string; onMissing: () => void }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation(['files', 'common']);
   const byteSize = useByteSize();
   const { isActive } = useCardHost();
-  const { open, isOpening } = useOpenFile(path, content);
+  const { open, isOpening } = useOpenFile(path, content, onMissing);
   const { base, extension } = splitName(content.name);
   const details = [extension.toUpperCase(), byteSize(content.bytes)].filter(Boolean);
 

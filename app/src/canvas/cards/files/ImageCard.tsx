@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../../components/Icon';
 import type { PictureSource } from '../../../device/files';
 import { LateViewer } from '../../../files/LateViewer';
+import { pictureSizeFor } from '../../../files/pictures';
 import { StoredPicture } from '../../../files/StoredPicture';
 import { useChooseFile } from '../../../files/useChooseFile';
 import { makeStyles } from '../../../theme/theme';
@@ -20,9 +21,6 @@ import { UploadMeter } from './UploadMeter';
 import { useCardPart } from './useCardPart';
 import { useFileCards } from './useFileCards';
 
-/** In a larger card a thumbnail would look soft. */
-const THUMBNAIL_CARD_SIDE = 360;
-
 export function ImageCard(props: CardViewProps<'image'>): ReactElement {
   const { id, content, onDone } = props;
   const { path, name, caption, aspectRatio } = content;
@@ -31,7 +29,7 @@ export function ImageCard(props: CardViewProps<'image'>): ReactElement {
   const { isActive } = useCardHost();
   const { choosePicture } = useChooseFile();
   const { fill } = useFileCards();
-  const isLarge = useCardPart(id, ({ w, h }) => Math.max(w, h) > THUMBNAIL_CARD_SIDE);
+  const size = useCardPart(id, pictureSizeFor) ?? 'thumbnail';
   const isLocked = useCardPart(id, ({ locked }) => locked);
   const [isViewing, setViewing] = useState(false);
 
@@ -52,12 +50,7 @@ export function ImageCard(props: CardViewProps<'image'>): ReactElement {
     <>
       <View style={styles.picture}>
         <View style={{ aspectRatio }} />
-        <StoredPicture
-          path={path}
-          size={isLarge ? 'full' : 'thumbnail'}
-          fit="cover"
-          label={caption || name}
-        />
+        <StoredPicture path={path} size={size} fit="cover" label={caption || name} />
         <UploadMeter path={path} />
         {isActive && (
           <View style={styles.tools}>

@@ -28,7 +28,7 @@ export function TimerCard(props: CardViewProps<'timer'>): ReactElement {
   // Only a timer that has not begun can be set, so a slip of the finger never loses a run.
   const isSettable = isEditing && state === 'ready';
   const hasLengthField = isSettable && content.mode === 'countdown';
-  const part = partsOf(props, hasLengthField ? 'length' : 'label');
+  const part = partsOf(hasLengthField ? props : { ...props, field: 'label' }, 'length');
   const length = useParsedField({
     isEditing: hasLengthField,
     value: content.seconds,

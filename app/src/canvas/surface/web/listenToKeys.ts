@@ -20,8 +20,8 @@ export function listenToKeys({ surface, pointers, signal }: WebInput): void {
     if (
       isField(event.target) ||
       CLIPBOARD_CHORDS.includes(chord) ||
-      (isOnControl &&
-        ((isTyping && !chord.startsWith('mod+')) || chord === 'enter' || chord === ' '))
+      (isTyping && !chord.startsWith('mod+')) ||
+      (isOnControl && (chord === 'enter' || chord === ' '))
     )
       return;
     if (chord === ' ') {
