@@ -1,6 +1,6 @@
 import { asAscii } from '../cards/typed/parsed';
 import { minorDigits } from './currencies';
-import { decimalMark, formatMoney } from './money';
+import { decimalMark } from './money';
 
 /** In minor units. JSON carries every whole number up to this exactly. */
 export const LARGEST_AMOUNT = 999_999_999_999_999;
@@ -26,6 +26,21 @@ function inMinorUnits(whole: string, fraction: string, currency: string): Parsed
   return units > LARGEST_AMOUNT ? { problem: 'tooLarge' } : { value: Number(units) };
 }
 
+/** In capitals: "US$" and "$US" as languages print them, the "$" or "zł" used at home, and the code. */
+function signsOf(currency: string, language: string): string[] {
+  const printed = ['en', language].flatMap(locale =>
+    (['symbol', 'narrowSymbol'] as const).map(currencyDisplay =>
+      new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay }).format(0),
+    ),
+  );
+  const signs = printed.map(text =>
+    asAscii(text)
+      .toUpperCase()
+      .replace(/[^\p{L}\p{Sc}]/gu, ''),
+  );
+  return [currency, ...signs, ...signs.map(sign => sign.replace(/[A-Z]/g, ''))];
+}
+
 /** Reads an amount as people write it in any country, into the currency's minor unit. */
 export function parseAmount(typed: string, currency: string, language: string): ParsedAmount {
   const text = asAscii(typed).toUpperCase();
@@ -34,9 +49,7 @@ export function parseAmount(typed: string, currency: string, language: string): 
   if (!/\d/.test(number)) return { problem: 'notAmount' };
   if (number.startsWith('-')) return { problem: 'notPositive' };
 
-  const ownSign = formatMoney({ amount: 0, currency }, 'en').replace(/[\d.\s]/g, '');
-  const ownSigns = ['', currency, ownSign, ownSign.replace(/[A-Z]/g, '')];
-  const stray = [before, after].find(sign => !ownSigns.includes(sign));
+  const stray = [before, after].find(sign => sign && !signsOf(currency, language).includes(sign));
   if (stray) return { problem: LOOKS_LIKE_CURRENCY.test(stray) ? 'otherCurrency' : 'notAmount' };
 
   const plain = PLAIN.exec(number);

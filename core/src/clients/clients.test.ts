@@ -165,3 +165,8 @@ test.each([
   };
   expect(ids(searchClients(tables, query))).toEqual(expected);
 });
+
+test.each(['138 0013 8000', '11 91234 5678', '532 123 45 67', '9876543210'])(
+  '“%s” is not made into a number that the device’s country cannot have',
+  typed => expect(parsePhone(typed, 'US')).toEqual({ problem: 'needsCountryCode' }),
+);

@@ -99,3 +99,14 @@ test('totals are exact, never mix currencies, and ignore the order', () => {
   const [total] = totalsOf(Array(11).fill({ amount: LARGEST_AMOUNT, currency: 'JPY' }));
   expect(formatMoney(total, 'en')).toBe('¥10,999,999,999,999,989');
 });
+
+test.each([
+  ['₺1.234,50', 'TRY', 'tr'],
+  ['US$ 1.234,50', 'USD', 'pt'],
+  ['1 234,50 $US', 'USD', 'fr'],
+  ['$1,234.50', 'SGD', 'en'],
+  ['₦1234.5', 'NGN', 'en'],
+  ['1234,50 zł', 'PLN', 'de'],
+])('“%s” is an amount of %s in %s', (typed, currency, language) => {
+  expect(parseAmount(typed, currency, language)).toEqual({ value: 123450 });
+});

@@ -17,12 +17,16 @@ export function parsePhone(
   const readings = spellings.flatMap(
     text => parsePhoneNumberFromString(text, isSupportedCountry(region) ? region : undefined) ?? [],
   );
-  // New ranges open all the time, so the right length will do. A zero left over is another country's.
+  // New ranges open all the time, so with a country code the right length will do. Without one, the
+  // number may be another country's.
+  const hasCode = dialled.startsWith('+');
   const phone =
     readings.find(reading => reading.isValid()) ??
-    readings.find(reading => reading.isPossible() && !reading.nationalNumber.startsWith('0'));
+    readings.find(
+      reading => hasCode && reading.isPossible() && !reading.nationalNumber.startsWith('0'),
+    );
   if (phone) return { value: phone.number };
-  return { problem: dialled.startsWith('+') ? 'notPhone' : 'needsCountryCode' };
+  return { problem: hasCode ? 'notPhone' : 'needsCountryCode' };
 }
 
 export function formatPhone(e164: string): string {

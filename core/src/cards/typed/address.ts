@@ -1,4 +1,3 @@
-import { asDialled } from '../../clients/dialled';
 import { asAscii, withoutUnseenMarks } from './parsed';
 
 export interface Address {
@@ -32,7 +31,9 @@ export function parseAddress(typed: string): Address | undefined {
   const [, message, mailbox] = MAIL.exec(text) ?? [];
   if (mailbox) return { type: 'mail', href: `mailto:${escaped(message)}`, target: mailbox };
   const number = PHONE.exec(asAscii(text))?.[1];
-  return number ? { type: 'phone', href: `tel:${asDialled(number)}`, target: number } : undefined;
+  // The "(0)" after a country code is not dialled.
+  const digits = number?.replace(/(\d\)? ?)\(0\)/, '$1').replace(/[^+\d]/g, '');
+  return number ? { type: 'phone', href: `tel:${digits}`, target: number } : undefined;
 }
 
 /** For text that nobody said was an address, such as a paste. */

@@ -160,6 +160,7 @@ describe('addresses', () => {
     ['ines.duarte@example.com', 'mailto:ines.duarte@example.com', 'ines.duarte@example.com'],
     ['+٤٤ 20 7946-0000', 'tel:+442079460000', '+44 20 7946-0000'],
     ['+44 (0)20 7946 0000', 'tel:+442079460000', '+44 (0)20 7946 0000'],
+    ['0011 61 2 1234 5678', 'tel:001161212345678', '0011 61 2 1234 5678'],
     ['tel:112', 'tel:112', '112'],
   ])('%j opens %s', (typed, href, target) =>
     expect(parseAddress(typed)).toMatchObject({ href, target }),
