@@ -19,7 +19,6 @@ describe('undoing a new card', () => {
     canvas.press('arrowright', 'n');
     added = canvas.typedId;
     canvas.editor.typing.changeContent(added, { text: 'Mine' });
-    canvas.editor.typing.stop();
   });
 
   it.each([
@@ -35,11 +34,36 @@ describe('undoing a new card', () => {
     expect(canvas.record(earlier).x).toBe(100);
   });
 
+  it.each(['the same visit', 'a later visit'])(
+    'leaves it if someone wrote in it during %s',
+    async visit => {
+      const { typing } = canvas.editor;
+      if (visit === 'a later visit') {
+        typing.stop();
+        typing.start(added);
+        typing.changeContent(added, { text: 'Mine again' });
+      }
+      await canvas.elsewhere(update('cards', added, { content: { text: 'Their words' } }));
+      typing.changeContent(added, { text: 'Mine still' });
+      canvas.run('undo', 'undo');
+      expect(versionsOf(added)).toContain('Their words');
+    },
+  );
+
   it('takes it away if someone has only moved it', async () => {
     await canvas.elsewhere(update('cards', added, { x: 900 }));
     canvas.run('undo');
     expect([canvas.record(added), canvas.editor.notice.get()]).toEqual([undefined, null]);
   });
+});
+
+it('a section that someone has named keeps its members when wrapping is undone', async () => {
+  canvas.select(earlier);
+  canvas.press('mod+g');
+  const [{ id }] = canvas.all('sections');
+  await canvas.elsewhere(update('sections', id, { title: 'Venue' }));
+  canvas.run('undo');
+  expect(canvas.record(earlier).sectionId).toBe(id);
 });
 
 describe('a card’s other versions', () => {

@@ -7,7 +7,7 @@ import {
   type Tables,
 } from '@corkloom/core';
 import type { WriteResult } from '../../sync/Outbox';
-import { idsBuiltOn } from './builtOn';
+import { deletesLaterWork, wasWrittenIn } from './builtOn';
 import { Signal } from './Signal';
 
 interface Step {
@@ -42,7 +42,9 @@ export class History {
     const last = this.undoable.at(-1);
     if (last && group !== undefined && last.group === group) {
       last.operations = joined(operations, last.operations);
-      for (const [id, record] of leftBy(changes)) last.left.set(id, record);
+      for (const { resource, id, record } of changes)
+        if (record && !wasWrittenIn(last.left.get(id), before[resource][id]))
+          last.left.set(id, record);
     } else this.undoable.push({ operations, left: leftBy(changes), group });
     if (this.undoable.length > MOST_STEPS) this.undoable.shift();
     this.redoable.length = 0;
@@ -61,17 +63,17 @@ export class History {
     let applied: Accepted | undefined;
     for (let step = from.at(-1); step && !applied; step = from.at(-1)) {
       const tables = this.tables();
-      const sparedIds = idsBuiltOn(step.operations, step.left, tables);
+      if (deletesLaterWork(step.operations, step.left, tables)) {
+        from.pop();
+        this.onSpared();
+        break;
+      }
       const returnedIds = new Set(
         step.operations
           .filter(({ action, resource, id }) => action === 'create' && tables[resource][id])
           .map(({ id }) => id),
       );
-      const result = this.write(
-        step.operations.filter(
-          ({ action, id }) => !returnedIds.has(id) && !(action === 'delete' && sparedIds.has(id)),
-        ),
-      );
+      const result = this.write(step.operations.filter(({ id }) => !returnedIds.has(id)));
       // A step that the plan has no room for stays, for when there is. One whose target is gone is passed over.
       if (!result.ok && result.refusal.code === 'limit_reached') break;
       from.pop();
@@ -80,9 +82,6 @@ export class History {
         to.push({ operations, left: leftBy(result.changes) });
         applied = result;
       }
-      if (sparedIds.size === 0) continue;
-      this.onSpared();
-      break;
     }
     this.announce();
     return applied;

@@ -7,32 +7,31 @@ import {
   type Tables,
 } from '@corkloom/core';
 
-function wordsOf(record: AnyRecord): unknown {
+function wordsOf(record: AnyRecord): unknown[] {
   const { content, title, label } = fieldsOf(record);
-  return content ?? title ?? label;
+  const versions = 'replaced' in record ? record.replaced.map(({ value }) => value) : [];
+  return [content, title, label, ...versions];
 }
 
-/** Of the records that a step would delete, those that have been written in or joined to since it `left` them. */
-export function idsBuiltOn(
+export function wasWrittenIn(then?: AnyRecord, now?: AnyRecord): boolean {
+  return !!then && !!now && !isEqual(wordsOf(then), wordsOf(now));
+}
+
+/** Whether these would delete a record that has been written in, or joined to, since a step `left` it. */
+export function deletesLaterWork(
   operations: Operation[],
   left: ReadonlyMap<string, AnyRecord>,
   tables: Tables,
-): Set<string> {
+): boolean {
   const doomed = operations.filter(({ action }) => action === 'delete');
-  if (doomed.length === 0) return new Set();
+  if (doomed.length === 0) return false;
   const ownIds = new Set(operations.map(({ id }) => id));
   const joinedIds = new Set(
     Object.values(tables.arrows)
       .filter(({ id }) => !ownIds.has(id))
       .flatMap(arrow => [arrowEndId(arrow, 'from'), arrowEndId(arrow, 'to')]),
   );
-  const isBuiltOn = ({ resource, id }: Operation): boolean => {
-    const [then, now] = [left.get(id), tables[resource][id]];
-    return joinedIds.has(id) || (!!then && !!now && !isEqual(wordsOf(then), wordsOf(now)));
-  };
-  const ids = new Set(doomed.filter(isBuiltOn).map(({ id }) => id));
-  // An arrow that stays needs its ends.
-  for (const arrow of [...ids].flatMap(id => tables.arrows[id] ?? []))
-    ids.add(arrowEndId(arrow, 'from')).add(arrowEndId(arrow, 'to'));
-  return ids;
+  return doomed.some(
+    ({ resource, id }) => joinedIds.has(id) || wasWrittenIn(left.get(id), tables[resource][id]),
+  );
 }
