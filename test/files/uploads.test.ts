@@ -323,7 +323,7 @@ it('fetches a picture again once its copy has been swept', async () => {
 
 it('finds out before a copy is made whether its files fit, queued ones too', async () => {
   const copyFits = () =>
-    phone.workspace.files.hasRoomToCopy(copyContents(phone.tables(projectId), user.id));
+    phone.workspace.files.hasRoomToCopy(projectId, copyContents(phone.tables(projectId), user.id));
   await attach();
   phone.link.carry = async (request, handle) => {
     if (isUpload(request)) throw new Error('No answer');
@@ -333,4 +333,25 @@ it('finds out before a copy is made whether its files fit, queued ones too', asy
   await attach(chosenFile('Map'));
   expect(await copyFits()).toBe(false);
   expect(phone.state.status.limitHit).toMatchObject({ limit: 'storage' });
+});
+
+it('offline, makes a copy only if its files are sure to fit, and counts none where it has none', async () => {
+  const { files } = phone.workspace;
+  const copyFits = async () => {
+    await phone.sync();
+    await phone.setOnline(false);
+    return files
+      .hasRoomToCopy(projectId, copyContents(phone.tables(projectId), user.id))
+      .finally(() => phone.setOnline(true));
+  };
+  await attach();
+  expect(await copyFits()).toBe(true);
+  await attach();
+  await expect(copyFits()).rejects.toThrow('unknown');
+  server.plans.free.storage = 5;
+  await phone.sync();
+  expect([await files.hasRoomToCopy(projectId, []), phone.state.status.limitHit]).toEqual([
+    true,
+    null,
+  ]);
 });

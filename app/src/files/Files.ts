@@ -10,6 +10,7 @@ import {
   type AnyRecord,
   type Operation,
 } from '@corkloom/core';
+import { Unreachable } from '../api/ApiClient';
 import type { ChosenFile, Picture } from '../device/files';
 import type { AppState } from '../store/createStore';
 import { nextOrder, type FileOwner, type QueuedUpload } from '../store/queueSlice';
@@ -19,7 +20,14 @@ import { limitHitChanged } from '../store/statusSlice';
 import { filesNamedBy } from '../sync/dependencies';
 import { subjectOf } from '../sync/subject';
 import { FileCache } from './FileCache';
-import { bytesOfFile, isPaidForByUser, refreshUsage, selectStorageUsed } from './quota';
+import {
+  bytesOfFile,
+  isPaidForByUser,
+  refreshUsage,
+  selectStorageUsed,
+  surelyFit,
+  totalOf,
+} from './quota';
 import type { UploaderParts } from './Uploader';
 
 function pathsInUse(state: AppState): Set<string> {
@@ -69,11 +77,18 @@ export class Files {
     });
   }
 
-  /** Whether the user's plan can hold copies of the files that these name. If not, Upgrade opens. */
-  async hasRoomToCopy(operations: Operation[]): Promise<boolean> {
+  /**
+   * Whether the user's plan can hold copies of the files that these name. If not, Upgrade opens. Throws
+   * Unreachable if only the server could tell: a refused copy would lose its files with the original.
+   */
+  async hasRoomToCopy(projectId: string, operations: Operation[]): Promise<boolean> {
     const paths = [...new Set(filesNamedBy({ operations }))];
+    // Also renews the token, which a request that has no body in its answer cannot.
+    if (paths.length > 0) await refreshUsage(this.parts);
     const sizes = await Promise.all(paths.map(path => bytesOfFile(this.parts, path)));
-    return this.requireQuota(sizes.reduce((sum, bytes) => sum + bytes, 0)).then(
+    if (sizes.includes(undefined) && !surelyFit(this.parts.store.getState(), projectId, sizes))
+      throw new Unreachable('The sizes of the files are unknown');
+    return this.requireQuota(totalOf(sizes)).then(
       () => true,
       () => false,
     );
@@ -110,6 +125,7 @@ export class Files {
   }
 
   private async requireQuota(added: number): Promise<void> {
+    if (added === 0) return;
     const { store } = this.parts;
     const allowed = (): number => store.getState().session.user?.limits.storage ?? 0;
     const used = (): number => selectStorageUsed(store.getState());

@@ -1,4 +1,4 @@
-import type { User } from '@corkloom/core';
+import { CAPS, type User } from '@corkloom/core';
 import type { AppState } from '../store/createStore';
 import { ownerIdOf, type FileOwner } from '../store/queueSlice';
 import { selectProject, selectUnsent } from '../store/selectors';
@@ -28,17 +28,39 @@ export async function refreshUsage({ api, store }: UploaderParts): Promise<void>
   );
 }
 
-/** Zero without an answer. The server then has the last word. */
-export async function bytesOfFile({ api, store }: UploaderParts, path: string): Promise<number> {
+/** Undefined without an answer. */
+export async function bytesOfFile(
+  { api, store }: UploaderParts,
+  path: string,
+): Promise<number | undefined> {
   const { queue, status } = store.getState();
   const queued = queue.find(({ id }) => id === path)?.upload;
-  if (queued || status.connection === 'offline') return queued?.bytes ?? 0;
+  if (queued || status.connection === 'offline') return queued?.bytes;
   return api
     .request<number>({
       method: 'HEAD',
       url: `/files/${path}`,
       timeout: USAGE_TIMEOUT_MS,
-      transformResponse: (_body, headers) => Number(headers['content-length'] ?? 0),
+      // A file that has gone takes no room.
+      validateStatus: code => code === 200 || code === 404,
+      transformResponse: (_body, headers, code) =>
+        code === 404 ? 0 : Number(headers['content-length'] ?? 0),
     })
-    .catch(() => 0);
+    .catch(() => undefined);
+}
+
+export function totalOf(sizes: (number | undefined)[]): number {
+  return sizes.reduce<number>((sum, bytes) => sum + (bytes ?? 0), 0);
+}
+
+/** Whether copies of a project's files would fit even if each unknown size were as large as it can be. */
+export function surelyFit(
+  state: AppState,
+  projectId: string,
+  sizes: (number | undefined)[],
+): boolean {
+  const used = selectStorageUsed(state);
+  const largest = totalOf(sizes.map(bytes => bytes ?? CAPS.fileBytes));
+  const most = isPaidForByUser(state, { projectId }) ? Math.min(largest, used) : largest;
+  return used + most <= (state.session.user?.limits.storage ?? 0);
 }

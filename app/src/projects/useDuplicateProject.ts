@@ -2,6 +2,7 @@ import { CAPS, copyContents } from '@corkloom/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePrompts } from '../components/Prompts';
+import { useDescribeError } from '../i18n/useDescribeError';
 import { useServices } from '../services';
 import { useUser } from '../store/hooks';
 import {
@@ -19,6 +20,7 @@ export function useDuplicateProject(projectId: string): () => Promise<void> {
   const { confirm, toast } = usePrompts();
   const navigation = useNavigation();
   const user = useUser();
+  const describe = useDescribeError();
   const { ensureRoom, create } = useCreateProject();
 
   return async () => {
@@ -38,7 +40,10 @@ export function useDuplicateProject(projectId: string): () => Promise<void> {
       return;
     }
     const contents = copyContents(selectTables(state, projectId), user.id);
-    if (!(await workspace.files?.hasRoomToCopy(contents))) return;
+    const hasRoom = await workspace.files
+      ?.hasRoomToCopy(projectId, contents)
+      .catch((error: unknown) => toast(describe(error)));
+    if (!hasRoom) return;
     const longest = CAPS.nameLength - t('duplicate.name', { name: '' }).length;
     const name = t('duplicate.name', { name: source.name.slice(0, longest) });
     create({ name, kind: source.kind }, contents);
