@@ -45,9 +45,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
 }
 
 function SessionGate({ clientId }: { clientId?: string }): ReactElement {
-  return useAppSelector(selectIsSignedIn) ? (
-    <RootNavigator clientId={clientId} />
-  ) : (
-    <SignInScreen />
-  );
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  // Only the session that left Client view returns to that client.
+  const [returnId, setReturnId] = useState(clientId);
+  if (returnId && !isSignedIn) setReturnId(undefined);
+  return isSignedIn ? <RootNavigator clientId={returnId} /> : <SignInScreen />;
 }

@@ -1,7 +1,7 @@
 import { newId } from '@corkloom/core';
 import { system } from '@notifee/react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { isPasscodeAuthAvailable, phone } from 'react-native-keychain';
 import { settle } from './renderApp';
 import { MINUTE, press, SitePhone, type } from './sitePhone';
@@ -139,4 +139,20 @@ test('a lock that cannot be stored does not open, and one that cannot be read ho
   await press('Sign in');
   await settle();
   expectUnlocked();
+});
+
+test('a later sign-in does not open on the client whose view was left', async () => {
+  await openClient();
+  await press('Client view');
+  phone.heldByOwner = true;
+  await leave();
+  expectUnlocked();
+  Linking.getInitialURL.mockResolvedValue(null);
+  const { workspace } = site.app;
+  await act(() => workspace.signOut());
+  await act(() =>
+    workspace.signIn('signin', { email: site.user.email, password: site.user.password }),
+  );
+  await settle(500);
+  expect(screen.getByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
 });

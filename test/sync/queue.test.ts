@@ -213,3 +213,21 @@ it('sets aside a write that the server keeps failing on', async () => {
     'Behind it',
   ]);
 });
+
+it('retries an arrow to a deleted card together with its later label', async () => {
+  const [otherId, arrowId] = [newId(), newId()];
+  laptop.write(projectId, note('Other', otherId));
+  await laptop.sync();
+  await phone.sync();
+  await phone.setOnline(false);
+  phone.write(projectId, creation('arrows', arrowId, { fromCardId: cardId, toCardId: otherId }));
+  phone.write(projectId, update('cards', cardId, { x: 50 }));
+  phone.write(projectId, update('arrows', arrowId, { label: 'then' }));
+  server.commit(user.id, projectId, [deletion('cards', otherId)]);
+  await phone.setOnline(true);
+  server.commit(user.id, projectId, [note('Other', otherId)]);
+  await phone.sync();
+  phone.workspace.retry(arrowId);
+  await phone.sync();
+  expect([onServer().arrows[arrowId].label, phone.state.queue]).toEqual(['then', []]);
+});

@@ -1,5 +1,5 @@
 import { TRIAL_DAYS } from '@corkloom/core';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccountChange } from '../account/useAccountChange';
@@ -28,6 +28,9 @@ export function Offer(): ReactElement | null {
   const attempt = useAttempt();
   const { run: load, ...loading } = useAttempt();
   const [store, setStore] = useState<{ plans: BillingPlan[]; granted: Entitlement }>();
+
+  // Paid for, but not yet known to our server. Retry must not buy it again.
+  const unredeemed = useRef<Entitlement>(undefined);
 
   useEffect(() => {
     if (!billing) return;
@@ -69,10 +72,11 @@ export function Offer(): ReactElement | null {
             look={offersTrial ? 'well' : 'ink'}
             label={t('offer.subscribe', { price: isolate(price) })}
             {...action(id, async () => {
-              // An earlier try may have been paid for, and then failed to reach our server.
-              const held = await billing.entitlement();
-              const granted = isPaid(held) ? held : await billing.purchase(id);
-              if (isPaid(granted)) await accept(granted);
+              const granted = unredeemed.current ?? (await billing.purchase(id));
+              if (!isPaid(granted)) return;
+              unredeemed.current = granted;
+              await accept(granted);
+              unredeemed.current = undefined;
             })}
           />
         ))}

@@ -52,6 +52,7 @@ export function retried(state: AppState, groupId: string): Required<QueueChange>
     const wanted = write.operations.flatMap(made => (isLost ? stillLost(made, shown) : made));
     const operations = wanted.map((operation): Operation => {
       const { resource, id } = operation;
+      if (operation.action === 'create') revived.add(id);
       if (operation.action !== 'update' || !write.surroundings[id]) return operation;
       const record = shown[resource][id];
       const fields = { ...write.surroundings[id], ...operation.fields };
