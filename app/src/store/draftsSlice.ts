@@ -24,5 +24,6 @@ export const draftsSlice = createSlice({
 export const { draftChanged } = draftsSlice.actions;
 
 export function draftsWithWords(drafts: Drafts): [key: string, words: string][] {
+  // redux-persist adds a key of its own to each slice.
   return Object.entries(drafts).filter(([key, text]) => key !== '_persist' && text.trim());
 }
