@@ -1,6 +1,6 @@
 import { lastCodeFor, PASSWORD } from '../support/accounts';
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, PHONE, signIn, test } from './fixtures';
+import { button, expect, PHONE, reload, signIn, test } from './fixtures';
 
 async function proveAddress(page, server, email) {
   await page.getByLabel('Email').fill(email);
@@ -20,7 +20,7 @@ test('a new person signs up with a mailed code, and stays signed in', async ({ p
   await page.getByLabel('Password').fill(PASSWORD);
   await button(page, 'Create account').click();
   await expect(page.getByText('Create your first project')).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(page.getByText('Create your first project')).toBeVisible();
 });
 
@@ -84,7 +84,7 @@ test('acceptance 11 and 12: Arabic and dark apply offline, and follow to another
   await button(phone, /^اللغة/).tap();
   await phone.getByRole('radio', { name: 'حسب لغة الجهاز' }).tap();
   await expect.poll(() => account.api('GET', '/me')).toMatchObject({ localeChosen: false });
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { BoardPage, centreOf } from './BoardPage';
 import { Fingers } from './Fingers';
-import { button, expect, PHONE, signIn, test } from './fixtures';
+import { button, expect, PHONE, reload, signIn, test } from './fixtures';
 
 const DAY = 86_400_000;
 const numbered = count => Array.from({ length: count }, (_, at) => `Card ${at}`);
@@ -174,7 +174,7 @@ test('a work card saves as it is edited, and leaving loses nothing', async ({
 
   await board.card('Proof').tap();
   await expect(page).toHaveURL(/\/cards\//);
-  await page.reload();
+  await reload(page);
   await expect(field(page, 'Write an update')).toHaveValue('Until <b>noon</b>');
   await button(page, 'Send update').tap();
   await expect(page.getByRole('log')).toContainText(/Robin Vale.*Until <b>noon<\/b>/);

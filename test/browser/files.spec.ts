@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { runSql } from '../../dev/server/databases';
 import { CanvasPage, card, moved } from './CanvasPage';
 import { Fingers } from './Fingers';
-import { button, expect, PHONE, test, untilCached } from './fixtures';
+import { button, expect, PHONE, reload, test, untilCached } from './fixtures';
 
 const MEGABYTE = 1024 * 1024;
 const PLAN = { name: 'Table plan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1') };
@@ -84,7 +85,7 @@ test('a chosen photo is shrunk, captioned, and seen in another browser, offline 
   await expectDrawn(picture(other), 640);
   await untilCached(other);
   await cutOff(other);
-  await other.reload();
+  await reload(other);
   await expectDrawn(picture(other), 640);
 });
 
@@ -99,11 +100,11 @@ test('dropped files wait offline, survive a reload, and count once', async ({
   const drawing = { name: 'Logo.svg', mimeType: 'image/svg+xml', buffer: Buffer.from('<svg/>') };
   await deliver(page, 'drop', [await photo(), PLAN, drawing]);
   await expect(page.getByTestId('canvas').getByText('Pending')).toHaveCount(3);
-  await page.reload();
+  await reload(page);
   await expectDrawn(picture(page), 2000);
 
   await page.unroute('**/api/**');
-  await page.reload();
+  await reload(page);
   const cards = await canvas.saved('cards');
   expect(cards.map(({ kind }) => kind).sort()).toEqual(['file', 'file', 'image']);
   const other = await canvas.openOn(await newDevice());
@@ -187,9 +188,15 @@ test('a file that no longer fits waits in Not saved until there is room', async 
   page,
   newAccount,
   newDevice,
+  server,
 }) => {
-  const film = name => ({ name, mimeType: 'video/mp4', size: 45 * MEGABYTE });
-  const canvas = await CanvasPage.open(page, await newAccount());
+  const film = name => ({ name, mimeType: 'video/mp4', size: 450_000 });
+  const account = await newAccount();
+  await runSql(server.databaseUrl, 'update users set storage_bytes = $1 where id = $2', [
+    99 * MEGABYTE,
+    account.user.id,
+  ]);
+  const canvas = await CanvasPage.open(page, account);
   await canvas.saved('cards');
   await page.context().setOffline(true);
   await deliver(page, 'drop', [film('Late.mp4')]);

@@ -97,3 +97,12 @@ export async function untilCached(page) {
     });
   await expect.poll(storedKeys).toContain(`records/${path.basename(page.url())}`);
 }
+
+export const asksBeforeLeaving = page =>
+  page.evaluate(() => !window.dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
+/** Playwright agrees to leave whatever a page asks, so this waits until there is nothing to ask. */
+export async function reload(page) {
+  await expect.poll(() => asksBeforeLeaving(page)).toBe(false);
+  await page.reload();
+}

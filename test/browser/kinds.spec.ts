@@ -1,5 +1,5 @@
 import { CanvasPage } from './CanvasPage';
-import { button, expect, test } from './fixtures';
+import { button, expect, reload, test } from './fixtures';
 
 const choose = (card, name) => card.getByRole('radio', { name }).click();
 
@@ -123,6 +123,6 @@ test('every kind is created, edited, synced and reloaded', async ({
     });
   }
 
-  await other.page.reload();
+  await reload(other.page);
   for (const [record, shows] of made) await expect(other.view(record)).toContainText(shows);
 });

@@ -1,6 +1,6 @@
 import { CanvasPage, card, moved, note } from './CanvasPage';
 import { Fingers } from './Fingers';
-import { button, expect, PHONE, test } from './fixtures';
+import { button, expect, PHONE, reload, test } from './fixtures';
 
 const checklist = (...texts) =>
   card('checklist', { items: texts.map(text => ({ text })) }, 0, 0, { h: 140 });
@@ -123,7 +123,7 @@ test('a timer runs on through a reload, ends, and becomes a stopwatch', async ({
   const canvas = await CanvasPage.open(page, await newAccount(), [timer]);
   await button(page, 'Start').click();
   await expectSaved(canvas, timer).toMatchObject({ startedAt: expect.any(Number) });
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('timer')).toHaveText('Time’s up');
 
   await button(page, 'Reset').click();

@@ -1,5 +1,5 @@
 import { arrow, CanvasPage, moved, note, section } from './CanvasPage';
-import { button, expect, test } from './fixtures';
+import { button, expect, reload, test } from './fixtures';
 
 test('writes, grows, moves, resizes and deletes a note', async ({ page, newAccount }) => {
   const canvas = await CanvasPage.open(page, await newAccount());
@@ -84,7 +84,7 @@ test('pans and zooms by wheel, finds its way back, and remembers the view', asyn
   const left = await canvas.box(card);
   expect(left.x).toBeLessThan(corner.x - 200);
   await page.waitForTimeout(800);
-  await page.reload();
+  await reload(page);
   expect(await canvas.box(card)).toEqual(left);
 });
 

@@ -1,6 +1,6 @@
 import { BoardPage } from './BoardPage';
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, PHONE, signIn, test } from './fixtures';
+import { button, expect, PHONE, reload, signIn, test } from './fixtures';
 
 async function createProject(page, name) {
   await button(page, 'New project').click();
@@ -53,7 +53,7 @@ test('projects are renamed and deleted, and their addresses survive a reload and
   await createProject(page, 'Autumn');
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'Spring' })).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(page).toHaveTitle('Spring · Corkloom');
 
   const canvas = new CanvasPage(page, account, '');

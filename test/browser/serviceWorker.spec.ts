@@ -2,7 +2,7 @@ import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, signIn, test, untilCached } from './fixtures';
+import { button, expect, reload, signIn, test, untilCached } from './fixtures';
 import { addClient } from './sitePage';
 
 const BUILT = path.join(__dirname, '../../app/dist');
@@ -59,7 +59,7 @@ test('the app starts with no network, and a queued edit outlives a new build', a
   expect((await browser.send('Page.getAppManifest')).errors).toEqual([]);
   await forgetDownloads(page);
   await context.setOffline(true);
-  await page.reload();
+  await reload(page);
 
   await page.getByText('Before', { exact: true }).click();
   await page.getByRole('textbox').fill('After');
@@ -70,7 +70,7 @@ test('the app starts with no network, and a queued edit outlives a new build', a
   await context.setOffline(false);
   await deployNextBuild(page);
   await expect(nextScript(page)).not.toBeAttached();
-  await page.reload();
+  await reload(page);
   await expect(nextScript(page)).toBeAttached();
   await expect(canvas.view(card)).toContainText('After');
   await expect(canvas.pending).toBeVisible();
@@ -102,7 +102,7 @@ test('an open tab keeps its build whole, and the next one starts offline in the 
 
   await otherTab.close();
   await context.setOffline(true);
-  await page.reload();
+  await reload(page);
   await expect(nextScript(page)).toBeAttached();
   await expect(heading).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { runSql } from '../../dev/server/databases';
 import { PASSWORD } from '../support/accounts';
 import { Fingers } from './Fingers';
-import { button, expect, PHONE, signIn, test } from './fixtures';
+import { button, expect, PHONE, reload, signIn, test } from './fixtures';
 import {
   addAuthenticator,
   addClient,
@@ -131,7 +131,7 @@ test.describe('on a phone with no check of its own', () => {
       await expect(page.getByRole('alert')).toContainText(left);
     }
     await runSql(server.databaseUrl, 'delete from sessions where user_id = $1', [account.user.id]);
-    await page.reload();
+    await reload(page);
     await expect(page.getByText(/until the owner signs in again/)).toBeVisible();
     await holdToLeave(page);
     await tryPin(page, '2468');

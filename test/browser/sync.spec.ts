@@ -1,5 +1,5 @@
 import { CanvasPage, note } from './CanvasPage';
-import { button, expect, signIn, test } from './fixtures';
+import { asksBeforeLeaving, button, expect, reload, signIn, test } from './fixtures';
 import { addClient } from './sitePage';
 
 async function retype(page, from, to) {
@@ -48,7 +48,7 @@ test('unsent edits outlive their tab, and another tab sends them', async ({
   }).toPass();
   await page.close();
   await context.unroute('**/api/**');
-  await tab.page.reload();
+  await reload(tab.page);
   expect((await tab.savedAs(card)).content.text).toBe('After');
 });
 
@@ -116,4 +116,26 @@ test('a late 402 opens Upgrade, and Not saved keeps the words until a retry', as
   await button(page, 'Retry').click();
   await expect(page.getByText('Nothing was refused')).toBeVisible();
   expect(await canvas.saved('cards')).toHaveLength(51);
+});
+
+test('the page asks before it closes on an edit that a full device could not store', async ({
+  page,
+  newAccount,
+}) => {
+  const tent = note('Tent', 0, 0);
+  const canvas = await CanvasPage.open(page, await newAccount(), [tent]);
+  await canvas.click(await canvas.at(tent));
+  await page.context().setOffline(true);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The device is full', 'QuotaExceededError');
+    };
+  });
+  expect(await asksBeforeLeaving(page)).toBe(false);
+  await page.keyboard.press('ArrowRight');
+  await expect(canvas.pending).toBeVisible();
+  expect(await asksBeforeLeaving(page)).toBe(true);
+  await page.context().setOffline(false);
+  await expect.poll(() => asksBeforeLeaving(page)).toBe(false);
+  expect((await canvas.savedAs(tent)).x).toBe(4);
 });

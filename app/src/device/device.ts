@@ -28,6 +28,8 @@ export interface Lifecycle {
   /** The network came or went, or the app returned to the front. */
   onWake(listener: () => void): Unsubscribe;
   onLeave(listener: () => void): Unsubscribe;
+  /** Has a browser ask before it closes or reloads the page, while that would lose something. */
+  guardLeaving?(wouldLose: () => boolean): Unsubscribe;
 }
 
 export interface Clipboard {

@@ -32,6 +32,11 @@ export class Journal {
     this.prefix = queuePrefix(userId);
   }
 
+  /** Whether a write shows that storage does not have: for a moment, or while the device is full. */
+  get hasUnstored(): boolean {
+    return [...this.unsaved.values()].some(Boolean);
+  }
+
   /** Changes the store at once. Resolves when storage has followed, or has failed and said so. */
   change(change: QueueChange): Promise<void> {
     if (this.isClosed) return this.turn;

@@ -43,7 +43,7 @@ export class Sync {
   private readonly stopping = new AbortController();
   private readonly backoff = new Backoff(this.stopping.signal, () => void this.refresh());
   private readonly runShortly = throttled(() => void this.run(), UNHURRIED_MS);
-  private readonly subscriptions: Unsubscribe[];
+  private readonly subscriptions: (Unsubscribe | undefined)[];
 
   /** The cache may have missed something. It is then fetched before anything is sent. */
   private isStale = true;
@@ -78,6 +78,7 @@ export class Sync {
     this.subscriptions = [
       device.lifecycle.onWake(() => void this.refresh()),
       device.tabs.listen(message => this.hearTab(message as TabMessage)),
+      device.lifecycle.guardLeaving?.(() => this.journal.hasUnstored),
     ];
   }
 
@@ -91,7 +92,7 @@ export class Sync {
 
   stop(): Promise<void> {
     this.stopping.abort();
-    for (const unsubscribe of this.subscriptions) unsubscribe();
+    for (const unsubscribe of this.subscriptions) unsubscribe?.();
     this.connection.close();
     return this.journal.close();
   }

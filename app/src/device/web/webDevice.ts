@@ -45,6 +45,10 @@ export function createWebDevice(): Device {
         on(window, ['visibilitychange'], () => {
           if (document.hidden) listener();
         }),
+      guardLeaving: wouldLose =>
+        on(window, ['beforeunload'], event => {
+          if (wouldLose()) event.preventDefault();
+        }),
     },
     clipboard: {
       readText: () => navigator.clipboard.readText(),
