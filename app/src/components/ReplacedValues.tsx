@@ -1,10 +1,4 @@
-import {
-  fieldsOf,
-  pickFields,
-  type Guarded,
-  type ResourceName,
-  type UpdateOperation,
-} from '@corkloom/core';
+import { invertChanges, type Guarded, type Operation, type ResourceName } from '@corkloom/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -36,18 +30,17 @@ export function ReplacedValues({
   const { t } = useTranslation();
   const { workspace } = useServices();
   const { toast } = usePrompts();
-  const write = (change: Pick<UpdateOperation, 'fields' | 'base' | 'dismiss'>): WriteResult => {
+  const target = { action: 'update', resource, id: record.id } as const;
+  const write = (operations: Operation[]): WriteResult => {
     // A field that has the caret goes on showing what was typed in it.
     Keyboard.dismiss();
-    return workspace.write(scopeId, [{ action: 'update', resource, id: record.id, ...change }]);
+    return workspace.write(scopeId, operations);
   };
 
   const restore = (value: unknown): void => {
-    const result = write({ fields: { [field]: value } });
-    const earlier = result.ok && result.before[resource][record.id];
-    if (!earlier) return;
-    // No value equals a null base, so the restored one is offered again.
-    const undo = { fields: pickFields(fieldsOf(earlier), [field]), base: { [field]: null } };
+    const result = write([{ ...target, fields: { [field]: value } }]);
+    if (!result.ok || !result.before[resource][record.id]) return;
+    const undo = invertChanges(result.before, result.changes);
     toast(t('replaced.restored'), { label: t('undo'), onPress: () => write(undo) });
   };
 
@@ -63,7 +56,7 @@ export function ReplacedValues({
           <Button
             look="bare"
             label={t('replaced.dismiss')}
-            onPress={() => write({ fields: {}, dismiss: replacedAt })}
+            onPress={() => write([{ ...target, fields: {}, dismiss: replacedAt }])}
           />
           <Button label={t('replaced.restore')} onPress={() => restore(value)} />
         </View>

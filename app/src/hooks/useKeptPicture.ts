@@ -1,16 +1,16 @@
-import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Picture } from '../device/files';
 import { useServices } from '../services';
 import type { FileOwner } from '../store/queueSlice';
 import type { Hold } from '../sync/Keeper';
-import { SubjectContext } from './useKeptWords';
+import { useKeptTitle } from './useKeptWords';
 
 export function useHoldPicture(
   owner: FileOwner,
   label: string,
 ): (picture: Picture) => Hold | undefined {
   const { workspace } = useServices();
-  const title = `${use(SubjectContext)} · ${label}`;
+  const title = useKeptTitle(label);
   return picture => workspace.keeper?.holdPicture(title, owner, picture);
 }
 

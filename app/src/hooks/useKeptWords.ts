@@ -5,6 +5,11 @@ import type { WordHold } from '../sync/Keeper';
 /** Names the client or the card that the fields within belong to. */
 export const SubjectContext = createContext('');
 
+/** What a field's entry is called in Not saved. */
+export function useKeptTitle(label: string): string {
+  return [use(SubjectContext), label].filter(Boolean).join(' · ');
+}
+
 export interface UnsavedWords {
   words: string;
   /** Tells a form that closed by saving from one that was taken away. It must keep its identity. */
@@ -17,7 +22,7 @@ export interface UnsavedWords {
  */
 export function useKeptWords({ words, isSaved }: UnsavedWords, label = ''): () => void {
   const { workspace } = useServices();
-  const title = [use(SubjectContext), label].filter(Boolean).join(' · ');
+  const title = useKeptTitle(label);
   const hold = useRef<WordHold>(undefined);
   const drop = useCallback(() => {
     hold.current?.drop();

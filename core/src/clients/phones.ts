@@ -18,7 +18,7 @@ export function parsePhone(
     text => parsePhoneNumberFromString(text, isSupportedCountry(region) ? region : undefined) ?? [],
   );
   // New ranges open all the time, so with a country code the right length will do. Without one, the
-  // number may be another country's.
+  // number may be another country's, as is one with a zero left over.
   const hasCode = dialled.startsWith('+');
   const phone =
     readings.find(reading => reading.isValid()) ??

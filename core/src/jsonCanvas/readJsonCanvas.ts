@@ -141,9 +141,10 @@ function addNodes(clip: Clip, all: Placed[]): void {
         parentId: smallestHolder(outer, rect)?.id,
       });
     } else {
+      const portable = portablePart(node);
       clip.cards[id] = {
         ...shared,
-        ...(ownCardOf(portablePart(node), node.corkloom) ?? plainCardOf(portablePart(node))),
+        ...(ownCardOf(portable, node.corkloom) ?? plainCardOf(portable)),
         sectionId: smallestHolder(groups, rect)?.id ?? null,
       };
     }

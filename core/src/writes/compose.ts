@@ -4,19 +4,12 @@ import type { Operation, UpdateOperation } from './operation';
 
 function carriesOn(earlier: Operation, later: UpdateOperation): boolean {
   if (earlier.action === 'delete' || later.dismiss !== undefined) return false;
+  if (earlier.action === 'create') return true;
   // A sum's base belongs to its own update.
-  if (
-    earlier.action === 'update' &&
-    RESOURCES[later.resource].summed &&
-    (earlier.base ?? later.base)
-  )
-    return false;
+  if (RESOURCES[later.resource].summed && (earlier.base ?? later.base)) return false;
   // A base that differs from the earlier value has someone else's change in it, and must stay apart.
   return Object.entries(later.base ?? {}).every(
-    ([field, seen]) =>
-      earlier.action === 'create' ||
-      !(field in earlier.fields) ||
-      isEqual(earlier.fields[field], seen),
+    ([field, seen]) => !(field in earlier.fields) || isEqual(earlier.fields[field], seen),
   );
 }
 

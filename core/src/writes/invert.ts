@@ -14,7 +14,7 @@ import type { Operation } from './operation';
 /** No value equals this base, so the one that an update writes over is kept as another version. */
 const UNSEEN = null;
 
-function keptIn(record: AnyRecord): Guarded['replaced'] {
+export function keptIn(record: AnyRecord): Guarded['replaced'] {
   return 'replaced' in record ? record.replaced : [];
 }
 
@@ -22,6 +22,7 @@ function keptIn(record: AnyRecord): Guarded['replaced'] {
 function recreation(resource: ResourceName, record: AnyRecord): Operation[] {
   const { id } = record;
   const fields = writableFields(resource, record);
+  if (RESOURCES[resource].isSealed?.(record)) return [{ action: 'create', resource, id, fields }];
   const first = { ...fields };
   const overwrites = RESOURCES[resource].guarded.flatMap(field => {
     const kept = keptIn(record)
@@ -38,7 +39,6 @@ function recreation(resource: ResourceName, record: AnyRecord): Operation[] {
       base: { [field]: UNSEEN },
     }));
   });
-  if (RESOURCES[resource].isSealed?.(record)) return [{ action: 'create', resource, id, fields }];
   return [{ action: 'create', resource, id, fields: first }, ...overwrites];
 }
 

@@ -2,6 +2,7 @@ import {
   arrowEndId,
   fieldsOf,
   isEqual,
+  keptIn,
   type AnyRecord,
   type Operation,
   type Tables,
@@ -9,8 +10,7 @@ import {
 
 function wordsOf(record: AnyRecord): unknown[] {
   const { content, title, label } = fieldsOf(record);
-  const versions = 'replaced' in record ? record.replaced.map(({ value }) => value) : [];
-  return [content, title, label, ...versions];
+  return [content, title, label, ...keptIn(record).map(({ value }) => value)];
 }
 
 export function wasWrittenIn(then?: AnyRecord, now?: AnyRecord): boolean {
