@@ -1,4 +1,5 @@
 import { button, expect, PHONE, signIn, test } from './fixtures';
+import { addClient } from './sitePage';
 
 const RED = 'rgb(200, 30, 30)';
 const inDays = days => new Date(Date.now() + days * 86_400_000).toISOString();
@@ -204,4 +205,22 @@ test('Today gathers what is due from clients and boards, each one tap away', asy
   await expect(link).toContainText('2 late');
   await page.getByRole('checkbox', { name: 'Followed up: Confirm colours' }).click();
   await expect(page.getByText('Due follow-ups')).toBeHidden();
+});
+
+test('a part typed in pounds is not taken off a payment that has become yen', async ({
+  page,
+  newAccount,
+}) => {
+  const account = await newAccount();
+  const client = await addClient(account);
+  await signIn(page, account, `${client.address}?tab=payments`);
+  await row(page, 'Menu design').click();
+  await button(page, 'Part paid').click();
+  const [{ id }] = await client.list('payments');
+  await account.api('PATCH', `/payments/${id}`, { currency: 'JPY' });
+  await expect(page.locator('main')).toContainText('¥65,000');
+  await page.getByLabel('Amount paid').fill('30');
+  await page.getByLabel('Amount paid').press('Enter');
+  await expect(page.getByText(/^The payment had been changed/)).toBeVisible();
+  expect(await client.list('payments')).toMatchObject([{ amount: 65_000, currency: 'JPY' }]);
 });

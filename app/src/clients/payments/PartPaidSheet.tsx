@@ -1,5 +1,5 @@
 import { dayField, localDay, partPayment, type Payment } from '@corkloom/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateField } from '../../components/DateField';
@@ -18,10 +18,16 @@ interface PartPaidSheetProps {
 
 type Values = AmountValues & { paidAt: string };
 
-export function PartPaidSheet({ payment, onSaved, onClose }: PartPaidSheetProps): ReactElement {
+export function PartPaidSheet({
+  payment: latest,
+  onSaved,
+  onClose,
+}: PartPaidSheetProps): ReactElement {
   const { t } = useTranslation('clients');
   const { save } = useClientWrites();
   const { amountLanguage, money } = useWording();
+  // As it was when the sheet opened, since the part is typed in that currency.
+  const [payment] = useState(latest);
   const { currency, amount: owed } = payment;
 
   const initialValues: Values = { amount: '', meant: null, currency, paidAt: localDay(Date.now()) };
